@@ -1,0 +1,28 @@
+import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
+import compression from "compression";
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import type { Dependencies } from "./dependencies";
+import { handleError, rejectUnknownRoute } from "./middlewares/error-handler";
+import { createRequestLogger } from "./middlewares/request-logger";
+import { createApiRouter } from "./routes/api-router";
+import { createWebAppRouter } from "./routes/web-app-router";
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set("trust proxy", config.trustProxy);
+  app.set("etag", false);
+
+  app.use(createRequestLogger(logger));
+  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, credentials: true }));
+  app.use(compression());
+
+  app.use(API_BASE_PATH, createApiRouter(dependencies));
+  app.use(createWebAppRouter(config.webBuildDirectory));
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,42 @@
+import { fileURLToPath } from "node:url";
+import { parseInput } from "@traslia/shared/contract/core/field-errors";
+import { z } from "zod";
+
+const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
+
+const configSchema = databaseEnvironmentSchema
+  .extend({
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+    JWT_SECRET: z.string().min(32),
+    ENCRYPTION_KEY: z.hex().length(64),
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    TRUST_PROXY: z.union([z.coerce.number().int().min(0), z.stringbool(), z.string()]).default(false),
+    CORS_ORIGINS: z.string().optional(),
+    LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+  })
+  .transform((environment) => ({
+    databaseUrl: environment.DATABASE_URL,
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    jwtSecret: environment.JWT_SECRET,
+    encryptionKey: environment.ENCRYPTION_KEY,
+    host: environment.HOST,
+    port: environment.PORT,
+    trustProxy: environment.TRUST_PROXY,
+    corsOrigins: environment.CORS_ORIGINS?.split(/\s*,\s*/) ?? [],
+    logLevel: environment.LOG_LEVEL,
+    rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
+    webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
+  }));
+
+export type Config = z.output<typeof configSchema>;
+
+/** A variable that is set to the empty string counts as unset. */
+export function loadConfig(environment: Record<string, string | undefined>): Config {
+  return parseInput(configSchema, Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+}
+
+export function loadDatabaseUrl(environment: Record<string, string | undefined>): string {
+  return parseInput(databaseEnvironmentSchema, { DATABASE_URL: environment.DATABASE_URL }).DATABASE_URL;
+}

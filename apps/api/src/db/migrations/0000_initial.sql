@@ -1,0 +1,281 @@
+CREATE SCHEMA "platform";
+--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"entity" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"user_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"reason" text,
+	"changes" jsonb NOT NULL,
+	CONSTRAINT "audit_entries__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "audit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"code" text NOT NULL,
+	"name" text NOT NULL,
+	"tax_id" text NOT NULL,
+	"address" text,
+	"phone" text,
+	"email" text,
+	"time_zone" text DEFAULT 'Europe/Madrid' NOT NULL,
+	"default_vat" numeric(5, 2) DEFAULT 10 NOT NULL,
+	"conflict_window_minutes" integer DEFAULT 60 NOT NULL,
+	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
+	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
+	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
+	CONSTRAINT "companies__code__unique" UNIQUE("code")
+);
+--> statement-breakpoint
+ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "counters" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"last_value" integer NOT NULL,
+	CONSTRAINT "counters__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "agencies" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"notes" text,
+	"active" boolean DEFAULT true NOT NULL,
+	"commission_rate" numeric(5, 2) NOT NULL,
+	CONSTRAINT "agencies__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "agencies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "clients" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"notes" text,
+	"active" boolean DEFAULT true NOT NULL,
+	"tax_id" text,
+	"address" text,
+	CONSTRAINT "clients__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "drivers" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"default_vehicle_id" uuid,
+	"notes" text,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "drivers__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "drivers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "error_logs" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"screen" text NOT NULL,
+	"message" text NOT NULL,
+	"stack" text,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "error_logs__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "error_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "link_tokens" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"purpose" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "link_tokens__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "link_tokens__purpose__check" CHECK ("link_tokens"."purpose" in ('invitation'))
+);
+--> statement-breakpoint
+ALTER TABLE "link_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "processed_requests" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "processed_requests__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "processed_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "platform"."rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"contract_number" text NOT NULL,
+	"contracted_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"kind" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"pickup" text NOT NULL,
+	"pickup_lat" double precision,
+	"pickup_lng" double precision,
+	"dropoff" text NOT NULL,
+	"dropoff_lat" double precision,
+	"dropoff_lng" double precision,
+	"duration_minutes" integer,
+	"passengers" jsonb NOT NULL,
+	"flight_number" text,
+	"external_reference" text,
+	"luggage_count" integer,
+	"child_seat_count" integer,
+	"notes" text,
+	"office_notes" text,
+	"price" numeric(14, 4),
+	"vat_rate" numeric(5, 2) NOT NULL,
+	"payment_method" text DEFAULT 'account' NOT NULL,
+	"client_id" uuid,
+	"agency_id" uuid,
+	"driver_id" uuid,
+	"vehicle_id" uuid,
+	"start_km" integer,
+	"end_km" integer,
+	"started_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"decline_reason" text,
+	"cancel_reason" text,
+	"cancellation_fee" numeric(14, 4),
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "services__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "services__state__check" CHECK ("services"."state" in ('draft', 'assigned', 'confirmed', 'started', 'closed', 'cancelled')),
+	CONSTRAINT "services__kind__check" CHECK ("services"."kind" in ('transfer', 'vtc', 'taxi')),
+	CONSTRAINT "services__payment_method__check" CHECK ("services"."payment_method" in ('account', 'prepaid', 'cash', 'card'))
+);
+--> statement-breakpoint
+ALTER TABLE "services" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "refresh_tokens__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"role" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text,
+	"driver_id" uuid,
+	"agency_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"password_hash" text,
+	"activated_at" timestamp (3) with time zone,
+	CONSTRAINT "users__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "users__role__check" CHECK ("users"."role" in ('admin', 'dispatcher', 'driver', 'partner'))
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"plate" text NOT NULL,
+	"model" text NOT NULL,
+	"seats" integer NOT NULL,
+	"notes" text,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "vehicles__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "vehicles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agencies" ADD CONSTRAINT "agencies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drivers" ADD CONSTRAINT "drivers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drivers" ADD CONSTRAINT "drivers__default_vehicle_id__fk" FOREIGN KEY ("company_id","default_vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "processed_requests" ADD CONSTRAINT "processed_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens__session_id__fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries__entity_id_sequence_number__index" ON "audit_entries" USING btree ("company_id","entity_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "counters__name__unique" ON "counters" USING btree ("company_id","name");--> statement-breakpoint
+CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
+CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "services__contract_number__unique" ON "services" USING btree ("company_id","contract_number");--> statement-breakpoint
+CREATE INDEX "services__start_id__index" ON "services" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "services__driver_id_start__index" ON "services" USING btree ("company_id","driver_id","start");--> statement-breakpoint
+CREATE INDEX "services__vehicle_id_start__index" ON "services" USING btree ("company_id","vehicle_id","start");--> statement-breakpoint
+CREATE INDEX "services__client_id_start__set" ON "services" USING btree ("company_id","client_id","start") WHERE "services"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "services__agency_id_start__set" ON "services" USING btree ("company_id","agency_id","start") WHERE "services"."agency_id" is not null;--> statement-breakpoint
+CREATE INDEX "services__driver_id_start__open" ON "services" USING btree ("company_id","driver_id","start") WHERE "services"."state" in ('assigned', 'confirmed', 'started');--> statement-breakpoint
+CREATE INDEX "services__driver_id_vehicle_id__started" ON "services" USING btree ("company_id","driver_id","vehicle_id") WHERE "services"."state" in ('started');--> statement-breakpoint
+CREATE INDEX "services__vehicle_id_start__closed" ON "services" USING btree ("company_id","vehicle_id","start") WHERE "services"."state" in ('closed');--> statement-breakpoint
+CREATE UNIQUE INDEX "refresh_tokens__token_hash__unique" ON "refresh_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
+CREATE INDEX "refresh_tokens__session_id_is_superseded__index" ON "refresh_tokens" USING btree ("company_id","session_id","is_superseded");--> statement-breakpoint
+CREATE INDEX "sessions__user_id__index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "agencies" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "drivers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "services" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

@@ -1,0 +1,31 @@
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { Pool, type PoolClient } from "pg";
+import type { Logger } from "pino";
+
+const MAX_CONNECTION_COUNT = 10;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase;
+
+const databasesByConnection = new WeakMap<Pool | PoolClient, Database>();
+
+export function createPool(connectionString: string, logger: Logger): Pool {
+  const pool = new Pool({
+    connectionString,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An `error` event without a listener ends the process. The pool emits it for idle clients only.
+  const logConnectionError = (err: Error): void => logger.warn({ err }, "Database connection failed");
+  pool.on("error", logConnectionError);
+  pool.on("acquire", (client) => client.on("error", logConnectionError));
+  pool.on("release", (_, client) => client.off("error", logConnectionError));
+  return pool;
+}
+
+/** One Drizzle instance per connection, so that prepared queries can be cached on it. */
+export function getDatabase(connection: Pool | PoolClient): Database {
+  const database = databasesByConnection.get(connection) ?? drizzle({ client: connection, casing: "snake_case" });
+  databasesByConnection.set(connection, database);
+  return database;
+}

@@ -1,0 +1,28 @@
+import { DEFAULT_VAT_RATE } from "@traslia/shared/domain/money/vat";
+import { DEFAULT_TIME_ZONE } from "@traslia/shared/domain/time/local-time";
+import { sql } from "drizzle-orm";
+import { integer, pgPolicy, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { CURRENT_COMPANY_ID, percentage, recordVersion } from "../columns";
+
+export const companies = pgTable(
+  "companies",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    version: recordVersion(),
+    code: text().notNull().unique("companies__code__unique"),
+    name: text().notNull(),
+    taxId: text().notNull(),
+    address: text(),
+    phone: text(),
+    email: text(),
+    timeZone: text().notNull().default(DEFAULT_TIME_ZONE),
+    defaultVat: percentage().notNull().default(DEFAULT_VAT_RATE),
+    conflictWindowMinutes: integer().notNull().default(60),
+    turnaroundMinutes: integer().notNull().default(10),
+    maxDutyMinutes: integer().notNull().default(720),
+    minRestMinutes: integer().notNull().default(540),
+  },
+  () => [pgPolicy("tenant_isolation", { using: sql`id = ${CURRENT_COMPANY_ID}` })],
+);
+
+export type CompanyRow = typeof companies.$inferSelect;

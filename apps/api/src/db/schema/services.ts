@@ -1,0 +1,71 @@
+import { SERVICE_KINDS, type Service } from "@traslia/shared/contract/services";
+import { PAYMENT_METHODS } from "@traslia/shared/domain/money/amount-to-collect";
+import { OPEN_STATES, SERVICE_STATES } from "@traslia/shared/domain/services/service-states";
+import { isNotNull } from "drizzle-orm";
+import { doublePrecision, integer, jsonb, text, uuid } from "drizzle-orm/pg-core";
+import { instant, netPrice, percentage, recordVersion } from "../columns";
+import { defineTenantTable, isOneOf } from "../tenant-table";
+import { agencies, clients } from "./customers";
+import { drivers } from "./drivers";
+import { vehicles } from "./vehicles";
+
+export const services = defineTenantTable(
+  "services",
+  {
+    version: recordVersion(),
+    contractNumber: text().notNull(),
+    contractedAt: instant().notNull(),
+    state: text({ enum: SERVICE_STATES }).notNull(),
+    kind: text({ enum: SERVICE_KINDS }).notNull(),
+    start: instant().notNull(),
+    pickup: text().notNull(),
+    pickupLat: doublePrecision(),
+    pickupLng: doublePrecision(),
+    dropoff: text().notNull(),
+    dropoffLat: doublePrecision(),
+    dropoffLng: doublePrecision(),
+    durationMinutes: integer(),
+    passengers: jsonb().$type<Service["passengers"]>().notNull(),
+    flightNumber: text(),
+    externalReference: text(),
+    luggageCount: integer(),
+    childSeatCount: integer(),
+    notes: text(),
+    officeNotes: text(),
+    price: netPrice(),
+    vatRate: percentage().notNull(),
+    paymentMethod: text({ enum: PAYMENT_METHODS }).notNull().default("account"),
+    clientId: uuid(),
+    agencyId: uuid(),
+    driverId: uuid(),
+    vehicleId: uuid(),
+    startKm: integer(),
+    endKm: integer(),
+    startedAt: instant(),
+    closedAt: instant(),
+    declineReason: text(),
+    cancelReason: text(),
+    cancellationFee: netPrice(),
+    searchText: text().notNull().default(""),
+  },
+  (table, { createEnumCheck, createIndex, createPartialIndex, createReference, createUniqueIndex }) => [
+    createEnumCheck(table.state, SERVICE_STATES),
+    createEnumCheck(table.kind, SERVICE_KINDS),
+    createEnumCheck(table.paymentMethod, PAYMENT_METHODS),
+    createReference(table.clientId, clients),
+    createReference(table.agencyId, agencies),
+    createReference(table.driverId, drivers),
+    createReference(table.vehicleId, vehicles),
+    createUniqueIndex(table.contractNumber),
+    createIndex(table.start, table.id),
+    createIndex(table.driverId, table.start),
+    createIndex(table.vehicleId, table.start),
+    createPartialIndex("set", isNotNull(table.clientId), table.clientId, table.start),
+    createPartialIndex("set", isNotNull(table.agencyId), table.agencyId, table.start),
+    createPartialIndex("open", isOneOf(table.state, OPEN_STATES), table.driverId, table.start),
+    createPartialIndex("started", isOneOf(table.state, ["started"]), table.driverId, table.vehicleId),
+    createPartialIndex("closed", isOneOf(table.state, ["closed"]), table.vehicleId, table.start),
+  ],
+);
+
+export type ServiceRow = typeof services.$inferSelect;

@@ -1,0 +1,31 @@
+import { ROLES } from "@traslia/shared/domain/permissions";
+import { boolean, text, uuid } from "drizzle-orm/pg-core";
+import { instant, recordVersion } from "../columns";
+import { defineTenantTable } from "../tenant-table";
+import { agencies } from "./customers";
+import { drivers } from "./drivers";
+
+export const users = defineTenantTable(
+  "users",
+  {
+    version: recordVersion(),
+    role: text({ enum: ROLES }).notNull(),
+    name: text().notNull(),
+    email: text().notNull(),
+    phone: text(),
+    driverId: uuid(),
+    agencyId: uuid(),
+    active: boolean().notNull().default(true),
+    passwordHash: text(),
+    activatedAt: instant(),
+  },
+  (table, { createEnumCheck, createReference, createUniqueIndex }) => [
+    createEnumCheck(table.role, ROLES),
+    createReference(table.driverId, drivers),
+    createReference(table.agencyId, agencies),
+    createUniqueIndex(table.email),
+    createUniqueIndex(table.driverId),
+  ],
+);
+
+export type UserRow = typeof users.$inferSelect;

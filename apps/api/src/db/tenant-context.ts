@@ -1,0 +1,26 @@
+import type { Dependencies } from "../dependencies";
+import type { Database } from "./pool";
+import type { CompanyRow } from "./schema/companies";
+import type { UserRow } from "./schema/users";
+
+export type Actor = Pick<UserRow, "id" | "role" | "name" | "driverId" | "agencyId">;
+
+/** One open transaction, confined to one company by row-level security. */
+export type TenantContext = {
+  tx: Database;
+  companyId: string;
+  company: CompanyRow;
+  /** Null in jobs, commands and links that work without a session. */
+  actor: Actor | null;
+  /** The instant at which the transaction began, by the injected clock. */
+  now: string;
+  dependencies: Dependencies;
+};
+
+export type UserContext = TenantContext & { actor: Actor };
+
+/** A signed-in caller with no transaction open. */
+export type UserSession = {
+  dependencies: Dependencies;
+  runInTransaction: <Result>(work: (context: UserContext) => Promise<Result>) => Promise<Result>;
+};

@@ -1,0 +1,27 @@
+import { systemClock, type Clock } from "@traslia/shared/domain/time/clock";
+import type { Pool } from "pg";
+import type { Logger } from "pino";
+import type { Config } from "./config/environment";
+import { createLogger } from "./config/logger";
+import { createPool } from "./db/pool";
+import { createAccessTokenCodec, type AccessTokenCodec } from "./security/access-tokens";
+
+export type Dependencies = {
+  config: Config;
+  logger: Logger;
+  pool: Pool;
+  clock: Clock;
+  accessTokens: AccessTokenCodec;
+};
+
+/** The production implementations. Other entry points spread their own over the result. */
+export function createDependencies(config: Config): Dependencies {
+  const logger = createLogger(config.logLevel);
+  return {
+    config,
+    logger,
+    pool: createPool(config.databaseUrl, logger),
+    clock: systemClock,
+    accessTokens: createAccessTokenCodec(config.jwtSecret),
+  };
+}

@@ -1,0 +1,16 @@
+import { assertPermission, type Permission } from "@traslia/shared/domain/permissions";
+import type { Request } from "express";
+import type { Dependencies } from "../dependencies";
+import type { AccessTokenClaims } from "../security/access-tokens";
+
+/** Verifies the bearer token and its role. The tenant transaction then checks that the session is still live. */
+export function authorizeRequest(
+  { accessTokens, clock }: Dependencies,
+  request: Request,
+  permission: Permission,
+): AccessTokenClaims {
+  const [, token = ""] = /^Bearer (.+)$/i.exec(request.headers.authorization ?? "") ?? [];
+  const claims = accessTokens.verifyToken(token, clock.now());
+  assertPermission(claims.role, permission);
+  return claims;
+}

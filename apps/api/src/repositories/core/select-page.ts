@@ -1,0 +1,62 @@
+import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
+import { createValidationError, type DomainError } from "@traslia/shared/domain/errors";
+import { and, asc, desc, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { z } from "zod";
+import { getDatabaseError } from "../../db/database-errors";
+
+const DATA_EXCEPTION_CLASS = "22";
+
+type PageableQuery<Row> = {
+  where: (condition: SQL | undefined) => {
+    orderBy: (...order: SQL[]) => { limit: (limit: number) => PromiseLike<Row[]> };
+  };
+};
+
+type PageOptions = PageQuery & {
+  where: SQL | undefined;
+  /** Non-null columns that are unique together. The query must select each under its own key. */
+  sortColumns: readonly PgColumn[];
+  isDescending?: boolean;
+};
+
+function createCursorError(): DomainError {
+  return createValidationError({ field: "cursor", code: "INVALID", message: "Must be the nextCursor of this list" });
+}
+
+function decodeCursor(cursor: string, valueCount: number): (string | number)[] {
+  try {
+    const values: unknown = JSON.parse(Buffer.from(cursor, "base64url").toString());
+    return z
+      .array(z.union([z.string(), z.number()]))
+      .length(valueCount)
+      .parse(values);
+  } catch {
+    throw createCursorError();
+  }
+}
+
+/** `rows` holds up to `limit + 1` rows; the extra one shows that another page follows. */
+export function toPage<Row>(rows: Row[], limit: number, sortColumns: readonly PgColumn[]): Page<Row> {
+  const lastRow = rows[limit - 1];
+  if (rows.length <= limit || !lastRow) return { items: rows, nextCursor: null };
+  const sortValues = sortColumns.map((column) => lastRow[column.name as keyof Row]);
+  return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(sortValues)).toString("base64url") };
+}
+
+/** Keyset pagination. */
+export async function selectPage<Row>(query: PageableQuery<Row>, options: PageOptions): Promise<Page<Row>> {
+  const { where, sortColumns, isDescending, cursor, limit } = options;
+  const isAfterCursor = cursor
+    ? sql`${sortColumns} ${sql.raw(isDescending ? "<" : ">")} ${decodeCursor(cursor, sortColumns.length)}`
+    : undefined;
+  try {
+    const rows = await query
+      .where(and(where, isAfterCursor))
+      .orderBy(...sortColumns.map(isDescending ? desc : asc))
+      .limit(limit + 1);
+    return toPage(rows, limit, sortColumns);
+  } catch (error) {
+    throw cursor && getDatabaseError(error)?.code?.startsWith(DATA_EXCEPTION_CLASS) ? createCursorError() : error;
+  }
+}

@@ -1,0 +1,27 @@
+import { and, desc, getTableColumns, sql } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
+import { services } from "../db/schema/services";
+import { vehicles } from "../db/schema/vehicles";
+import { subqueryBuilder } from "../db/subquery-builder";
+import { isOneOf } from "../db/tenant-table";
+import { createRecordRepository } from "./core/record-repository";
+import { joinByReference } from "./core/tenant-filter";
+import { selectResourceStatus } from "./resource-status";
+
+const closedServices = alias(services, "closed_services");
+
+/** The `endKm` of the latest closed service of the `vehicles` row in the enclosing query. */
+export const vehicleOdometerKm = sql<number | null>`${subqueryBuilder
+  .select({ endKm: closedServices.endKm })
+  .from(closedServices)
+  .where(
+    and(joinByReference(closedServices, closedServices.vehicleId, vehicles), isOneOf(closedServices.state, ["closed"])),
+  )
+  .orderBy(desc(closedServices.start))
+  .limit(1)}`;
+
+export const vehicleRepository = createRecordRepository({
+  table: vehicles,
+  selection: { ...getTableColumns(vehicles), status: selectResourceStatus(vehicles, services.vehicleId) },
+  sortColumn: vehicles.plate,
+});

@@ -1,0 +1,23 @@
+import type { Dependencies } from "../../dependencies";
+import type { Route } from "../bind-endpoint";
+import { createAuthRoutes } from "./auth";
+import { companyRoutes } from "./company";
+import { customerRoutes } from "./customers";
+import { errorLogRoutes } from "./error-logs";
+import { fleetRoutes } from "./fleet";
+import { serviceRoutes } from "./services";
+import { systemRoutes } from "./system";
+import { userRoutes } from "./users";
+
+export function createRoutes(dependencies: Dependencies): Route[] {
+  return [
+    ...createAuthRoutes(dependencies),
+    ...companyRoutes,
+    ...customerRoutes,
+    ...errorLogRoutes,
+    ...fleetRoutes,
+    ...serviceRoutes,
+    ...systemRoutes,
+    ...userRoutes,
+  ];
+}

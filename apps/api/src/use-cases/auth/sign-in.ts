@@ -1,0 +1,29 @@
+import type { Session } from "@traslia/shared/contract/auth";
+import { DomainError } from "@traslia/shared/domain/errors";
+import { runInTenantTransaction } from "../../db/tenant-transaction";
+import type { Dependencies } from "../../dependencies";
+import { findCompanyByCode } from "../../repositories/cross-tenant";
+import { findUserByEmail } from "../../repositories/users";
+import { verifyPassword } from "../../security/passwords";
+import { issueTokens } from "./issue-tokens";
+
+type Credentials = { companyCode: string; email: string; password: string };
+
+/** The password is verified between two transactions, so that hashing holds no database connection. */
+export async function signIn(
+  dependencies: Dependencies,
+  { companyCode, email, password }: Credentials,
+): Promise<Required<Session>> {
+  const company = await findCompanyByCode(dependencies.pool, companyCode);
+  const user =
+    company &&
+    (await runInTenantTransaction(dependencies, { companyId: company.id }, (context) =>
+      findUserByEmail(context, email),
+    ));
+
+  const isPasswordValid = await verifyPassword(user?.passwordHash, password);
+  if (!user?.active || !isPasswordValid)
+    throw new DomainError("INVALID_CREDENTIALS", "companyCode, email or password is incorrect");
+
+  return runInTenantTransaction(dependencies, { companyId: user.companyId }, (context) => issueTokens(context, user));
+}

@@ -1,0 +1,18 @@
+import { randomUUID } from "node:crypto";
+import type { NewCompany } from "@traslia/shared/contract/company";
+import { runWithTenantRole } from "../../db/tenant-transaction";
+import type { Dependencies } from "../../dependencies";
+import { insertCompanyWithAdmin } from "../../repositories/companies";
+import { hashPassword } from "../../security/passwords";
+
+/** Creates a company with its first admin and returns the company's id. */
+export async function createCompany(
+  { pool, clock }: Pick<Dependencies, "pool" | "clock">,
+  { adminEmail, adminName = adminEmail.replace(/@.*/, ""), adminPassword, ...company }: NewCompany,
+): Promise<string> {
+  const id = randomUUID();
+  const passwordHash = await hashPassword(adminPassword);
+  const admin = { name: adminName, email: adminEmail, passwordHash, activatedAt: clock.now().toISOString() };
+  await runWithTenantRole(pool, id, (tx) => insertCompanyWithAdmin(tx, { ...company, id }, admin));
+  return id;
+}

@@ -1,0 +1,8 @@
+export const DEMO_COMPANY_CODE = "COSTADEMO";
+export const DEMO_PASSWORD = "traslia-demo";
+
+export const DEMO_EMAILS = {
+  admin: "admin@costa.example",
+  dispatcher: "trafico@costa.example",
+  driver: "nuria@costa.example",
+};

@@ -1,0 +1,22 @@
+import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { driverRepository } from "@traslia/api/repositories/drivers";
+import { userRepository } from "@traslia/api/repositories/users";
+import { hashPassword } from "@traslia/api/security/passwords";
+import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
+import { DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
+
+/** Each driver signs in as `<first name>@costa.example`. */
+export async function loadDemoUsers(context: TenantContext): Promise<void> {
+  const credentials = { passwordHash: await hashPassword(DEMO_PASSWORD), activatedAt: context.now };
+  await userRepository.create(context, {
+    ...credentials,
+    role: "dispatcher",
+    name: "Raúl Ortiz",
+    email: DEMO_EMAILS.dispatcher,
+  });
+
+  for (const { id: driverId, name, phone } of await driverRepository.listAll(context)) {
+    const email = `${normalizeSearchText(name).split(" ")[0]}@costa.example`;
+    await userRepository.create(context, { ...credentials, role: "driver", name, email, phone, driverId });
+  }
+}

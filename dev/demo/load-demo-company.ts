@@ -1,0 +1,56 @@
+import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { runInTenantTransaction } from "@traslia/api/db/tenant-transaction";
+import type { Dependencies } from "@traslia/api/dependencies";
+import { updateCompany } from "@traslia/api/repositories/companies";
+import { findCompanyByCode } from "@traslia/api/repositories/cross-tenant";
+import { createCompany } from "@traslia/api/use-cases/companies/create-company";
+import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { loadDemoCustomers } from "./demo-customers";
+import { loadDemoErrorLogs } from "./demo-error-logs";
+import { loadDemoFleet } from "./demo-fleet";
+import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
+import { loadDemoDay } from "./demo-services";
+import { loadDemoUsers } from "./demo-users";
+
+const COMPANY = {
+  name: "Costa Transfers S.L.",
+  taxId: "B12345674",
+  adminName: "Carmen Aguilar",
+  adminEmail: DEMO_EMAILS.admin,
+  adminPassword: DEMO_PASSWORD,
+};
+
+const COMPANY_SETTINGS = {
+  address: "Avenida del Comandante García Morato 12, 29004 Málaga",
+  phone: "+34951000100",
+  email: "reservas@costa.example",
+};
+
+async function loadDemoRecords(context: TenantContext): Promise<void> {
+  context.company = await updateCompany(context, COMPANY_SETTINGS);
+  await loadDemoFleet(context);
+  await loadDemoCustomers(context);
+  await loadDemoUsers(context);
+  await loadDemoErrorLogs(context);
+}
+
+/**
+ * Creates the demo company if it is missing and brings its services up to date, `dayRange` days either side of today.
+ * Returns the company's id.
+ */
+export async function loadDemoCompany(
+  dependencies: Dependencies,
+  { code = DEMO_COMPANY_CODE, dayRange = 21 } = {},
+): Promise<string> {
+  const company = await findCompanyByCode(dependencies.pool, code);
+  const companyId = company?.id ?? (await createCompany(dependencies, { ...COMPANY, code }));
+
+  await runInTenantTransaction(dependencies, { companyId }, async (context) => {
+    const isFirstLoad = context.company.version === 1;
+    if (isFirstLoad) await loadDemoRecords(context);
+
+    const today = getLocalDate(context.now, context.company.timeZone);
+    for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
+  });
+  return companyId;
+}

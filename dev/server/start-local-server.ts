@@ -1,0 +1,39 @@
+import { loadConfig } from "@traslia/api/config/environment";
+import { createDependencies, type Dependencies } from "@traslia/api/dependencies";
+import { startServer } from "@traslia/api/start-server";
+import { createDatabaseIfMissing } from "../database";
+import { FakeClock } from "./fake-clock";
+
+export const DEVELOPMENT_SECRETS = {
+  JWT_SECRET: "traslia-development-only-jwt-secret",
+  ENCRYPTION_KEY: "de".repeat(32),
+};
+
+export type Environment = Record<string, string | undefined>;
+
+export type LocalServer = {
+  url: string;
+  dependencies: Dependencies;
+  clock: FakeClock;
+  stop: () => Promise<void>;
+};
+
+/** Starts the stand-ins and the real API wired to them. Serves `npm run dev`, the tests and the benchmarks. */
+export async function startLocalServer(environment: Environment): Promise<LocalServer> {
+  const config = loadConfig({
+    ...DEVELOPMENT_SECRETS,
+    PUBLIC_URL: "http://localhost",
+    LOG_LEVEL: "error",
+    ...environment,
+  });
+  await createDatabaseIfMissing(config.databaseUrl);
+
+  const clock = new FakeClock();
+  const dependencies = { ...createDependencies(config), clock };
+  const server = await startServer(dependencies);
+
+  const url = `http://127.0.0.1:${server.port}`;
+  // With PORT=0, the address is known only after the server listens.
+  if (!environment.PUBLIC_URL) config.publicUrl = url;
+  return { url, dependencies, clock, stop: server.stop };
+}

@@ -1,0 +1,21 @@
+import { randomBytes } from "node:crypto";
+import { dropDatabase, getDatabaseUrl } from "../database";
+import { startLocalServer, type Environment, type LocalServer } from "../server/start-local-server";
+
+/** The real API on a free port and a new database, which `stop` drops. */
+export async function startTestServer(environment: Environment = {}): Promise<LocalServer> {
+  const databaseUrl = getDatabaseUrl(`traslia_test_${randomBytes(6).toString("hex")}`);
+  const server = await startLocalServer({
+    DATABASE_URL: databaseUrl,
+    PORT: "0",
+    RATE_LIMIT_PER_MINUTE: "1000000",
+    ...environment,
+  });
+  return {
+    ...server,
+    async stop() {
+      await server.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { IANAZone } from "luxon";
+import { z } from "zod";
+import { companyCodeField, newPasswordField } from "./auth";
+import { phoneField, spanishTaxIdField } from "./core/contact-fields";
+import { defineEndpoint } from "./core/endpoint";
+import { describeIssue } from "./core/field-errors";
+import { addressField, allowBlank, createTextField, emailField, nameField, percentageField } from "./core/fields";
+import { expectedVersionShape } from "./core/resource";
+
+const timeZoneField = createTextField(60).refine(
+  (timeZone) => /^[A-Za-z]/.test(timeZone) && IANAZone.isValidZone(timeZone),
+  describeIssue("INVALID", "Must be an IANA time zone name"),
+);
+
+const dispatchSettingsSchema = z.object({
+  conflictWindowMinutes: z.int().min(0).max(720),
+  turnaroundMinutes: z.int().min(0).max(240),
+  maxDutyMinutes: z.int().min(60).max(1440),
+  minRestMinutes: z.int().min(60).max(1440),
+});
+
+const companySchema = z.object({
+  id: z.string(),
+  version: z.number(),
+  code: z.string(),
+  name: z.string(),
+  taxId: z.string(),
+  address: z.string().nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  timeZone: z.string(),
+  defaultVat: z.number(),
+  ...dispatchSettingsSchema.shape,
+});
+
+const companyFieldsSchema = z.object({
+  name: nameField,
+  taxId: spanishTaxIdField,
+  address: allowBlank(addressField),
+  phone: allowBlank(phoneField),
+  email: allowBlank(emailField),
+  timeZone: timeZoneField,
+  defaultVat: percentageField,
+  ...dispatchSettingsSchema.shape,
+});
+
+export const newCompanySchema = z.object({
+  code: companyCodeField,
+  name: nameField,
+  taxId: spanishTaxIdField,
+  timeZone: timeZoneField.optional(),
+  adminName: nameField.optional(),
+  adminEmail: emailField,
+  adminPassword: newPasswordField,
+});
+
+export type Company = z.output<typeof companySchema>;
+export type NewCompany = z.output<typeof newCompanySchema>;
+export type DispatchSettings = z.output<typeof dispatchSettingsSchema>;
+
+export const companyEndpoints = {
+  get: defineEndpoint({
+    summary: "Read the company's data and settings",
+    method: "GET",
+    path: "/company",
+    permission: "company:read",
+    entities: ["company"],
+    response: companySchema,
+  }),
+  update: defineEndpoint({
+    summary: "Update the company's data and settings",
+    method: "PATCH",
+    path: "/company",
+    permission: "company:manage",
+    entities: ["company"],
+    body: companyFieldsSchema.partial().extend(expectedVersionShape),
+    response: companySchema,
+  }),
+};

@@ -1,0 +1,13 @@
+/** Kinds of server data. A write to one invalidates every cached query that reads it. */
+export const ENTITY_NAMES = [
+  "company",
+  "users",
+  "drivers",
+  "vehicles",
+  "agencies",
+  "clients",
+  "services",
+  "errorLogs",
+] as const;
+
+export type EntityName = (typeof ENTITY_NAMES)[number];

@@ -1,0 +1,122 @@
+import { z } from "zod";
+import { SERVICE_STATES } from "../domain/services/service-states";
+import { auditEntrySchema } from "./audit-entries";
+import { defineEndpoint } from "./core/endpoint";
+import {
+  allowBlank,
+  booleanQueryField,
+  createOptionalTextField,
+  dateField,
+  idField,
+  netPriceField,
+  reasonField,
+} from "./core/fields";
+import { createPageSchema, pageQuerySchema } from "./core/page";
+import { expectedVersionShape, idParamsSchema, requestIdShape } from "./core/resource";
+import { driverActionSchema } from "./driver-actions";
+import {
+  driverServiceSchema,
+  newServiceSchema,
+  serviceDetailSchema,
+  serviceFieldsSchema,
+  serviceSchema,
+} from "./services";
+
+const serviceQuerySchema = pageQuerySchema.extend({
+  from: dateField.optional(),
+  to: dateField.optional(),
+  /** Also returns services from before `from` that are still assigned, confirmed or started. */
+  includeOpen: booleanQueryField.optional(),
+  state: z.enum(SERVICE_STATES).optional(),
+  driverId: idField.optional(),
+  vehicleId: idField.optional(),
+  search: createOptionalTextField(100).optional(),
+});
+
+const serviceChangesSchema = serviceFieldsSchema.partial().extend({
+  ...expectedVersionShape,
+  /** Required to change the driver or vehicle of a started service. */
+  reason: allowBlank(reasonField).optional(),
+});
+
+const cancellationSchema = z.object({
+  ...requestIdShape,
+  reason: reasonField,
+  cancellationFee: netPriceField.nullish(),
+});
+
+export type ServiceQuery = z.output<typeof serviceQuerySchema>;
+export type ServiceChanges = z.output<typeof serviceChangesSchema>;
+export type Cancellation = z.output<typeof cancellationSchema>;
+
+export const serviceEndpoints = {
+  list: defineEndpoint({
+    summary: "List services in order of start; a driver gets only their own",
+    method: "GET",
+    path: "/services",
+    permission: "services:read",
+    entities: ["services"],
+    query: serviceQuerySchema,
+    response: createPageSchema(serviceSchema),
+    responseByRole: { driver: createPageSchema(driverServiceSchema) },
+  }),
+  get: defineEndpoint({
+    summary: "Read a service",
+    method: "GET",
+    path: "/services/:id",
+    permission: "services:read",
+    entities: ["services"],
+    params: idParamsSchema,
+    response: serviceDetailSchema,
+    responseByRole: { driver: driverServiceSchema },
+  }),
+  create: defineEndpoint({
+    summary: "Create a service",
+    method: "POST",
+    path: "/services",
+    permission: "services:manage",
+    entities: ["services"],
+    body: newServiceSchema,
+    response: serviceDetailSchema,
+  }),
+  update: defineEndpoint({
+    summary: "Edit or assign a service",
+    method: "PATCH",
+    path: "/services/:id",
+    permission: "services:manage",
+    entities: ["services"],
+    params: idParamsSchema,
+    body: serviceChangesSchema,
+    response: serviceDetailSchema,
+  }),
+  cancel: defineEndpoint({
+    summary: "Cancel a service",
+    method: "POST",
+    path: "/services/:id/cancel",
+    permission: "services:manage",
+    entities: ["services"],
+    params: idParamsSchema,
+    body: cancellationSchema,
+    response: serviceDetailSchema,
+  }),
+  listHistory: defineEndpoint({
+    summary: "List a service's changes, newest first",
+    method: "GET",
+    path: "/services/:id/history",
+    permission: "services:manage",
+    entities: ["services"],
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(auditEntrySchema),
+  }),
+  performAction: defineEndpoint({
+    summary: "Record an action of the assigned driver",
+    method: "POST",
+    path: "/services/:id/actions",
+    permission: "services:drive",
+    entities: ["services"],
+    params: idParamsSchema,
+    body: driverActionSchema,
+    response: driverServiceSchema,
+  }),
+};

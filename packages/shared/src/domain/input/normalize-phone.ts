@@ -1,0 +1,14 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+
+/**
+ * E.164 for an international or valid Spanish number. Any other plausible number, such as a foreign one without
+ * its country prefix, keeps its digits, because a guessed prefix would dial someone else. Null if it is no number.
+ */
+export function normalizePhone(text: string): string | null {
+  const compactText = text.replace(/[\s()./\u200e\u202a-\u202e-]/g, "");
+  if (!/^\+?\d{6,17}$/.test(compactText)) return null;
+
+  const phoneNumber = parsePhoneNumberFromString(compactText, "ES");
+  const hasCountryPrefix = /^(\+|00)/.test(compactText);
+  return phoneNumber && (hasCountryPrefix || phoneNumber.isValid()) ? phoneNumber.number : compactText;
+}

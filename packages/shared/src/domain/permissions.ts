@@ -1,0 +1,31 @@
+import { DomainError } from "./errors";
+
+export const ROLES = ["admin", "dispatcher", "driver", "partner"] as const;
+export type Role = (typeof ROLES)[number];
+
+const OFFICE_ROLES = ["admin", "dispatcher"] as const;
+
+const ROLES_BY_PERMISSION = {
+  "account:use": ROLES,
+  "company:read": OFFICE_ROLES,
+  "company:manage": ["admin"],
+  "users:manage": ["admin"],
+  "errorLogs:read": ["admin"],
+  "fleet:manage": OFFICE_ROLES,
+  "customers:manage": OFFICE_ROLES,
+  "services:read": [...OFFICE_ROLES, "driver"],
+  "services:manage": OFFICE_ROLES,
+  "services:drive": ["driver"],
+} as const satisfies Record<string, readonly Role[]>;
+
+export type Permission = keyof typeof ROLES_BY_PERMISSION;
+
+export function hasPermission(role: Role, permission: Permission): boolean {
+  const allowedRoles: readonly Role[] = ROLES_BY_PERMISSION[permission];
+  return allowedRoles.includes(role);
+}
+
+export function assertPermission(role: Role, permission: Permission): void {
+  if (!hasPermission(role, permission))
+    throw new DomainError("FORBIDDEN", `Role ${role} lacks permission ${permission}`);
+}

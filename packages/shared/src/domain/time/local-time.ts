@@ -1,0 +1,58 @@
+import { DateTime } from "luxon";
+
+export const DEFAULT_TIME_ZONE = "Europe/Madrid";
+
+export function toZonedDateTime(instant: string | Date, timeZone: string): DateTime {
+  return DateTime.fromJSDate(new Date(instant), { zone: timeZone });
+}
+
+/** Calendar date (`YYYY-MM-DD`) of `instant` in `timeZone`. */
+export function getLocalDate(instant: string | Date, timeZone: string): string {
+  return toZonedDateTime(instant, timeZone).toISODate()!;
+}
+
+/** Wall-clock time (`HH:mm`) of `instant` in `timeZone`. */
+export function getLocalTime(instant: string | Date, timeZone: string): string {
+  const { hour, minute } = toZonedDateTime(instant, timeZone);
+  return formatClockTime(hour, minute);
+}
+
+export function formatClockTime(hour: number, minute: number): string {
+  return `${String(hour).padStart(2, "0")}:${String(minute).padStart(2, "0")}`;
+}
+
+export function toCalendarDate(date: string): DateTime {
+  return DateTime.fromISO(date, { zone: "utc" });
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return toCalendarDate(date).plus({ days: dayCount }).toISODate()!;
+}
+
+/** Monday to Sunday of the week that contains `date`. */
+export function getWeekDates(date: string): string[] {
+  const mondayOffset = 1 - toCalendarDate(date).weekday;
+  return Array.from({ length: 7 }, (_, index) => addDays(date, mondayOffset + index));
+}
+
+export function getStartOfDay(date: string, timeZone: string): string {
+  return DateTime.fromISO(date, { zone: timeZone }).toJSDate().toISOString();
+}
+
+/** Exclusive upper bound of `date`: the first instant of the next day. */
+export function getEndOfDay(date: string, timeZone: string): string {
+  return getStartOfDay(addDays(date, 1), timeZone);
+}
+
+/**
+ * The instants, in ascending order, at which clocks in `timeZone` show `date` and `time`:
+ * none in the spring gap, two in the autumn overlap, otherwise one.
+ */
+export function resolveLocalTime(date: string, time: string, timeZone: string): string[] {
+  const dateTime = DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
+  if (!dateTime.isValid || formatClockTime(dateTime.hour, dateTime.minute) !== time) return [];
+  return dateTime
+    .getPossibleOffsets()
+    .map((candidate) => candidate.toJSDate().toISOString())
+    .sort();
+}

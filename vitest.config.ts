@@ -1,0 +1,14 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    include: ["{packages/shared,apps/api,dev,scripts}/**/*.test.ts"],
+    // Test files share no state, so a worker loads the modules once.
+    isolate: false,
+    maxWorkers: 2,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Differs from every company's time zone, so that use of the process's zone fails a test.
+    env: { TZ: "America/Los_Angeles" },
+  },
+});
