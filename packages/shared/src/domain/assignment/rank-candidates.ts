@@ -1,4 +1,6 @@
 import type { AssignmentIssue } from "../../contract/assignment-issues";
+import type { Driver } from "../../contract/drivers";
+import type { Vehicle } from "../../contract/vehicles";
 import { HOUR_MS } from "../time/clock";
 import { checkAssignment, isBlockingIssue, type AssignedService, type AssignmentContext } from "./check-assignment";
 import type { ScheduleEntry } from "./schedule";
@@ -77,10 +79,13 @@ function compareCandidates(left: Candidate, right: Candidate): number {
   );
 }
 
+export function listResources(type: ResourceType, context: AssignmentContext): (Driver | Vehicle)[] {
+  return [...(type === "driver" ? context.driversById : context.vehiclesById).values()];
+}
+
 /** Active drivers or vehicles, best first: no block, fewest warnings, nearest, then least loaded. */
 export function rankCandidates(service: AssignedService, type: ResourceType, context: AssignmentContext): Candidate[] {
-  const resources = [...(type === "driver" ? context.driversById : context.vehiclesById).values()];
-  return resources
+  return listResources(type, context)
     .filter((resource) => resource.active)
     .map(({ id }) => evaluateCandidate(service, { type, id }, context))
     .sort(compareCandidates);

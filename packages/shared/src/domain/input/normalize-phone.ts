@@ -12,3 +12,7 @@ export function normalizePhone(text: string): string | null {
   const hasCountryPrefix = /^(\+|00)/.test(compactText);
   return phoneNumber && (hasCountryPrefix || phoneNumber.isValid()) ? phoneNumber.number : compactText;
 }
+
+export function formatPhone(phone: string | null): string {
+  return phone ? (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone) : "";
+}

@@ -1,5 +1,5 @@
 import { DateTime } from "luxon";
-import { formatClockTime } from "../time/local-time";
+import { formatClockTime, resolveLocalTime } from "../time/local-time";
 import { normalizeSearchText } from "./normalize-text";
 import { InvalidInput, type ParseResult } from "./parse-result";
 
@@ -41,4 +41,16 @@ export function parseTime(text: string): ParseResult<string> {
   const minute = Number(minuteText);
   if (!(hour <= (meridiem ? 12 : 23) && minute <= 59)) return new InvalidInput("INVALID_TIME");
   return formatClockTime(meridiem ? (hour % 12) + (meridiem.toLowerCase() === "p" ? 12 : 0) : hour, minute);
+}
+
+/** Reads a date and a wall-clock time in `timeZone` as an instant. A time that occurs twice reports both instants. */
+export function parseLocalDateTime(dateText: string, timeText: string, timeZone: string): ParseResult<string> {
+  const date = parseDate(dateText);
+  if (date instanceof InvalidInput) return date;
+  const time = parseTime(timeText);
+  if (time instanceof InvalidInput) return time;
+
+  const [firstInstant, secondInstant] = resolveLocalTime(date, time, timeZone);
+  if (!firstInstant) return new InvalidInput("NONEXISTENT_TIME");
+  return secondInstant ? new InvalidInput("AMBIGUOUS_TIME", { firstInstant, secondInstant }) : firstInstant;
 }

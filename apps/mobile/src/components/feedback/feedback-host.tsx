@@ -1,0 +1,81 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { useFeedbackStore } from "@/store/feedback-store";
+import { radii } from "@/theme/tokens";
+import { Button, Dialog, Text } from "../ui";
+import { FailureMessage } from "./failure-message";
+
+const TOAST_DURATION_MS = 3000;
+const ACTION_TOAST_DURATION_MS = 8000;
+
+function dismissToast(): void {
+  useFeedbackStore.setState({ toast: null });
+}
+
+function dismissFailure(): void {
+  useFeedbackStore.setState({ failure: null });
+}
+
+/** Renders the toast, confirmation and failure that the feedback store holds. */
+export function FeedbackHost(): ReactNode {
+  const { t } = useTranslation();
+  const { toast, confirmation, failure } = useFeedbackStore();
+  return (
+    <>
+      {toast && (
+        <Snackbar
+          key={toast.sequenceNumber}
+          visible
+          action={toast.action}
+          duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
+          onDismiss={dismissToast}
+          wrapperStyle={styles.toastWrapper}
+          style={styles.toast}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+      {confirmation && (
+        <Dialog
+          title={confirmation.title}
+          onDismiss={() => confirmation.resolve(false)}
+          actions={
+            <>
+              <Button
+                label={confirmation.cancelLabel ?? t("common.cancel")}
+                onPress={() => confirmation.resolve(false)}
+              />
+              <Button
+                variant={confirmation.isDestructive ? "danger" : "primary"}
+                label={confirmation.confirmLabel}
+                onPress={() => confirmation.resolve(true)}
+              />
+            </>
+          }
+        >
+          <Text>{confirmation.message}</Text>
+        </Dialog>
+      )}
+      {failure && (
+        <Dialog title={t("common.actionFailed")} onDismiss={dismissFailure}>
+          <FailureMessage
+            error={failure.error}
+            screenName={failure.screenName}
+            onRetry={() => {
+              dismissFailure();
+              failure.retry();
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clears the bottom bar and a form's footer.
+  toastWrapper: { bottom: 72, alignSelf: "center", maxWidth: 520 },
+  toast: { borderRadius: radii.md },
+});

@@ -1,0 +1,2 @@
+export { FailureMessage } from "./failure-message";
+export { QueryBoundary } from "./query-boundary";

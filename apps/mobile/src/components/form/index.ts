@@ -1,0 +1,17 @@
+export { CheckboxField } from "./checkbox-field";
+export { DateField } from "./date-field";
+export { DateTimeField } from "./date-time-field";
+export { FieldRow } from "./field-row";
+export { FormDialog } from "./form-dialog";
+export { FormScreen } from "./form-screen";
+export { NumberField } from "./number-field";
+export { PasswordField } from "./password-field";
+export { PickerButton } from "./picker-button";
+export { PriceField } from "./price-field";
+export { Select } from "./select";
+export { SelectField } from "./select-field";
+export { SubmitContext } from "./submit-context";
+export { SubmitSection } from "./submit-section";
+export { TextField } from "./text-field";
+export { useApiForm, type ApiForm, type FormSubmission } from "./use-api-form";
+export { useRecordForm } from "./use-record-form";

@@ -1,0 +1,30 @@
+import type { Endpoint } from "@traslia/shared/contract/core/endpoint";
+import type { ComponentType, ReactNode } from "react";
+import type { z } from "zod";
+import { useApiQuery } from "@/services/api/queries";
+import { useScreenFrame } from "@/theme/screen-frame";
+import { QueryBoundary } from "../feedback";
+import { Screen } from "../ui";
+
+/** The `id` in the URL of an editor that creates a record. */
+export const NEW_RECORD_ID = "new";
+
+/** An editor screen that loads the record named by its `id` parameter. `record` is undefined for `NEW_RECORD_ID`. */
+export function createRecordScreen<Item, Props extends { record: Item | undefined }>(
+  endpoint: Endpoint & { response: z.ZodType<Item> },
+  Editor: ComponentType<Props>,
+): ComponentType<Omit<Props, "record"> & { id: string }> {
+  return function RecordScreen({ id, ...params }): ReactNode {
+    const { title } = useScreenFrame();
+    const isNew = id === NEW_RECORD_ID;
+    const query = useApiQuery<Endpoint>(endpoint, { params: { id } }, { enabled: !isNew });
+
+    if (isNew || query.data !== undefined)
+      return <Editor key={id} {...({ ...params, record: query.data } as unknown as Props)} />;
+    return (
+      <Screen title={title}>
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  };
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { colors, radii, sizes, spacing, tones } from "@/theme/tokens";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+const VARIANTS = {
+  primary: { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary },
+  secondary: { color: colors.primary, backgroundColor: colors.card, borderColor: colors.borderStrong },
+  danger: { color: tones.error.text, backgroundColor: tones.error.fill, borderColor: tones.error.border },
+  plain: { color: colors.primary, backgroundColor: "transparent", borderColor: "transparent" },
+};
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  /** Shows only `icon`; `label` remains the accessible name. */
+  isIconOnly?: boolean;
+  /** For the one dominant action of a driver's card. */
+  isLarge?: boolean;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = "secondary",
+  icon,
+  isIconOnly,
+  isLarge,
+  isLoading,
+  isDisabled,
+  style,
+}: Props): ReactNode {
+  const { color, ...surface } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, surface, !isIconOnly && styles.labelled, isLarge && styles.large, style]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size={18} color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      {!isIconOnly && (
+        <Text variant={isLarge ? "heading" : "strong"} color={color} style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    minWidth: sizes.control,
+    maxWidth: "100%",
+    minHeight: sizes.control,
+    borderWidth: 1,
+    borderRadius: radii.md,
+  },
+  labelled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  large: { minHeight: 56 },
+  label: { flexShrink: 1, textAlign: "center" },
+});

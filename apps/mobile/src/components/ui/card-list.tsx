@@ -1,0 +1,32 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+
+type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
+  ref?: Ref<FlashListRef<Item>>;
+  items: readonly Item[];
+  renderCard: (item: Item) => ReactNode;
+};
+
+/** A virtualised column of cards. */
+export function CardList<Item extends { id: string }>({ items, renderCard, ...props }: Props<Item>): ReactNode {
+  return (
+    <View style={styles.list}>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list extends into the screen's padding, so that it does not clip the cards' shadows.
+  list: { flex: 1, marginHorizontal: -spacing.lg },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,0 +1,24 @@
+import type { ComponentProps, ReactNode } from "react";
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+type Props = Omit<ComponentProps<typeof Pressable>, "style"> & { style?: StyleProp<ViewStyle> };
+
+/** A button without a look of its own, which dims while hovered, pressed or disabled. */
+export function Touchable({ style, ...props }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={(state) => [
+        style,
+        "hovered" in state && state.hovered === true && styles.hovered,
+        (state.pressed || props.disabled === true) && styles.dimmed,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { filter: "brightness(0.97)" },
+  dimmed: { opacity: 0.6 },
+});

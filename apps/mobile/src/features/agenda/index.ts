@@ -1,0 +1,1 @@
+export { agendaScreens } from "./screen-definitions";

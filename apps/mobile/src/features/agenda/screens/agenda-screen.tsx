@@ -1,0 +1,48 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Row, Screen } from "@/components/ui";
+import { NewServiceButton } from "@/features/services";
+import { useToday } from "@/hooks/use-now";
+import { useScreenFrame } from "@/theme/screen-frame";
+import { agendaParamsSchema, type AgendaParams } from "../agenda-params";
+import { DayAgenda } from "../components/day-agenda";
+import { PeriodControls } from "../components/period-controls";
+import { WeekAgenda } from "../components/week-agenda";
+import { WeekStrip } from "../components/week-strip";
+
+export function AgendaScreen(params: AgendaParams): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isWide } = useScreenFrame();
+  const today = useToday();
+  const { date = today, ...options } = agendaParamsSchema.parse(params);
+  const selection = { ...options, date };
+
+  const updateSelection = (changes: AgendaParams): void => navigation.dispatch(CommonActions.setParams(changes));
+  const periodControls = <PeriodControls selection={selection} onChange={updateSelection} />;
+
+  return (
+    <Screen
+      hasOwnScroll
+      title={t("agenda.title")}
+      actions={
+        <>
+          {date !== today && <Button label={t("common.today")} onPress={() => updateSelection({ date: undefined })} />}
+          {isWide && periodControls}
+          <NewServiceButton date={date} />
+        </>
+      }
+    >
+      {!isWide && <Row isWrapping>{periodControls}</Row>}
+      {selection.range === "day" ? (
+        <>
+          {!isWide && <WeekStrip date={date} onSelect={(selectedDate) => updateSelection({ date: selectedDate })} />}
+          <DayAgenda selection={selection} onChange={updateSelection} />
+        </>
+      ) : (
+        <WeekAgenda date={date} onSelectDay={(selectedDate) => updateSelection({ date: selectedDate, range: "day" })} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { checkAssignment, type AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { describeResource, DragItemView } from "@/features/assignment";
+import { colors } from "@/theme/tokens";
+import { ServiceBlock } from "../components/service-block";
+import type { TimelineRow } from "./timeline-layout";
+
+type Props = { row: TimelineRow; context: AssignmentContext; isVisible: (left: number, width: number) => boolean };
+
+export function TimelineTrack({ row: { resource, top, height, blocks }, context, isVisible }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <DragItemView isTarget item={{ resource }} style={[styles.track, { top, height }]}>
+      <View role="group" aria-label={describeResource(resource, context)} style={StyleSheet.absoluteFill}>
+        {blocks
+          .filter(({ left, width }) => isVisible(left, width))
+          .map(({ service, ...position }) => {
+            const [issue] = checkAssignment(service, context);
+            return (
+              <DragItemView key={service.id} isSource isTarget item={{ service }} style={[styles.block, position]}>
+                <ServiceBlock service={service} warningLabel={issue && t(`assignment.issueLabels.${issue.code}`)} />
+              </DragItemView>
+            );
+          })}
+      </View>
+    </DragItemView>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { position: "absolute", left: 0, right: 0, borderBottomWidth: 1, borderColor: colors.border },
+  block: { position: "absolute", paddingRight: 2 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { LanguageControl } from "@/components/language-control";
+import { Card, Column, Text, Wordmark } from "@/components/ui";
+import { colors, spacing } from "@/theme/tokens";
+
+type Props = { title: string; children: ReactNode };
+
+export function AuthLayout({ title, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SafeAreaView style={styles.page}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Column gap="xs">
+            <Wordmark />
+            <Text color={colors.muted}>{t("auth.tagline")}</Text>
+          </Column>
+          <Card title={title}>{children}</Card>
+          <LanguageControl />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: {
+    flexGrow: 1,
+    alignSelf: "center",
+    justifyContent: "center",
+    gap: spacing.xl,
+    width: "100%",
+    maxWidth: 440,
+    padding: spacing.xl,
+  },
+});

@@ -1,0 +1,48 @@
+import { authEndpoints } from "@traslia/shared/contract/auth";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PasswordField, SubmitContext, SubmitSection, TextField, useApiForm } from "@/components/form";
+import { Button } from "@/components/ui";
+import { callApi } from "@/services/api/call-api";
+import { signIn } from "@/services/session/sign-in";
+import { useSessionStore } from "@/store/session-store";
+import { AuthLayout } from "./auth-layout";
+
+type Props = { tenant: { code: string; name: string } };
+
+export function CredentialsForm({ tenant }: Props): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm({
+    schema: authEndpoints.login.body,
+    defaultValues: { companyCode: tenant.code },
+    onSubmit: (credentials) =>
+      signIn((transport) => callApi(authEndpoints.login, { body: { ...credentials, ...transport } })),
+  });
+
+  return (
+    <AuthLayout title={tenant.name}>
+      <SubmitContext value={form.submit}>
+        <TextField
+          control={form.control}
+          name="email"
+          kind="email"
+          autoComplete="username"
+          autoFocus
+          label={t("fields.email")}
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          autoComplete="current-password"
+          label={t("auth.password")}
+        />
+      </SubmitContext>
+      <SubmitSection form={form} submitLabel={t("auth.signIn")} />
+      <Button
+        variant="plain"
+        label={t("auth.changeCompany")}
+        onPress={() => useSessionStore.setState({ tenant: null })}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,1 @@
+export { linkScreens, signInScreens } from "./screen-definitions";

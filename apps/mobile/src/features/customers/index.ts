@@ -1,0 +1,2 @@
+export { useAgencies, useClients } from "./hooks/use-customers";
+export { customerScreens } from "./screen-definitions";

@@ -1,0 +1,37 @@
+import type { Agency } from "@traslia/shared/contract/agencies";
+import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RecordListScreen } from "@/components/records";
+import { StatusBadge } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import { useAgencies } from "../hooks/use-customers";
+
+export function AgenciesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const openScreen = useOpenScreen();
+  const formatRate = (agency: Agency): string => `${formatNumber(agency.commissionRate)} %`;
+
+  return (
+    <RecordListScreen
+      query={useAgencies()}
+      icon="business-outline"
+      texts={t("customers.agencies", { returnObjects: true })}
+      onOpen={(id) => openScreen("Agency", { id })}
+      getSearchValues={({ name, email, phone }) => [name, email, phone]}
+      getCardContent={(agency) => ({
+        title: agency.name,
+        subtitle: agency.email,
+        accessory: <StatusBadge tone="neutral" label={formatRate(agency)} />,
+      })}
+      columns={[
+        { title: t("fields.name"), flex: 2, renderCell: ({ name }) => name },
+        { title: t("fields.email"), flex: 2, renderCell: ({ email }) => email },
+        { title: t("fields.phone"), renderCell: ({ phone }) => formatPhone(phone) },
+        { title: t("customers.commissionRate"), isNumeric: true, renderCell: formatRate },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryBoundary } from "@/components/feedback";
+import { FieldRow } from "@/components/form";
+import { MetricCard, Row, Screen } from "@/components/ui";
+import { useDayPlan } from "@/features/assignment";
+import { NewServiceButton } from "@/features/services";
+import { useToday } from "@/hooks/use-now";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import { capitalizeText } from "@/services/i18n/create-formatter";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import { useScreenFrame } from "@/theme/screen-frame";
+import { ResourceStatusCard } from "../components/resource-status-card";
+import { SetupChecklist } from "../components/setup-checklist";
+
+const COUNTED_STATES = ["draft", "assigned", "started", "closed"] as const;
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { isWide } = useScreenFrame();
+  const openScreen = useOpenScreen();
+  const today = useToday();
+
+  return (
+    <Screen
+      title={t("dashboard.title")}
+      subtitle={capitalizeText(formatDate(today, "long"))}
+      actions={isWide && <NewServiceButton />}
+    >
+      <QueryBoundary query={useDayPlan(today)}>
+        {(plan) => (
+          <>
+            <SetupChecklist plan={plan} />
+            <Row isWrapping gap={isWide ? "md" : "sm"}>
+              {COUNTED_STATES.filter((state) => isWide || state !== "assigned").map((state) => (
+                <MetricCard
+                  key={state}
+                  label={t(`dashboard.counts.${state}`)}
+                  value={String(plan.services.filter((service) => service.state === state).length)}
+                  onPress={() => openScreen("Agenda", { filter: state })}
+                />
+              ))}
+            </Row>
+            <FieldRow minFieldWidth={340}>
+              <ResourceStatusCard type="driver" plan={plan} />
+              <ResourceStatusCard type="vehicle" plan={plan} />
+            </FieldRow>
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

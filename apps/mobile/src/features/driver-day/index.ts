@@ -1,0 +1,1 @@
+export { driverDayScreens } from "./screen-definitions";

@@ -1,0 +1,1 @@
+export { errorLogScreens } from "./screen-definitions";

@@ -1,0 +1,33 @@
+import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { RecordListScreen } from "@/components/records";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import { ResourceStatusBadge } from "../components/resource-status-badge";
+import { describeVehicle } from "../describe-vehicle";
+import { useVehicles } from "../hooks/use-fleet";
+
+export function VehiclesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  return (
+    <RecordListScreen
+      query={useVehicles()}
+      icon="car-outline"
+      texts={t("fleet.vehicles", { returnObjects: true })}
+      onOpen={(id) => openScreen("Vehicle", { id })}
+      getSearchValues={({ plate, model }) => [plate, model]}
+      getCardContent={(vehicle) => ({
+        title: formatPlate(vehicle.plate),
+        subtitle: describeVehicle(vehicle).description,
+        accessory: <ResourceStatusBadge resource={vehicle} />,
+      })}
+      columns={[
+        { title: t("fleet.plate"), renderCell: ({ plate }) => formatPlate(plate) },
+        { title: t("fleet.model"), flex: 2, renderCell: ({ model }) => model },
+        { title: t("fleet.seats"), renderCell: ({ seats }) => String(seats) },
+        { title: t("fields.status"), renderCell: (vehicle) => <ResourceStatusBadge resource={vehicle} /> },
+      ]}
+    />
+  );
+}

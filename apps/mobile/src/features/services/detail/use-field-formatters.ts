@@ -1,0 +1,63 @@
+import type { Service } from "@traslia/shared/contract/services";
+import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
+import { useTranslation } from "react-i18next";
+import { joinParts } from "@/components/ui";
+import { useAgencies, useClients } from "@/features/customers";
+import { useDrivers, useVehicles } from "@/features/fleet";
+import type { es } from "@/locales/es";
+import { useFormatter } from "@/services/i18n/use-formatter";
+
+export type DisplayedField = keyof (typeof es)["services"]["fields"];
+
+type FieldFormatters = { [Field in DisplayedField]: (value: NonNullable<Service[Field]>) => string | undefined };
+
+type FieldDisplay = {
+  isDisplayedField: (field: string) => field is DisplayedField;
+  formatField: (field: DisplayedField, value: unknown) => string | undefined;
+};
+
+function createNameLookup(records: { id: string; name: string }[] | undefined): (id: string) => string | undefined {
+  return (id) => records?.find((record) => record.id === id)?.name;
+}
+
+/** Shows a service's stored values in the user's words, for its detail and its history. */
+export function useFieldFormatters(): FieldDisplay {
+  const { t } = useTranslation();
+  const { formatAmount, formatDateTime, formatNumber } = useFormatter();
+  const { data: vehicles } = useVehicles();
+  const formatKm = (km: number): string => `${formatNumber(km)} km`;
+
+  const formatters: FieldFormatters = {
+    state: (state) => t(`services.states.${state}`),
+    kind: (kind) => t(`services.kinds.${kind}`),
+    start: formatDateTime,
+    pickup: String,
+    dropoff: String,
+    durationMinutes: (minutes) => `${minutes} min`,
+    passengers: (passengers) =>
+      passengers.map(({ name, phone, count }) => joinParts(name, phone, `${count} pax`)).join("; "),
+    flightNumber: String,
+    externalReference: String,
+    luggageCount: String,
+    childSeatCount: String,
+    notes: String,
+    officeNotes: String,
+    price: formatAmount,
+    vatRate: (rate) => `${formatNumber(rate)} %`,
+    paymentMethod: (method) => t(`services.paymentMethods.${method}`),
+    cancellationFee: formatAmount,
+    contractedAt: formatDateTime,
+    clientId: createNameLookup(useClients().data),
+    agencyId: createNameLookup(useAgencies().data),
+    driverId: createNameLookup(useDrivers().data),
+    vehicleId: (id) => formatPlate(vehicles?.find((vehicle) => vehicle.id === id)?.plate ?? ""),
+    startKm: formatKm,
+    endKm: formatKm,
+  };
+
+  return {
+    isDisplayedField: (field): field is DisplayedField => field in formatters,
+    formatField: (field, value) =>
+      value === null || value === undefined ? undefined : formatters[field](value as never),
+  };
+}

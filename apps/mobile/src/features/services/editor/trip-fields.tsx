@@ -1,0 +1,31 @@
+import { SERVICE_KINDS } from "@traslia/shared/contract/services";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DateTimeField, FieldRow, NumberField, SelectField, TextField } from "@/components/form";
+import { Card } from "@/components/ui";
+import type { SectionProps } from "./service-form";
+
+type Props = SectionProps & { defaultDate: string };
+
+export function TripFields({ form: { control }, defaultDate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const kindOptions = SERVICE_KINDS.map((value) => ({ value, label: t(`services.kinds.${value}`) }));
+  return (
+    <Card title={t("services.trip")} icon="navigate-outline">
+      <SelectField isSegmented control={control} name="kind" label={t("services.fields.kind")} options={kindOptions} />
+      <DateTimeField
+        control={control}
+        name="start"
+        label={t("fields.date")}
+        timeLabel={t("fields.time")}
+        defaultDate={defaultDate}
+      />
+      <TextField control={control} name="pickup" label={t("services.fields.pickup")} />
+      <TextField control={control} name="dropoff" label={t("services.fields.dropoff")} />
+      <FieldRow>
+        <TextField control={control} name="flightNumber" kind="code" label={t("services.fields.flightNumber")} />
+        <NumberField control={control} name="durationMinutes" unit="min" label={t("services.fields.durationMinutes")} />
+      </FieldRow>
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { NewServiceButton } from "./components/new-service-button";
+export { serviceScreens } from "./screen-definitions";

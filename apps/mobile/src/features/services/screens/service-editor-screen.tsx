@@ -1,0 +1,59 @@
+import { dateField } from "@traslia/shared/contract/core/fields";
+import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
+import type { ServiceDetail } from "@traslia/shared/contract/services";
+import { isFinishedState } from "@traslia/shared/domain/services/service-states";
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormScreen, useRecordForm } from "@/components/form";
+import { createRecordScreen, useCloseAfterSave } from "@/components/records";
+import { Notice } from "@/components/ui";
+import { useToday } from "@/hooks/use-now";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import { ServiceActions } from "../detail/service-actions";
+import { AssignmentFields } from "../editor/assignment-fields";
+import { BookingFields } from "../editor/booking-fields";
+import { PassengerFields } from "../editor/passenger-fields";
+import { PriceFields } from "../editor/price-fields";
+import { NEW_SERVICE_VALUES, serviceFormSchema } from "../editor/service-form";
+import { TripFields } from "../editor/trip-fields";
+
+type Props = { record: ServiceDetail | undefined; date?: string };
+
+function ServiceEditor({ record, date }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useFormatter();
+  const defaultDate = dateField.catch(useToday()).parse(date);
+  const openScreen = useOpenScreen();
+  const closeAfterSave = useCloseAfterSave();
+  const form = useRecordForm({
+    endpoints: serviceEndpoints,
+    schema: serviceFormSchema,
+    record,
+    defaultValues: NEW_SERVICE_VALUES,
+    onSuccess: ({ start }) =>
+      record ? closeAfterSave() : openScreen("Agenda", { date: getLocalDate(start, timeZone) }),
+  });
+  const sectionProps = { form, service: record };
+  const isFinished = record !== undefined && isFinishedState(record.state);
+
+  return (
+    <FormScreen form={form} title={t(record ? "services.edit" : "services.new")} subtitle={record?.contractNumber}>
+      {isFinished ? (
+        <Notice tone="neutral" message={t("errors.SERVICE_FINISHED")} />
+      ) : (
+        <>
+          <TripFields {...sectionProps} defaultDate={defaultDate} />
+          <PassengerFields {...sectionProps} />
+        </>
+      )}
+      <BookingFields {...sectionProps} />
+      <PriceFields {...sectionProps} />
+      {!isFinished && <AssignmentFields {...sectionProps} defaultDate={defaultDate} />}
+      {record && <ServiceActions service={record} />}
+    </FormScreen>
+  );
+}
+
+export const ServiceEditorScreen = createRecordScreen(serviceEndpoints.get, ServiceEditor);

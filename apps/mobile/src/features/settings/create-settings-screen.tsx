@@ -1,0 +1,54 @@
+import { companyEndpoints, type Company } from "@traslia/shared/contract/company";
+import type { EndpointRequest } from "@traslia/shared/contract/core/endpoint";
+import type { ComponentType, ReactNode } from "react";
+import type { Control } from "react-hook-form";
+import { QueryBoundary } from "@/components/feedback";
+import { FormScreen, useRecordForm } from "@/components/form";
+import { useCloseAfterSave } from "@/components/records";
+import { Screen } from "@/components/ui";
+import { useSessionStore } from "@/store/session-store";
+import { useScreenFrame } from "@/theme/screen-frame";
+import { useCompany } from "./hooks/use-company";
+
+export type SettingsFieldsProps = { control: Control<EndpointRequest<typeof companyEndpoints.update>["body"]> };
+
+function SettingsForm({
+  company,
+  Fields,
+}: {
+  company: Company;
+  Fields: ComponentType<SettingsFieldsProps>;
+}): ReactNode {
+  const { title } = useScreenFrame();
+  const closeAfterSave = useCloseAfterSave();
+  const form = useRecordForm({
+    endpoints: companyEndpoints,
+    schema: companyEndpoints.update.body,
+    record: company,
+    onSuccess({ name, timeZone, phone }) {
+      useSessionStore.setState(({ user }) => ({
+        user: user && { ...user, company: { ...user.company, name, timeZone, phone } },
+      }));
+      closeAfterSave();
+    },
+  });
+  return (
+    <FormScreen form={form} title={title}>
+      <Fields control={form.control} />
+    </FormScreen>
+  );
+}
+
+/** A screen that edits the company settings which `Fields` renders. */
+export function createSettingsScreen(Fields: ComponentType<SettingsFieldsProps>): ComponentType {
+  return function SettingsFormScreen(): ReactNode {
+    const { title } = useScreenFrame();
+    const query = useCompany();
+    if (query.data) return <SettingsForm company={query.data} Fields={Fields} />;
+    return (
+      <Screen title={title}>
+        <QueryBoundary query={query}>{() => null}</QueryBoundary>
+      </Screen>
+    );
+  };
+}

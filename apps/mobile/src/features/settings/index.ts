@@ -1,0 +1,2 @@
+export { useCompany } from "./hooks/use-company";
+export { settingsScreens } from "./screen-definitions";

@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FieldRow, NumberField, SelectField, TextField } from "@/components/form";
+import { Card } from "@/components/ui";
+import { createSettingsScreen, type SettingsFieldsProps } from "../create-settings-screen";
+
+function CompanyFields({ control }: SettingsFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const timeZoneOptions = [
+    { value: "Europe/Madrid", label: t("settings.mainlandTimeZone") },
+    { value: "Atlantic/Canary", label: t("settings.canaryTimeZone") },
+  ];
+  return (
+    <Card>
+      <TextField control={control} name="name" kind="name" label={t("settings.legalName")} />
+      <FieldRow>
+        <TextField control={control} name="taxId" kind="code" label={t("fields.taxId")} />
+        <NumberField control={control} name="defaultVat" isDecimal unit="%" label={t("settings.defaultVat")} />
+      </FieldRow>
+      <TextField control={control} name="address" label={t("fields.address")} />
+      <FieldRow minFieldWidth={220}>
+        <TextField control={control} name="phone" kind="phone" label={t("fields.phone")} />
+        <TextField control={control} name="email" kind="email" label={t("fields.email")} />
+      </FieldRow>
+      <SelectField
+        control={control}
+        name="timeZone"
+        label={t("settings.timeZone")}
+        hint={t("settings.timeZoneHint")}
+        options={timeZoneOptions}
+      />
+    </Card>
+  );
+}
+
+export const CompanySettingsScreen = createSettingsScreen(CompanyFields);

@@ -1,0 +1,3 @@
+export { DriverAccountCard } from "./components/driver-account-card";
+export { useUsers } from "./hooks/use-users";
+export { userScreens } from "./screen-definitions";

@@ -1,0 +1,33 @@
+import type { ScreenDefinition } from "@/navigation/screen-definition";
+import { InviteUserScreen } from "./screens/invite-user-screen";
+import { UserEditorScreen } from "./screens/user-editor-screen";
+import { UsersScreen } from "./screens/users-screen";
+
+declare module "@/navigation/screen-definition" {
+  interface ScreenParams {
+    Users: undefined;
+    InviteUser: { driverId?: string; name?: string } | undefined;
+    User: { id: string };
+  }
+}
+
+const permission = "users:manage";
+
+export const userScreens: ScreenDefinition[] = [
+  {
+    name: "Users",
+    path: "settings/users",
+    titleKey: "users.list.title",
+    component: UsersScreen,
+    permission,
+    settings: { icon: "key-outline", descriptionKey: "users.description" },
+  },
+  {
+    name: "InviteUser",
+    path: "settings/users/new",
+    titleKey: "users.list.add",
+    component: InviteUserScreen,
+    permission,
+  },
+  { name: "User", path: "settings/users/:id", titleKey: "users.user", component: UserEditorScreen, permission },
+];

@@ -1,0 +1,31 @@
+import { userEndpoints, type InvitedUser } from "@traslia/shared/contract/users";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormScreen, useApiForm } from "@/components/form";
+import { Screen } from "@/components/ui";
+import { mutateApi } from "@/services/api/call-api";
+import { InvitationLinkCard } from "../components/invitation-link-card";
+import { UserFields } from "../components/user-fields";
+
+type Props = { driverId?: string; name?: string };
+
+export function InviteUserScreen({ driverId, name }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [invitedUser, setInvitedUser] = useState<InvitedUser>();
+  const form = useApiForm({
+    schema: userEndpoints.invite.body,
+    defaultValues: { role: "driver", driverId, name },
+    onSubmit: (values, id) => mutateApi(userEndpoints.invite, { body: { ...values, id } }),
+    onSuccess: setInvitedUser,
+  });
+
+  return invitedUser ? (
+    <Screen title={invitedUser.name} subtitle={invitedUser.email}>
+      <InvitationLinkCard user={invitedUser} />
+    </Screen>
+  ) : (
+    <FormScreen form={form} title={t("users.list.add")} submitLabel={t("users.createInvitation")}>
+      <UserFields control={form.control} />
+    </FormScreen>
+  );
+}

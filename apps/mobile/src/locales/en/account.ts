@@ -1,0 +1,6 @@
+export const account = {
+  more: "More",
+  title: "My account",
+  language: "Language",
+  signOut: "Sign out",
+};

@@ -1,0 +1,17 @@
+export const fields = {
+  name: "Name",
+  email: "Email",
+  phone: "Phone",
+  address: "Address",
+  taxId: "Tax ID",
+  notes: "Notes",
+  status: "Status",
+  date: "Date",
+  time: "Time",
+  price: "Price",
+  reason: "Reason",
+  driver: "Driver",
+  vehicle: "Vehicle",
+  agency: "Agency",
+  client: "Client",
+};

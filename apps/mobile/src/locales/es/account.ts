@@ -1,0 +1,6 @@
+export const account = {
+  more: "Más",
+  title: "Mi cuenta",
+  language: "Idioma",
+  signOut: "Cerrar sesión",
+};

@@ -1,0 +1,17 @@
+export const fields = {
+  name: "Nombre",
+  email: "Correo electrónico",
+  phone: "Teléfono",
+  address: "Dirección",
+  taxId: "NIF",
+  notes: "Notas",
+  status: "Estado",
+  date: "Fecha",
+  time: "Hora",
+  price: "Precio",
+  reason: "Motivo",
+  driver: "Conductor",
+  vehicle: "Vehículo",
+  agency: "Agencia",
+  client: "Cliente",
+};

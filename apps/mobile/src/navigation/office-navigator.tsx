@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { agendaScreens } from "@/features/agenda";
+import { customerScreens } from "@/features/customers";
+import { dashboardScreens } from "@/features/dashboard";
+import { errorLogScreens } from "@/features/error-logs";
+import { fleetScreens } from "@/features/fleet";
+import { serviceScreens } from "@/features/services";
+import { settingsScreens } from "@/features/settings";
+import { userScreens } from "@/features/users";
+import { RoleNavigator } from "./shell/role-navigator";
+
+const OFFICE_SCREENS = [
+  ...dashboardScreens,
+  ...agendaScreens,
+  ...serviceScreens,
+  ...fleetScreens,
+  ...customerScreens,
+  ...settingsScreens,
+  ...userScreens,
+  ...errorLogScreens,
+];
+
+export default function OfficeNavigator(): ReactNode {
+  return <RoleNavigator screens={OFFICE_SCREENS} />;
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+import type { ScreenDefinition } from "./screen-definition";
+import { RoleNavigator } from "./shell/role-navigator";
+
+const PARTNER_SCREENS: ScreenDefinition[] = [];
+
+export default function PartnerNavigator(): ReactNode {
+  return <RoleNavigator screens={PARTNER_SCREENS} />;
+}

@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useNavigationState, useRoute } from "@react-navigation/native";
+import { use, type ReactNode } from "react";
+import { ShellContext } from "../screen-definition";
+import { BottomBar } from "./bottom-bar";
+import { ScreenHost } from "./screen-host";
+import { Sidebar } from "./sidebar";
+
+const Tabs = createBottomTabNavigator();
+
+export function MenuNavigator(): ReactNode {
+  const { menuScreens, hasSidebar } = use(ShellContext);
+  const Menu = hasSidebar ? Sidebar : BottomBar;
+  return (
+    <Tabs.Navigator
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? "left" : "bottom" }}
+      tabBar={({ state, navigation }) => (
+        <Menu
+          activeName={state.routeNames[state.index]}
+          onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
+        />
+      )}
+    >
+      {menuScreens.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} component={MenuPage} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+/** Only the selected page is mounted, so that the others neither refetch nor take keyboard focus. */
+function MenuPage(): ReactNode {
+  const { key } = useRoute();
+  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
+  return isSelected && <ScreenHost />;
+}

@@ -1,0 +1,4 @@
+/** The API serves the web build. */
+export function getDefaultServerUrl(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,52 @@
+import type { Browser, LaunchOptions, Page } from "@playwright/test";
+import { authEndpoints, type SessionUser } from "@traslia/shared/contract/auth";
+import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
+import which from "which";
+import { DEMO_PASSWORD } from "../demo/demo-logins";
+
+export const PHONE_WIDTH = 390;
+export const DESKTOP_WIDTH = 1440;
+
+export function getLaunchOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
+  return {
+    executablePath,
+    args: ["--disable-background-networking", "--disable-component-update", "--disable-sync", "--disable-gpu"],
+  };
+}
+
+export type PageOptions = {
+  /** Signs this user in before the page loads. */
+  user?: SessionUser;
+  width?: number;
+  locale?: string;
+  /** The time that the browser's clock starts from. */
+  now?: Date;
+};
+
+/** A blank page in a browser context of its own. */
+export async function createAppPage(
+  browser: Browser,
+  serverUrl: string,
+  { user, width = DESKTOP_WIDTH, locale = "en-GB", now }: PageOptions,
+): Promise<Page> {
+  const session = { name: "traslia:session", value: JSON.stringify({ version: 1, state: { user } }) };
+  const context = await browser.newContext({
+    baseURL: serverUrl,
+    locale,
+    // Differs from every company's time zone, so that use of the device's zone shows.
+    timezoneId: "America/Los_Angeles",
+    viewport: { width, height: width < 768 ? 844 : 900 },
+    hasTouch: width < 1024,
+    storageState: { cookies: [], origins: user ? [{ origin: serverUrl, localStorage: [session] }] : [] },
+  });
+  if (now) await context.clock.setSystemTime(now);
+  if (user) {
+    const data = { companyCode: user.company.code, email: user.email, password: DEMO_PASSWORD, useCookie: true };
+    await context.request.post(API_BASE_PATH + authEndpoints.login.path, { data, failOnStatusCode: true });
+  }
+  return context.newPage();
+}

@@ -1,0 +1,31 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+type Name = string | RegExp;
+
+/** Of several matches, the last is on the topmost panel or dialog. */
+export function getButton(scope: Page | Locator, name: Name): Locator {
+  return scope.getByRole("button", { name, exact: true }).last();
+}
+
+export function getField(scope: Page | Locator, label: string): Locator {
+  return scope.getByRole("textbox", { name: label, exact: true }).last();
+}
+
+export function pressButton(scope: Page | Locator, name: Name): Promise<void> {
+  return getButton(scope, name).click();
+}
+
+export async function fillFields(scope: Page | Locator, valuesByLabel: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(valuesByLabel)) await getField(scope, label).fill(value);
+}
+
+export async function selectOption(page: Page, label: string, option: string): Promise<void> {
+  await pressButton(page, new RegExp(`^${label}: `));
+  await page.getByRole("dialog", { name: label, exact: true }).last().getByText(option, { exact: true }).click();
+}
+
+/** Presses Save and waits until the editor has closed. */
+export async function saveForm(page: Page): Promise<void> {
+  await pressButton(page, "Save");
+  await expect(getButton(page, "Save")).toBeHidden();
+}
