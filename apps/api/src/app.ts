@@ -7,6 +7,7 @@ import type { Dependencies } from "./dependencies";
 import { handleError, rejectUnknownRoute } from "./middlewares/error-handler";
 import { createRequestLogger } from "./middlewares/request-logger";
 import { createApiRouter } from "./routes/api-router";
+import { createHubRouter } from "./routes/hub-router";
 import { createWebAppRouter } from "./routes/web-app-router";
 
 export function createApp(dependencies: Dependencies): Express {
@@ -21,6 +22,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(compression());
 
   app.use(API_BASE_PATH, createApiRouter(dependencies));
+  app.use(createHubRouter(dependencies));
   app.use(createWebAppRouter(config.webBuildDirectory));
   app.use(rejectUnknownRoute);
   app.use(handleError);

@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import type { Config } from "./config/environment";
 import { createLogger } from "./config/logger";
 import { createPool } from "./db/pool";
+import { createHubPublisher, type HubPublisher } from "./realtime/hub-publisher";
 import { createAccessTokenCodec, type AccessTokenCodec } from "./security/access-tokens";
 
 export type Dependencies = {
@@ -12,16 +13,19 @@ export type Dependencies = {
   pool: Pool;
   clock: Clock;
   accessTokens: AccessTokenCodec;
+  hubPublisher: HubPublisher;
 };
 
 /** The production implementations. Other entry points spread their own over the result. */
 export function createDependencies(config: Config): Dependencies {
   const logger = createLogger(config.logLevel);
+  const pool = createPool(config.databaseUrl, logger);
   return {
     config,
     logger,
-    pool: createPool(config.databaseUrl, logger),
+    pool,
     clock: systemClock,
     accessTokens: createAccessTokenCodec(config.jwtSecret),
+    hubPublisher: createHubPublisher(pool, logger),
   };
 }

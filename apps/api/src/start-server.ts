@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
 import { migrateDatabase } from "./db/migrate-database";
 import type { Dependencies } from "./dependencies";
+import { startHub } from "./realtime/start-hub";
 
 export type RunningServer = {
   port: number;
@@ -17,11 +18,13 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
 
   const httpServer = createServer(createApp(dependencies));
   await once(httpServer.listen(config.port, config.host), "listening");
+  const stopHub = await startHub(dependencies, httpServer);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await once(httpServer.close(), "close");
+      await Promise.all([once(httpServer.close(), "close"), stopHub()]);
+      await dependencies.hubPublisher.flush();
       await pool.end();
     },
   };

@@ -1,4 +1,5 @@
 import type { Dependencies } from "../dependencies";
+import type { PendingEvents } from "../realtime/pending-events";
 import type { Database } from "./pool";
 import type { CompanyRow } from "./schema/companies";
 import type { UserRow } from "./schema/users";
@@ -14,6 +15,7 @@ export type TenantContext = {
   actor: Actor | null;
   /** The instant at which the transaction began, by the injected clock. */
   now: string;
+  pendingEvents: PendingEvents;
   dependencies: Dependencies;
 };
 

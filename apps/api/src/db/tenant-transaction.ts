@@ -2,6 +2,7 @@ import { createNotFoundError, DomainError } from "@traslia/shared/domain/errors"
 import { and, eq, sql } from "drizzle-orm";
 import { escapeLiteral, type Pool } from "pg";
 import type { Dependencies } from "../dependencies";
+import { PendingEvents } from "../realtime/pending-events";
 import { getDatabase, type Database } from "./pool";
 import { definePreparedQuery } from "./prepared-query";
 import { companies } from "./schema/companies";
@@ -29,6 +30,7 @@ export async function runWithTenantRole<Result>(
   pool: Pool,
   companyId: string,
   work: (tx: Database) => Promise<Result>,
+  onCommit?: () => void,
 ): Promise<Result> {
   const client = await pool.connect().catch((cause: unknown) => {
     throw Object.assign(new DomainError("SERVICE_UNAVAILABLE", "No database connection is available"), { cause });
@@ -37,9 +39,11 @@ export async function runWithTenantRole<Result>(
     await client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)}`);
     const result = await work(getDatabase(client));
     await client.query("COMMIT");
+    onCommit?.();
     return result;
   } catch (error) {
     await client.query(error instanceof CommittedRefusal ? "COMMIT" : "ROLLBACK");
+    if (error instanceof CommittedRefusal) onCommit?.();
     throw error;
   } finally {
     client.release();
@@ -52,13 +56,17 @@ export function runInTenantTransaction<Result>(
   { companyId, sessionId }: { companyId: string; sessionId?: string },
   work: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
-  return runWithTenantRole(dependencies.pool, companyId, async (tx) => {
+  const pendingEvents = new PendingEvents(companyId);
+  const publishEvents = (): void => dependencies.hubPublisher.publish(pendingEvents.listMessages());
+
+  async function runWork(tx: Database): Promise<Result> {
     const [scope] = await getScopeQuery(tx).execute({ companyId, sessionId: sessionId ?? null });
     if (!scope) {
       throw sessionId ? createEndedSessionError() : createNotFoundError("companies", companyId);
     }
-    return work({ ...scope, tx, companyId, dependencies, now: dependencies.clock.now().toISOString() });
-  });
+    return work({ ...scope, tx, companyId, dependencies, pendingEvents, now: dependencies.clock.now().toISOString() });
+  }
+  return runWithTenantRole(dependencies.pool, companyId, runWork, publishEvents);
 }
 
 export function runInUserTransaction<Result>(

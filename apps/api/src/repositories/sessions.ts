@@ -13,10 +13,12 @@ export async function insertSession({ tx, companyId, now }: TenantContext, userI
 
 export async function deleteSession(context: TenantContext, sessionId: string): Promise<void> {
   await context.tx.delete(sessions).where(whereInCompany(context, sessions, eq(sessions.id, sessionId)));
+  context.pendingEvents.addEvent(`session:${sessionId}`, { target: "sessionRevoked" });
 }
 
 export async function deleteUserSessions(context: TenantContext, userId: string): Promise<void> {
   await context.tx.delete(sessions).where(whereInCompany(context, sessions, eq(sessions.userId, userId)));
+  context.pendingEvents.addEvent(`user:${userId}`, { target: "sessionRevoked" });
 }
 
 export async function insertRefreshToken(

@@ -5,6 +5,7 @@ import type { z } from "zod";
 import type { UserContext, UserSession } from "../db/tenant-context";
 import { runInUserTransaction } from "../db/tenant-transaction";
 import type { Dependencies } from "../dependencies";
+import { publishEndpointChanges } from "../realtime/publish-events";
 import type { AccessTokenClaims } from "../security/access-tokens";
 
 type ProtectedEndpoint = Endpoint & { permission: Permission };
@@ -42,7 +43,11 @@ export function bindMultiTransactionEndpoint<E extends ProtectedEndpoint>(
       const { dependencies } = exchange;
       const session: UserSession = {
         dependencies,
-        runInTransaction: (work) => runInUserTransaction(dependencies, claims!, work),
+        runInTransaction: (work) =>
+          runInUserTransaction(dependencies, claims!, (context) => {
+            publishEndpointChanges(context, endpoint);
+            return work(context);
+          }),
       };
       return handler(session, input as EndpointInput<E>, exchange);
     },

@@ -2,6 +2,7 @@ import type { Session } from "@traslia/shared/contract/auth";
 import type { UserRow } from "../../db/schema/users";
 import type { TenantContext } from "../../db/tenant-context";
 import type { Dependencies } from "../../dependencies";
+import { publishEntityChange } from "../../realtime/publish-events";
 import { createInvalidLinkError, deleteLinkTokens, lockLinkSubjectId } from "../../repositories/link-tokens";
 import { userRepository } from "../../repositories/users";
 import { hashPassword } from "../../security/passwords";
@@ -42,6 +43,7 @@ export function acceptInvitation(
       passwordHash: await hashPassword(password),
       activatedAt: context.now,
     });
+    publishEntityChange(context, "office", "users", [id]);
     return issueTokens(context, user);
   });
 }

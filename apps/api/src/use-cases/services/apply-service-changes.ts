@@ -2,6 +2,7 @@ import { buildServiceSearchText } from "@traslia/shared/domain/services/search-t
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveServices } from "../../repositories/services";
+import { publishServiceChanges } from "./publish-service-changes";
 import { recordServiceHistory } from "./record-service-history";
 import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./service-change";
 
@@ -9,7 +10,7 @@ import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./s
 const DERIVATION_STEPS: readonly ServiceChangeStep[] = [deriveSearchText];
 
 /** Steps that follow from the written rows, in the same transaction. */
-const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory];
+const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory, publishServiceChanges];
 
 function deriveSearchText(_context: TenantContext, changes: readonly AppliedServiceChange[]): void {
   for (const { next } of changes) next.searchText = buildServiceSearchText(next);
