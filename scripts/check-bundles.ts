@@ -6,6 +6,12 @@ import path from "node:path";
 const PLATFORMS = ["android", "ios", "web"];
 const DEV_SOURCE_PATTERN = /^[./]*dev\/|@traslia\/dev\//;
 
+type SourceMap = { sources?: string[]; sections?: { map: SourceMap }[] };
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
+}
+
 const outputDirectory = process.argv[2] ?? ".";
 const sourceMapPaths = readdirSync(outputDirectory, { recursive: true, encoding: "utf8" }).filter((name) =>
   name.endsWith(".map"),
@@ -14,10 +20,7 @@ const sourceMapPaths = readdirSync(outputDirectory, { recursive: true, encoding:
 for (const platform of PLATFORMS) {
   const sources = sourceMapPaths
     .filter((mapPath) => mapPath.split(path.sep).includes(platform))
-    .flatMap(
-      (mapPath) =>
-        (JSON.parse(readFileSync(path.join(outputDirectory, mapPath), "utf8")) as { sources: string[] }).sources,
-    );
+    .flatMap((mapPath) => listSources(JSON.parse(readFileSync(path.join(outputDirectory, mapPath), "utf8"))));
   if (!sources.some((source) => /^[./]*apps\/mobile\/src\/app\.tsx$/.test(source))) {
     throw new Error(`No ${platform} source map in ${outputDirectory} lists apps/mobile/src/app.tsx`);
   }
