@@ -7,6 +7,7 @@ import { createCompany } from "@traslia/api/use-cases/companies/create-company";
 import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { loadDemoCustomers } from "./demo-customers";
 import { loadDemoErrorLogs } from "./demo-error-logs";
+import { addDemoFile } from "./demo-files";
 import { loadDemoFleet } from "./demo-fleet";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoDay } from "./demo-services";
@@ -32,6 +33,12 @@ async function loadDemoRecords(context: TenantContext): Promise<void> {
   await loadDemoCustomers(context);
   await loadDemoUsers(context);
   await loadDemoErrorLogs(context);
+  await addDemoFile(context, {
+    purpose: "receipt",
+    issuerName: "Aparcamientos del Sur",
+    title: "Recibo",
+    lines: ["Total: 4,20 €"],
+  });
 }
 
 /**

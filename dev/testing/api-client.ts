@@ -1,3 +1,4 @@
+import { buildFormData, hasFileResponse, type FileContent } from "@traslia/shared/contract/core/binary";
 import {
   API_BASE_PATH,
   buildPath,
@@ -31,17 +32,27 @@ export function buildRequestPath(endpoint: Endpoint, { params, query = {} }: Raw
   return `${API_BASE_PATH}${buildPath(endpoint.path, params)}?${new URLSearchParams(entries)}`;
 }
 
+async function readFile(response: Response): Promise<FileContent> {
+  return {
+    bytes: Buffer.from(await response.arrayBuffer()),
+    contentType: response.headers.get("Content-Type") ?? "",
+    fileName: /filename="?([^";]+)/.exec(response.headers.get("Content-Disposition") ?? "")?.[1] ?? "",
+  };
+}
+
 export function createApiClient(serverUrl: string, getAccessToken?: () => string): ApiClient {
   const send: ApiClient["send"] = async (endpoint, request = {}) => {
     const response = await fetch(serverUrl + buildRequestPath(endpoint, request), {
       method: endpoint.method,
       headers: {
-        "Content-Type": "application/json",
+        ...(!endpoint.maxUploadBytes && { "Content-Type": "application/json" }),
         ...(getAccessToken && { Authorization: `Bearer ${getAccessToken()}` }),
       },
-      body: JSON.stringify(request.body),
+      body: endpoint.maxUploadBytes ? buildFormData(request.body ?? {}) : JSON.stringify(request.body),
     });
-    return { status: response.status, headers: response.headers, ...((await response.json()) as object) };
+    const envelope: object =
+      response.ok && hasFileResponse(endpoint) ? { data: await readFile(response) } : await response.json();
+    return { status: response.status, headers: response.headers, ...envelope };
   };
   return {
     send,

@@ -28,6 +28,7 @@ export function buildSampleValue(schema: JsonSchema, getId: (fieldName: string) 
   } = variants.find(({ type }) => type === "null") ?? variants[0]!;
   const fixedValue = rules.const ?? rules.enum?.[0];
   if (type === "null") return null;
+  if (format === "binary") return new File(["sample"], "sample.csv");
   if (fixedValue !== undefined) return fixedValue;
   if (fieldName in SAMPLE_BY_FIELD_NAME) return SAMPLE_BY_FIELD_NAME[fieldName];
 

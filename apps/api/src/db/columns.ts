@@ -9,6 +9,10 @@ export const instant = customType<{ data: string; driverData: string }>({
   fromDriver: (value) => new Date(value).toISOString(),
 });
 
+export const binary = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+export const amount = () => numeric({ precision: 14, scale: 2, mode: "number" });
+
 export const netPrice = () => numeric({ precision: 14, scale: 4, mode: "number" });
 
 export const percentage = () => numeric({ precision: 5, scale: 2, mode: "number" });

@@ -1,13 +1,16 @@
 import { promisify } from "node:util";
+import { hasFileResponse, type OutgoingFile } from "@traslia/shared/contract/core/binary";
 import { getResponseSchema, type Endpoint } from "@traslia/shared/contract/core/endpoint";
 import { parseRequest } from "@traslia/shared/contract/core/parse-request";
 import { json, Router, type RequestHandler } from "express";
 import type { Dependencies } from "../dependencies";
 import { authorizeRequest } from "../middlewares/authentication";
 import { rejectUnknownRoute } from "../middlewares/error-handler";
+import { createMultipartReader } from "../middlewares/multipart-body";
 import { createRequestLimiter, type RequestLimiter } from "../middlewares/rate-limit";
 import type { Route } from "./bind-endpoint";
 import { getOpenApiDocument } from "./openapi-document";
+import { sendFile } from "./send-file";
 import { createRoutes } from "./v1";
 
 const readJsonBody = promisify(json({ limit: "1mb" }));
@@ -17,15 +20,17 @@ function createRequestHandler(
   limitRequest: RequestLimiter,
   { endpoint, handle }: Route,
 ): RequestHandler {
+  const readBody = endpoint.maxUploadBytes ? createMultipartReader(endpoint.maxUploadBytes) : readJsonBody;
   return async (request, response) => {
     response.setHeader("Cache-Control", "no-store");
     const claims =
       endpoint.permission === "public" ? undefined : authorizeRequest(dependencies, request, endpoint.permission);
     await limitRequest(claims ? `${claims.companyId}:${claims.sub}` : String(request.ip));
 
-    await readJsonBody(request, response);
+    await readBody(request, response);
     const result = await handle({ dependencies, request, response }, parseRequest(endpoint, request), claims);
 
+    if (hasFileResponse(endpoint)) return sendFile(response, result as OutgoingFile);
     // Parsing drops every field that the caller's response schema does not name.
     response.json({ success: true, data: getResponseSchema(endpoint, claims?.role).parse(result) });
   };

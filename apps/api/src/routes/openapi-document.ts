@@ -1,4 +1,5 @@
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
+import { hasFileResponse } from "@traslia/shared/contract/core/binary";
 import { API_BASE_PATH, type Endpoint } from "@traslia/shared/contract/core/endpoint";
 import { createSuccessEnvelopeSchema, failureEnvelopeSchema } from "@traslia/shared/contract/core/envelope";
 import { z } from "zod";
@@ -18,14 +19,20 @@ function describeJson(schema: z.ZodType): ZodOpenApiContentObject {
 function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
   const { summary, permission, params, query, body, response, responseByRole } = endpoint;
   const data = responseByRole ? z.union([response, ...Object.values(responseByRole)]) : response;
+  const requestType = endpoint.maxUploadBytes ? "multipart/form-data" : "application/json";
   return {
     summary,
     description: `Permission: ${permission}`,
     security: permission === "public" ? [] : [{ bearerAuth: [] }],
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
-    requestBody: body && { content: describeJson(body) },
+    requestBody: body && { content: { [requestType]: { schema: body } } },
     responses: {
-      200: { description: "Success", content: describeJson(createSuccessEnvelopeSchema(data)) },
+      200: hasFileResponse(endpoint)
+        ? {
+            description: "The file, as an attachment",
+            content: { "*/*": { schema: { type: "string", format: "binary" } } },
+          }
+        : { description: "Success", content: describeJson(createSuccessEnvelopeSchema(data)) },
       default: { description: "Failure", content: describeJson(failureEnvelopeSchema) },
     },
   };

@@ -5,6 +5,7 @@ import { companyEndpoints } from "./company";
 import type { Endpoint } from "./core/endpoint";
 import { driverEndpoints } from "./drivers";
 import { errorLogEndpoints } from "./error-logs";
+import { fileEndpoints } from "./files";
 import { serviceEndpoints } from "./service-endpoints";
 import { systemEndpoints } from "./system";
 import { userEndpoints } from "./users";
@@ -17,6 +18,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   companyEndpoints,
   driverEndpoints,
   errorLogEndpoints,
+  fileEndpoints,
   serviceEndpoints,
   systemEndpoints,
   userEndpoints,

@@ -46,4 +46,6 @@ export type FieldErrorCode =
   | "AMBIGUOUS_TIME"
   | "UNKNOWN_REFERENCE"
   | "DUPLICATE"
+  | "UNSUPPORTED_FILE"
+  | "UPLOAD_PENDING"
   | "END_KM_BELOW_START_KM";

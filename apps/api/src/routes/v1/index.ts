@@ -4,6 +4,7 @@ import { createAuthRoutes } from "./auth";
 import { companyRoutes } from "./company";
 import { customerRoutes } from "./customers";
 import { errorLogRoutes } from "./error-logs";
+import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
 import { serviceRoutes } from "./services";
 import { systemRoutes } from "./system";
@@ -15,6 +16,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...companyRoutes,
     ...customerRoutes,
     ...errorLogRoutes,
+    ...fileRoutes,
     ...fleetRoutes,
     ...serviceRoutes,
     ...systemRoutes,

@@ -10,6 +10,7 @@ import { driverDay } from "./driver-day";
 import { errorLogs } from "./error-logs";
 import { errors } from "./errors";
 import { fields } from "./fields";
+import { files } from "./files";
 import { fleet } from "./fleet";
 import { records } from "./records";
 import { services } from "./services";
@@ -29,6 +30,7 @@ export const en: typeof es = {
   errorLogs,
   errors,
   fields,
+  files,
   fleet,
   records,
   services,

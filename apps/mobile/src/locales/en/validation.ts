@@ -22,5 +22,7 @@ export const validation = {
   AMBIGUOUS_TIME: "That time occurs twice because clocks go back. Choose which one.",
   UNKNOWN_REFERENCE: "It no longer exists. Choose another.",
   DUPLICATE: "It is already in use.",
+  UNSUPPORTED_FILE: "The file is damaged, or its type is not accepted here.",
+  UPLOAD_PENDING: "Wait for the upload to finish.",
   END_KM_BELOW_START_KM: "End km cannot be below start km ({{startKm, number}}).",
 };

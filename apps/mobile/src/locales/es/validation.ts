@@ -22,5 +22,7 @@ export const validation = {
   AMBIGUOUS_TIME: "Esa hora se repite por el cambio de hora. Elige cuál es.",
   UNKNOWN_REFERENCE: "Ya no existe. Elige otro.",
   DUPLICATE: "Ya está en uso.",
+  UNSUPPORTED_FILE: "El archivo está dañado o es de un tipo que no se admite aquí.",
+  UPLOAD_PENDING: "Espera a que termine de subirse.",
   END_KM_BELOW_START_KM: "Los km finales no pueden ser menos que los iniciales ({{startKm, number}}).",
 };

@@ -15,6 +15,9 @@ export type Endpoint = {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** Makes `body` a multipart form of text fields and one `file` (`uploadField`) of at most this size. */
+  maxUploadBytes?: number;
+  /** `fileResponseSchema` for a file. */
   response: z.ZodType;
   /** Narrower responses for roles that must not see every field of `response`. */
   responseByRole?: Partial<Record<Role, z.ZodType>>;
