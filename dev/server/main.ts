@@ -4,10 +4,11 @@ import { loadDemoCompany } from "../demo/load-demo-company";
 import { startLocalServer } from "./start-local-server";
 
 await runCommand(async () => {
-  const { dependencies } = await startLocalServer(process.env);
+  const { dependencies, smtp } = await startLocalServer(process.env);
   await loadDemoCompany(dependencies);
 
   console.log(`Traslia is running at ${dependencies.config.publicUrl}`);
+  console.log(`Mail inbox: ${smtp.inboxUrl}`);
   console.log(`Company code: ${DEMO_COMPANY_CODE}. Password of every test login: ${DEMO_PASSWORD}`);
   for (const [role, email] of Object.entries(DEMO_EMAILS)) console.log(`  ${role.padEnd(11)}${email}`);
 });

@@ -2,6 +2,7 @@ import { loadConfig } from "@traslia/api/config/environment";
 import { createDependencies, type Dependencies } from "@traslia/api/dependencies";
 import { startServer } from "@traslia/api/start-server";
 import { createDatabaseIfMissing } from "../database";
+import { FakeSmtpServer } from "../mail/fake-smtp-server";
 import { FakeClock } from "./fake-clock";
 
 export const DEVELOPMENT_SECRETS = {
@@ -15,15 +16,19 @@ export type LocalServer = {
   url: string;
   dependencies: Dependencies;
   clock: FakeClock;
+  smtp: FakeSmtpServer;
   stop: () => Promise<void>;
 };
 
 /** Starts the stand-ins and the real API wired to them. Serves `npm run dev`, the tests and the benchmarks. */
 export async function startLocalServer(environment: Environment): Promise<LocalServer> {
+  const smtp = await FakeSmtpServer.start();
   const config = loadConfig({
     ...DEVELOPMENT_SECRETS,
     PUBLIC_URL: "http://localhost",
     LOG_LEVEL: "error",
+    SMTP_URL: smtp.url,
+    MAIL_FROM: "Traslia <avisos@traslia.example>",
     ...environment,
   });
   await createDatabaseIfMissing(config.databaseUrl);
@@ -35,5 +40,14 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
   const url = `http://127.0.0.1:${server.port}`;
   // With PORT=0, the address is known only after the server listens.
   if (!environment.PUBLIC_URL) config.publicUrl = url;
-  return { url, dependencies, clock, stop: server.stop };
+  return {
+    url,
+    dependencies,
+    clock,
+    smtp,
+    async stop() {
+      await server.stop();
+      await smtp.stop();
+    },
+  };
 }

@@ -1,8 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { dropDatabase, getDatabaseUrl } from "../database";
 import { startLocalServer, type Environment, type LocalServer } from "../server/start-local-server";
+import { SCHEDULE_NAMES } from "./run-jobs";
 
-/** The real API on a free port and a new database, which `stop` drops. */
+/** The real API on a free port and a new database, which `stop` drops. Its schedules tick only in `runScheduledJobs`. */
 export async function startTestServer(environment: Environment = {}): Promise<LocalServer> {
   const databaseUrl = getDatabaseUrl(`traslia_test_${randomBytes(6).toString("hex")}`);
   const server = await startLocalServer({
@@ -11,6 +12,7 @@ export async function startTestServer(environment: Environment = {}): Promise<Lo
     RATE_LIMIT_PER_MINUTE: "1000000",
     ...environment,
   });
+  for (const name of SCHEDULE_NAMES) await server.dependencies.jobQueue.unschedule(name);
   return {
     ...server,
     async stop() {

@@ -1,9 +1,12 @@
 import { systemClock, type Clock } from "@traslia/shared/domain/time/clock";
 import type { Pool } from "pg";
+import type { PgBoss } from "pg-boss";
 import type { Logger } from "pino";
 import type { Config } from "./config/environment";
 import { createLogger } from "./config/logger";
 import { createPool } from "./db/pool";
+import { createMailGateway, type MailGateway } from "./gateways/mail";
+import { createJobQueue } from "./jobs/core/job-queue";
 import { createHubPublisher, type HubPublisher } from "./realtime/hub-publisher";
 import { createAccessTokenCodec, type AccessTokenCodec } from "./security/access-tokens";
 
@@ -13,6 +16,8 @@ export type Dependencies = {
   pool: Pool;
   clock: Clock;
   accessTokens: AccessTokenCodec;
+  jobQueue: PgBoss;
+  mail: MailGateway;
   hubPublisher: HubPublisher;
 };
 
@@ -26,6 +31,8 @@ export function createDependencies(config: Config): Dependencies {
     pool,
     clock: systemClock,
     accessTokens: createAccessTokenCodec(config.jwtSecret),
+    jobQueue: createJobQueue(config.databaseUrl, logger),
+    mail: createMailGateway(config),
     hubPublisher: createHubPublisher(pool, logger),
   };
 }

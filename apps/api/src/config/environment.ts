@@ -15,6 +15,8 @@ const configSchema = databaseEnvironmentSchema
     CORS_ORIGINS: z.string().optional(),
     LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().includes("@").optional(),
   })
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
@@ -27,6 +29,8 @@ const configSchema = databaseEnvironmentSchema
     corsOrigins: environment.CORS_ORIGINS?.split(/\s*,\s*/) ?? [],
     logLevel: environment.LOG_LEVEL,
     rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
+    smtpUrl: environment.SMTP_URL,
+    mailFrom: environment.MAIL_FROM,
     webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
   }));
 

@@ -21,8 +21,11 @@ export type TenantContext = {
 
 export type UserContext = TenantContext & { actor: Actor };
 
-/** A signed-in caller with no transaction open. */
-export type UserSession = {
+/** Work for one company, such as a job, with no transaction open. */
+export type TenantSession<Context extends TenantContext = TenantContext> = {
   dependencies: Dependencies;
-  runInTransaction: <Result>(work: (context: UserContext) => Promise<Result>) => Promise<Result>;
+  runInTransaction: <Result>(work: (context: Context) => Promise<Result>) => Promise<Result>;
 };
+
+/** A signed-in caller with no transaction open. */
+export type UserSession = TenantSession<UserContext>;

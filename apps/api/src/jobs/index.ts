@@ -1,0 +1,3 @@
+import type { JobBinding } from "./core/bind-job";
+
+export const JOB_BINDINGS: JobBinding[] = [];

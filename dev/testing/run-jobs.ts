@@ -1,0 +1,35 @@
+import { setTimeout } from "node:timers/promises";
+import { JOB_BINDINGS } from "@traslia/api/jobs/index";
+import type { LocalServer } from "../server/start-local-server";
+
+const POLL_INTERVAL_MS = 15;
+
+export const SCHEDULE_NAMES = JOB_BINDINGS.filter(({ cron }) => cron).map(({ name }) => name);
+
+/**
+ * Runs every job that is due by the injected clock, and one more attempt of every job that awaits a retry.
+ * Resolves when those jobs, and the immediate jobs that they enqueue, have completed or failed.
+ */
+export async function runDueJobs({ dependencies: { pool, jobQueue }, clock }: LocalServer): Promise<void> {
+  await pool.query(
+    `update pgboss.job set start_after = now()
+     where state = 'retry' or (state = 'created' and (data ->> 'runAt')::timestamptz <= $1)`,
+    [clock.now()],
+  );
+  for (;;) {
+    const { rows } = await pool.query<{ name: string; state: string }>(
+      "select distinct name, state from pgboss.job where state <= 'active' and start_after <= now()",
+    );
+    if (rows.length === 0) return;
+    for (const worker of jobQueue.getWipData()) {
+      if (rows.some(({ name, state }) => name === worker.name && state !== "active")) jobQueue.notifyWorker(worker.id);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
+
+/** Runs one tick of the schedules in `names`, then `runDueJobs`. A test server ticks only through this function. */
+export async function runScheduledJobs(server: LocalServer, names = SCHEDULE_NAMES): Promise<void> {
+  for (const name of names) await server.dependencies.jobQueue.send(name, {});
+  await runDueJobs(server);
+}
