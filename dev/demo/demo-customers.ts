@@ -1,7 +1,10 @@
 import type { TenantContext } from "@traslia/api/db/tenant-context";
-import { agencyRepository, clientRepository } from "@traslia/api/repositories/customers";
+import { agencyRepository } from "@traslia/api/repositories/customers";
+import { createClient } from "@traslia/api/use-cases/customers/save-client";
+import type { ClientFields } from "@traslia/shared/contract/clients";
 
-const CLIENTS = [
+/** The first ones are the billing clients of `AGENCIES`, in the same order. */
+const CLIENTS: ClientFields[] = [
   {
     name: "Viajes Levante S.A.",
     taxId: "A12345674",
@@ -13,6 +16,14 @@ const CLIENTS = [
     taxId: "B29000007",
     address: "Avenida del Mar 3, 29602 Marbella",
     email: "admin@miramar.example",
+  },
+  {
+    name: "Sunway Transfers GmbH",
+    countryCode: "DE",
+    taxId: "DE123456788",
+    address: "Hafenstraße 21, 20359 Hamburg",
+    email: "accounts@sunway.example",
+    language: "en",
   },
   {
     name: "Parque Tecnológico Eventos S.L.",
@@ -30,6 +41,9 @@ const AGENCIES = [
 ];
 
 export async function loadDemoCustomers(context: TenantContext): Promise<void> {
-  for (const client of CLIENTS) await clientRepository.create(context, client);
-  for (const agency of AGENCIES) await agencyRepository.create(context, agency);
+  for (const [index, fields] of CLIENTS.entries()) {
+    const client = await createClient(context, fields);
+    const agency = AGENCIES[index];
+    if (agency) await agencyRepository.create(context, { ...agency, billingClientId: client.id });
+  }
 }

@@ -1,11 +1,15 @@
 import { z } from "zod";
-import { percentageField } from "./core/fields";
+import { idField, percentageField } from "./core/fields";
 import { defineResource, expectedVersionShape, requestIdShape } from "./core/resource";
 import { customerFieldsShape, customerShape } from "./customer-fields";
 
-const agencySchema = z.object({ ...customerShape, commissionRate: z.number() });
+const agencySchema = z.object({ ...customerShape, commissionRate: z.number(), billingClientId: z.string().nullable() });
 
-const agencyFieldsSchema = z.object({ ...customerFieldsShape, commissionRate: percentageField });
+const agencyFieldsSchema = z.object({
+  ...customerFieldsShape,
+  commissionRate: percentageField,
+  billingClientId: idField.nullish(),
+});
 
 export type Agency = z.output<typeof agencySchema>;
 

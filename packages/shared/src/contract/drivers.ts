@@ -1,6 +1,7 @@
 import { z } from "zod";
+import { PAY_TYPES } from "../domain/settlements/pay-terms";
 import { phoneField } from "./core/contact-fields";
-import { allowBlank, idField, nameField, notesField } from "./core/fields";
+import { allowBlank, amountField, idField, nameField, notesField, percentageField } from "./core/fields";
 import { defineResource, expectedVersionShape, recordShape, requestIdShape } from "./core/resource";
 
 const driverSchema = z.object({
@@ -9,6 +10,9 @@ const driverSchema = z.object({
   phone: z.string().nullable(),
   defaultVehicleId: z.string().nullable(),
   notes: z.string().nullable(),
+  payType: z.enum(PAY_TYPES),
+  payPercentage: z.number(),
+  payPerService: z.number(),
   active: z.boolean(),
   status: z.enum(["available", "on_service", "off"]),
 });
@@ -18,6 +22,9 @@ const driverFieldsSchema = z.object({
   phone: allowBlank(phoneField).optional(),
   defaultVehicleId: idField.nullish(),
   notes: notesField.optional(),
+  payType: z.enum(PAY_TYPES).optional(),
+  payPercentage: percentageField.optional(),
+  payPerService: amountField.optional(),
   active: z.boolean().optional(),
 });
 

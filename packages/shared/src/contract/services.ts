@@ -103,6 +103,9 @@ export const serviceSchema = z.object({
   contractedAt: z.string(),
   clientId: z.string().nullable(),
   agencyId: z.string().nullable(),
+  /** The agency's rate at the time when the service closed. */
+  commissionRate: z.number().nullable(),
+  quoteId: z.string().nullable(),
   declineReason: z.string().nullable(),
   cancelReason: z.string().nullable(),
   /** Excludes VAT, like `price`. */

@@ -16,6 +16,10 @@ const ROLES_BY_PERMISSION = {
   "services:read": [...OFFICE_ROLES, "driver"],
   "services:manage": OFFICE_ROLES,
   "services:drive": ["driver"],
+  "quotes:manage": OFFICE_ROLES,
+  "billing:manage": OFFICE_ROLES,
+  "commissions:read": [...OFFICE_ROLES, "partner"],
+  "settlements:read": ROLES,
 } as const satisfies Record<string, readonly Role[]>;
 
 export type Permission = keyof typeof ROLES_BY_PERMISSION;

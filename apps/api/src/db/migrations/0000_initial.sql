@@ -53,6 +53,7 @@ CREATE TABLE "agencies" (
 	"notes" text,
 	"active" boolean DEFAULT true NOT NULL,
 	"commission_rate" numeric(5, 2) NOT NULL,
+	"billing_client_id" uuid,
 	CONSTRAINT "agencies__pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -66,9 +67,16 @@ CREATE TABLE "clients" (
 	"phone" text,
 	"notes" text,
 	"active" boolean DEFAULT true NOT NULL,
+	"kind" text DEFAULT 'company' NOT NULL,
+	"country_code" text DEFAULT 'ES' NOT NULL,
+	"tax_id_type" text DEFAULT 'nif' NOT NULL,
 	"tax_id" text,
 	"address" text,
-	CONSTRAINT "clients__pk" PRIMARY KEY("company_id","id")
+	"language" text DEFAULT 'es' NOT NULL,
+	CONSTRAINT "clients__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "clients__kind__check" CHECK ("clients"."kind" in ('company', 'person')),
+	CONSTRAINT "clients__tax_id_type__check" CHECK ("clients"."tax_id_type" in ('nif', 'eu_vat', 'passport', 'national_id', 'other')),
+	CONSTRAINT "clients__language__check" CHECK ("clients"."language" in ('es', 'en'))
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -80,8 +88,12 @@ CREATE TABLE "drivers" (
 	"phone" text,
 	"default_vehicle_id" uuid,
 	"notes" text,
+	"pay_type" text DEFAULT 'none' NOT NULL,
+	"pay_percentage" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"pay_per_service" numeric(14, 2) DEFAULT 0 NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
-	CONSTRAINT "drivers__pk" PRIMARY KEY("company_id","id")
+	CONSTRAINT "drivers__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "drivers__pay_type__check" CHECK ("drivers"."pay_type" in ('none', 'percentage', 'fixed'))
 );
 --> statement-breakpoint
 ALTER TABLE "drivers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -133,6 +145,33 @@ CREATE TABLE "processed_requests" (
 );
 --> statement-breakpoint
 ALTER TABLE "processed_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"number" text NOT NULL,
+	"issue_date" date NOT NULL,
+	"state" text DEFAULT 'draft' NOT NULL,
+	"client_id" uuid NOT NULL,
+	"agency_id" uuid,
+	"kind" text DEFAULT 'transfer' NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"pickup" text NOT NULL,
+	"dropoff" text NOT NULL,
+	"passenger_name" text,
+	"passenger_count" integer DEFAULT 1 NOT NULL,
+	"price" numeric(14, 4) NOT NULL,
+	"vat_rate" numeric(5, 2) NOT NULL,
+	"valid_until" date NOT NULL,
+	"notes" text,
+	"sent_at" timestamp (3) with time zone,
+	"sent_to" text,
+	CONSTRAINT "quotes__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "quotes__state__check" CHECK ("quotes"."state" in ('draft', 'sent', 'accepted', 'rejected')),
+	CONSTRAINT "quotes__kind__check" CHECK ("quotes"."kind" in ('transfer', 'vtc', 'taxi'))
+);
+--> statement-breakpoint
+ALTER TABLE "quotes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "platform"."rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -167,6 +206,8 @@ CREATE TABLE "services" (
 	"payment_method" text DEFAULT 'account' NOT NULL,
 	"client_id" uuid,
 	"agency_id" uuid,
+	"commission_rate" numeric(5, 2),
+	"quote_id" uuid,
 	"driver_id" uuid,
 	"vehicle_id" uuid,
 	"start_km" integer,
@@ -240,6 +281,7 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_i
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agencies" ADD CONSTRAINT "agencies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agencies" ADD CONSTRAINT "agencies__billing_client_id__fk" FOREIGN KEY ("company_id","billing_client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers__default_vehicle_id__fk" FOREIGN KEY ("company_id","default_vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -249,11 +291,15 @@ ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "files" ADD CONSTRAINT "files__uploader_id__fk" FOREIGN KEY ("company_id","uploader_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_requests" ADD CONSTRAINT "processed_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__quote_id__fk" FOREIGN KEY ("company_id","quote_id") REFERENCES "public"."quotes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens__session_id__fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +314,9 @@ CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","n
 CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "quotes__number__unique" ON "quotes" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "quotes__client_id__index" ON "quotes" USING btree ("company_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "services__quote_id__unique" ON "services" USING btree ("company_id","quote_id") WHERE "services"."quote_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__contract_number__unique" ON "services" USING btree ("company_id","contract_number");--> statement-breakpoint
 CREATE INDEX "services__start_id__index" ON "services" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "services__driver_id_start__index" ON "services" USING btree ("company_id","driver_id","start");--> statement-breakpoint
@@ -293,6 +342,7 @@ CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public
 CREATE POLICY "tenant_isolation" ON "files" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "quotes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "services" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

@@ -1,5 +1,6 @@
+import { PAY_TYPES } from "@traslia/shared/domain/settlements/pay-terms";
 import { boolean, text, uuid } from "drizzle-orm/pg-core";
-import { recordVersion } from "../columns";
+import { amount, percentage, recordVersion } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 import { vehicles } from "./vehicles";
 
@@ -11,7 +12,13 @@ export const drivers = defineTenantTable(
     phone: text(),
     defaultVehicleId: uuid(),
     notes: text(),
+    payType: text({ enum: PAY_TYPES }).notNull().default("none"),
+    payPercentage: percentage().notNull().default(0),
+    payPerService: amount().notNull().default(0),
     active: boolean().notNull().default(true),
   },
-  (table, { createReference }) => [createReference(table.defaultVehicleId, vehicles)],
+  (table, { createEnumCheck, createReference }) => [
+    createEnumCheck(table.payType, PAY_TYPES),
+    createReference(table.defaultVehicleId, vehicles),
+  ],
 );

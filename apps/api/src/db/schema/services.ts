@@ -7,6 +7,7 @@ import { instant, netPrice, percentage, recordVersion } from "../columns";
 import { defineTenantTable, isOneOf } from "../tenant-table";
 import { agencies, clients } from "./customers";
 import { drivers } from "./drivers";
+import { quotes } from "./quotes";
 import { vehicles } from "./vehicles";
 
 export const services = defineTenantTable(
@@ -37,6 +38,8 @@ export const services = defineTenantTable(
     paymentMethod: text({ enum: PAYMENT_METHODS }).notNull().default("account"),
     clientId: uuid(),
     agencyId: uuid(),
+    commissionRate: percentage(),
+    quoteId: uuid(),
     driverId: uuid(),
     vehicleId: uuid(),
     startKm: integer(),
@@ -56,6 +59,8 @@ export const services = defineTenantTable(
     createReference(table.agencyId, agencies),
     createReference(table.driverId, drivers),
     createReference(table.vehicleId, vehicles),
+    createReference(table.quoteId, quotes),
+    createUniqueIndex(table.quoteId).where(isNotNull(table.quoteId)),
     createUniqueIndex(table.contractNumber),
     createIndex(table.start, table.id),
     createIndex(table.driverId, table.start),

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { SegmentedControl, type Option } from "../ui";
+import { Column, Row, SegmentedControl, type Option } from "../ui";
 import { FieldFrame, type FieldProps } from "./field-frame";
 import { Select } from "./select";
 
@@ -11,6 +11,8 @@ type Props<Values extends FieldValues> = FieldProps<Values> & {
   /** Shows a few short options side by side instead of in a dialog. */
   isSegmented?: boolean;
   onSelect?: (value: unknown) => void;
+  /** Beside the control. */
+  accessory?: ReactNode;
 };
 
 export function SelectField<Values extends FieldValues>({
@@ -21,6 +23,7 @@ export function SelectField<Values extends FieldValues>({
   emptyLabel,
   isSegmented,
   onSelect,
+  accessory,
   ...props
 }: Props<Values>): ReactNode {
   const {
@@ -36,13 +39,18 @@ export function SelectField<Values extends FieldValues>({
 
   return (
     <FieldFrame label={props.label} hint={hint} error={fieldState.error?.message}>
-      <Control
-        {...props}
-        options={emptyLabel ? [{ value: null, label: emptyLabel }, ...options] : options}
-        value={value ?? null}
-        onChange={selectValue}
-        isInvalid={fieldState.invalid}
-      />
+      <Row>
+        <Column isFlexible>
+          <Control
+            {...props}
+            options={emptyLabel ? [{ value: null, label: emptyLabel }, ...options] : options}
+            value={value ?? null}
+            onChange={selectValue}
+            isInvalid={fieldState.invalid}
+          />
+        </Column>
+        {accessory}
+      </Row>
     </FieldFrame>
   );
 }

@@ -12,6 +12,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
 import { settings } from "./settings";
@@ -32,6 +33,7 @@ export const en: typeof es = {
   fields,
   files,
   fleet,
+  period,
   records,
   services,
   settings,

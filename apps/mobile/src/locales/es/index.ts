@@ -11,6 +11,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
 import { settings } from "./settings";
@@ -31,6 +32,7 @@ export const es = {
   fields,
   files,
   fleet,
+  period,
   records,
   services,
   settings,

@@ -7,6 +7,8 @@ export const ENTITY_NAMES = [
   "agencies",
   "clients",
   "services",
+  "quotes",
+  "settlements",
   "errorLogs",
 ] as const;
 

@@ -1,37 +1,18 @@
 import { isFieldEditable } from "@traslia/shared/domain/services/office-edit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, FieldRow, SelectField, TextField } from "@/components/form";
-import { toRecordOptions } from "@/components/records";
+import { DateTimeField, FieldRow, TextField } from "@/components/form";
 import { Card } from "@/components/ui";
-import { useAgencies, useClients } from "@/features/customers";
+import { AgencySelectField, ClientSelectField } from "@/features/customers";
 import type { SectionProps } from "./service-form";
 
 export function BookingFields({ form: { control }, service }: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const agencyOptions = toRecordOptions(useAgencies().data, service?.agencyId, ({ name }) => ({ label: name }));
-  const clientOptions = toRecordOptions(useClients().data, service?.clientId, ({ name, taxId }) => ({
-    label: name,
-    description: taxId,
-  }));
-
   return (
     <Card title={t("services.booking")} icon="document-text-outline">
-      <FieldRow minFieldWidth={200}>
-        <SelectField
-          control={control}
-          name="agencyId"
-          label={t("fields.agency")}
-          options={agencyOptions}
-          emptyLabel={t("services.noAgency")}
-        />
-        <SelectField
-          control={control}
-          name="clientId"
-          label={t("fields.client")}
-          options={clientOptions}
-          emptyLabel={t("services.noClient")}
-        />
+      <FieldRow minFieldWidth={240}>
+        <AgencySelectField control={control} name="agencyId" emptyLabel={t("services.noAgency")} />
+        <ClientSelectField control={control} name="clientId" emptyLabel={t("services.noClient")} />
       </FieldRow>
       <TextField
         control={control}

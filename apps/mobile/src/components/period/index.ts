@@ -1,0 +1,3 @@
+export { formatPeriod } from "./format-period";
+export { MonthStepper } from "./month-stepper";
+export { PeriodControl } from "./period-control";

@@ -1,0 +1,17 @@
+import englishNames from "i18n-iso-countries/langs/en.json";
+import spanishNames from "i18n-iso-countries/langs/es.json";
+import type { Language } from "./languages";
+
+const NAMES_BY_LANGUAGE: Record<Language, Record<string, string | string[]>> = {
+  es: spanishNames.countries,
+  en: englishNames.countries,
+};
+
+export const SPAIN_COUNTRY_CODE = "ES";
+
+/** ISO 3166-1 alpha-2. */
+export const COUNTRY_CODES = Object.keys(NAMES_BY_LANGUAGE.es);
+
+export function getCountryName(countryCode: string, language: Language): string {
+  return [NAMES_BY_LANGUAGE[language][countryCode]].flat()[0] ?? countryCode;
+}
