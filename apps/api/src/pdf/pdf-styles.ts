@@ -12,7 +12,9 @@ export const PDF_STYLES: StyleDictionary = {
 };
 
 /** A table's `layout`: horizontal rules and tinted header rows. */
-export const PDF_TABLE_LAYOUT: CustomTableLayout = {
+export const PDF_TABLE_LAYOUT = "ruled";
+
+const RULED_LAYOUT: CustomTableLayout = {
   hLineWidth: (lineIndex) => (lineIndex === 0 ? 0 : 0.5),
   vLineWidth: () => 0,
   hLineColor: PDF_COLORS.border,
@@ -20,3 +22,5 @@ export const PDF_TABLE_LAYOUT: CustomTableLayout = {
   paddingTop: () => 4,
   paddingBottom: () => 4,
 };
+
+export const PDF_TABLE_LAYOUTS = { [PDF_TABLE_LAYOUT]: RULED_LAYOUT };

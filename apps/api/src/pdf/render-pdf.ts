@@ -1,43 +1,11 @@
-import { createRequire } from "node:module";
-import pdfMake from "pdfmake";
-import type { Content, TDocumentDefinitions } from "pdfmake/interfaces";
-import { buildLetterhead, type Letterhead } from "./letterhead";
-import { PDF_COLORS, PDF_STYLES } from "./pdf-styles";
+import { runInWorker } from "../workers/run-in-worker";
+import type { default as layOutPdf, PdfDocument, RenderedPdf } from "./lay-out-pdf";
 
-const PAGE_MARGIN = 40;
-
-/** Roboto ships with pdfmake and covers extended Latin, Greek and Cyrillic. */
-const fonts: { Roboto: Record<string, string> } = createRequire(import.meta.url)("pdfmake/fonts/Roboto.js");
-
-pdfMake.setFonts(fonts);
-pdfMake.setUrlAccessPolicy(() => false);
-pdfMake.setLocalAccessPolicy((filePath) => Object.values(fonts.Roboto).includes(filePath));
-
-type PdfDocument = Letterhead &
-  Pick<TDocumentDefinitions, "content" | "language" | "pageOrientation" | "watermark"> & {
-    /** Printed above the letterhead. */
-    preamble?: Content;
-  };
-
-/** An A4 document with the company's letterhead and page numbers, in the form that a file response takes. */
-export async function renderPdf(
-  document: PdfDocument,
-): Promise<{ bytes: Buffer; fileName: string; contentType: string }> {
-  const { company, logo, title, reference, preamble = [], content, ...options } = document;
-  const fullTitle = [title, reference].filter(Boolean).join(" ");
-  const pdf = pdfMake.createPdf({
-    ...options,
-    info: { title: fullTitle, author: company.name, creator: "Traslia" },
-    pageSize: "A4",
-    pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN + 12],
-    defaultStyle: { fontSize: 9.5, lineHeight: 1.15, color: PDF_COLORS.text },
-    styles: PDF_STYLES,
-    content: [preamble, buildLetterhead({ company, logo, title, reference }), content],
-    footer: (pageNumber, pageCount) => ({
-      columns: [`${company.name} · ${fullTitle}`, { text: `${pageNumber} / ${pageCount}`, style: "amount", width: 60 }],
-      style: "detail",
-      margin: [PAGE_MARGIN, 14, PAGE_MARGIN, 0],
-    }),
-  });
-  return { bytes: await pdf.getBuffer(), fileName: `${fullTitle}.pdf`, contentType: "application/pdf" };
+/**
+ * An A4 document with the company's letterhead and page numbers, in the form that a file response takes.
+ * It is laid out on a worker thread, so `document` must hold no function.
+ */
+export async function renderPdf(document: PdfDocument): Promise<RenderedPdf> {
+  const pdf = await runInWorker<typeof layOutPdf>(new URL("lay-out-pdf.ts", import.meta.url), document);
+  return { ...pdf, bytes: Buffer.from(pdf.bytes) };
 }

@@ -1,0 +1,25 @@
+import { Piscina } from "piscina";
+
+const MAX_THREAD_COUNT = 4;
+const IDLE_TIMEOUT_MS = 60_000;
+
+let pool: Piscina | undefined;
+
+/**
+ * Runs the default export of the module at `moduleUrl` on a worker thread, so that CPU-bound work delays no request.
+ * `input` and the result are copied by structured clone. Aborting `signal` ends the thread.
+ */
+export function runInWorker<Task extends (input: never) => unknown>(
+  moduleUrl: URL,
+  input: Parameters<Task>[0],
+  signal?: AbortSignal,
+): Promise<Awaited<ReturnType<Task>>> {
+  pool ??= new Piscina({
+    filename: new URL("worker-entry.js", import.meta.url).href,
+    minThreads: 1,
+    maxThreads: MAX_THREAD_COUNT,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    execArgv: [],
+  });
+  return pool.run({ moduleUrl: moduleUrl.href, input }, { signal });
+}
