@@ -4,7 +4,15 @@ import { companyCodeField, newPasswordField } from "./auth";
 import { phoneField, spanishTaxIdField } from "./core/contact-fields";
 import { defineEndpoint } from "./core/endpoint";
 import { describeIssue } from "./core/field-errors";
-import { addressField, allowBlank, createTextField, emailField, nameField, percentageField } from "./core/fields";
+import {
+  addressField,
+  allowBlank,
+  createTextField,
+  emailField,
+  idField,
+  nameField,
+  percentageField,
+} from "./core/fields";
 import { expectedVersionShape } from "./core/resource";
 
 const timeZoneField = createTextField(60).refine(
@@ -28,6 +36,7 @@ const companySchema = z.object({
   address: z.string().nullable(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
+  logoFileId: z.string().nullable(),
   timeZone: z.string(),
   defaultVat: z.number(),
   ...dispatchSettingsSchema.shape,
@@ -39,6 +48,7 @@ const companyFieldsSchema = z.object({
   address: allowBlank(addressField),
   phone: allowBlank(phoneField),
   email: allowBlank(emailField),
+  logoFileId: idField.nullable(),
   timeZone: timeZoneField,
   defaultVat: percentageField,
   ...dispatchSettingsSchema.shape,

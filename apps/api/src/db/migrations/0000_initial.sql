@@ -24,6 +24,7 @@ CREATE TABLE "companies" (
 	"address" text,
 	"phone" text,
 	"email" text,
+	"logo_file_id" uuid,
 	"time_zone" text DEFAULT 'Europe/Madrid' NOT NULL,
 	"default_vat" numeric(5, 2) DEFAULT 10 NOT NULL,
 	"conflict_window_minutes" integer DEFAULT 60 NOT NULL,

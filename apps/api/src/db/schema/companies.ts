@@ -15,6 +15,7 @@ export const companies = pgTable(
     address: text(),
     phone: text(),
     email: text(),
+    logoFileId: uuid(),
     timeZone: text().notNull().default(DEFAULT_TIME_ZONE),
     defaultVat: percentage().notNull().default(DEFAULT_VAT_RATE),
     conflictWindowMinutes: integer().notNull().default(60),

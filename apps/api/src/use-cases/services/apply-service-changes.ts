@@ -3,11 +3,12 @@ import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveServices } from "../../repositories/services";
 import { publishServiceChanges } from "./publish-service-changes";
+import { copyCommissionRates } from "./copy-commission-rates";
 import { recordServiceHistory } from "./record-service-history";
 import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./service-change";
 
 /** Steps that derive columns by assigning to `next`, before it is written. */
-const DERIVATION_STEPS: readonly ServiceChangeStep[] = [deriveSearchText];
+const DERIVATION_STEPS: readonly ServiceChangeStep[] = [deriveSearchText, copyCommissionRates];
 
 /** Steps that follow from the written rows, in the same transaction. */
 const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory, publishServiceChanges];

@@ -1,4 +1,5 @@
 export const files = {
+  export: "Export to Excel",
   source: { camera: "Take photo", library: "Gallery", document: "File", originalImage: "Choose image" },
   view: "View: {{label}}",
   download: "Download",

@@ -2,6 +2,8 @@ export const settings = {
   title: "Settings",
   company: "Company data",
   companyDescription: "Legal name, tax ID, contact, VAT and time zone",
+  logo: "Logo",
+  logoHint: "Printed on quotes, invoices, settlements and route sheets. PNG, JPEG or WebP.",
   legalName: "Legal name",
   defaultVat: "Default VAT",
   timeZone: "Time zone",

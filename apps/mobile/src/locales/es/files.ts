@@ -1,4 +1,5 @@
 export const files = {
+  export: "Exportar a Excel",
   source: { camera: "Hacer foto", library: "Galería", document: "Archivo", originalImage: "Elegir imagen" },
   view: "Ver: {{label}}",
   download: "Descargar",

@@ -2,6 +2,8 @@ export const settings = {
   title: "Ajustes",
   company: "Datos de la empresa",
   companyDescription: "Razón social, NIF, contacto, IVA y zona horaria",
+  logo: "Logotipo",
+  logoHint: "Aparece en presupuestos, facturas, liquidaciones y hojas de ruta. PNG, JPEG o WebP.",
   legalName: "Razón social",
   defaultVat: "IVA por defecto",
   timeZone: "Zona horaria",

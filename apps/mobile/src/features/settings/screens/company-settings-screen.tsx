@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FileField } from "@/components/files";
 import { FieldRow, NumberField, SelectField, TextField } from "@/components/form";
 import { Card } from "@/components/ui";
 import { createSettingsScreen, type SettingsFieldsProps } from "../create-settings-screen";
@@ -28,6 +29,13 @@ function CompanyFields({ control }: SettingsFieldsProps): ReactNode {
         label={t("settings.timeZone")}
         hint={t("settings.timeZoneHint")}
         options={timeZoneOptions}
+      />
+      <FileField
+        control={control}
+        name="logoFileId"
+        purpose="logo"
+        label={t("settings.logo")}
+        hint={t("settings.logoHint")}
       />
     </Card>
   );
