@@ -6,6 +6,7 @@ import { createAppDependencies } from "@/create-app-dependencies";
 import { queryClient } from "@/services/api/query-client";
 import type { AppDependencies } from "@/services/dependencies";
 import { clearSession, storeSession } from "@/services/session/session-state";
+import { FakeHubConnection } from "../fake-api/fake-hub-connection";
 import { FAKE_SESSIONS } from "../fake-api/fake-sessions";
 
 // The first render of a role transforms its screens.
@@ -22,6 +23,9 @@ export async function renderApp(overrides: Partial<AppDependencies>, role?: Role
   queryClient.setQueryDefaults([], { gcTime: Infinity });
   if (role) await storeSession(FAKE_SESSIONS[role]);
 
+  const createHubConnection = (): FakeHubConnection => new FakeHubConnection();
   const clock = { now: () => new Date(FIXED_INSTANT) };
-  render(<App dependencies={{ ...createAppDependencies("http://localhost"), clock, ...overrides }} />);
+  render(
+    <App dependencies={{ ...createAppDependencies("http://localhost"), clock, createHubConnection, ...overrides }} />,
+  );
 }

@@ -8,6 +8,7 @@ import { handleError, rejectUnknownRoute } from "./middlewares/error-handler";
 import { createRequestLogger } from "./middlewares/request-logger";
 import { createApiRouter } from "./routes/api-router";
 import { createHubRouter } from "./routes/hub-router";
+import { createMapRouter } from "./routes/map-router";
 import { createWebAppRouter } from "./routes/web-app-router";
 
 export function createApp(dependencies: Dependencies): Express {
@@ -18,6 +19,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(logger));
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(createMapRouter(config));
   if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, credentials: true }));
   app.use(compression());
 

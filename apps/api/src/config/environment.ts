@@ -1,3 +1,5 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { parseInput } from "@traslia/shared/contract/core/field-errors";
 import { z } from "zod";
@@ -15,6 +17,7 @@ const configSchema = databaseEnvironmentSchema
     CORS_ORIGINS: z.string().optional(),
     LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
+    MAP_TILES_FILE: z.string().refine(existsSync, "Must be the path of an existing PMTiles file").optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().includes("@").optional(),
   })
@@ -31,6 +34,7 @@ const configSchema = databaseEnvironmentSchema
     rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
+    mapTilesFile: environment.MAP_TILES_FILE && path.resolve(environment.MAP_TILES_FILE),
     webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
   }));
 

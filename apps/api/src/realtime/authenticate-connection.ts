@@ -6,6 +6,7 @@ import type { AccessTokenClaims } from "../security/access-tokens";
 import type { GroupRegistry } from "./group-registry";
 import type { HubConnection } from "./hub-connection";
 import { encodeEvent } from "./hub-protocol";
+import { isOfficeRole } from "./publish-events";
 
 function loadActor(dependencies: Dependencies, claims: AccessTokenClaims): Promise<Actor> {
   return runInUserTransaction(dependencies, claims, ({ actor }) => Promise.resolve(actor));
@@ -33,6 +34,7 @@ export async function authenticateConnection(
 
     const actor = await loadActor(dependencies, claims);
     registry.addConnection(companyId, `role:${actor.role}`, connection);
+    if (isOfficeRole(actor.role)) registry.addConnection(companyId, "office", connection);
     if (actor.driverId) registry.addConnection(companyId, `driver:${actor.driverId}`, connection);
     if (actor.agencyId) registry.addConnection(companyId, `agency:${actor.agencyId}`, connection);
     connection.acceptHandshake(actor);

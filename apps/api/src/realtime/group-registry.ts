@@ -21,8 +21,9 @@ export class GroupRegistry {
   /** Each connection receives its share of `messages` in one frame. */
   deliverMessages(messages: readonly HubMessage[]): void {
     const frames = new Map<HubConnection, string>();
-    for (const { companyId, groups, event } of messages) {
-      const connections = groups.flatMap((group) => [...(this.connectionsByKey.get(`${companyId}:${group}`) ?? [])]);
+    for (const { companyId, group, event } of messages) {
+      const connections = this.connectionsByKey.get(`${companyId}:${group}`);
+      if (!connections) continue;
       if (event.target === "sessionRevoked") {
         for (const connection of connections) connection.closeWithReason("unauthorized");
       } else {

@@ -12,7 +12,7 @@ export class PendingEvents {
   constructor(private readonly companyId: string) {}
 
   addEvent(group: HubGroup, event: HubMessage["event"]): void {
-    this.messages.push({ companyId: this.companyId, groups: [group], event });
+    this.messages.push({ companyId: this.companyId, group, event });
   }
 
   /** Changes of one entity for one group merge into one event. */
@@ -26,7 +26,7 @@ export class PendingEvents {
   listMessages(): HubMessage[] {
     const changeMessages = [...this.changesByKey.values()].map(({ group, entity, ids }): HubMessage => ({
       companyId: this.companyId,
-      groups: [group],
+      group,
       event: { target: "entityChanged", argument: { entity, ids: ids.size > MAX_ID_COUNT ? [] : [...ids] } },
     }));
     return [...this.messages, ...changeMessages];

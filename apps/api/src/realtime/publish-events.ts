@@ -20,7 +20,7 @@ const READER_ROLES_BY_ENTITY = Object.fromEntries(
   ENTITY_NAMES.map((entity) => [entity, ROLES.filter((role) => canReadEntity(role, entity))]),
 ) as Record<EntityName, Role[]>;
 
-function isOfficeRole(role: Role): boolean {
+export function isOfficeRole(role: Role): boolean {
   return hasPermission(role, "services:manage");
 }
 

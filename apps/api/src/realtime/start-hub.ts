@@ -7,7 +7,7 @@ import { authenticateConnection, resyncConnections } from "./authenticate-connec
 import { GroupRegistry } from "./group-registry";
 import { HubConnection } from "./hub-connection";
 import { startHubListener } from "./hub-listener";
-import { handleInvocation } from "./invocation-handler";
+import { createInvocationHandler } from "./invocation-handler";
 import { receiveFrames } from "./receive-frames";
 
 const DEADLINE_CHECK_INTERVAL_MS = 1000;
@@ -29,6 +29,7 @@ export async function startHub(dependencies: Dependencies, httpServer: Server): 
   const socketServer = new WebSocketServer(SOCKET_OPTIONS);
   const connections = new Set<HubConnection>();
   const registry = new GroupRegistry();
+  const handleInvocation = createInvocationHandler(dependencies);
 
   function serveConnection(connection: HubConnection, accessToken: string): void {
     connections.add(connection);

@@ -1,5 +1,6 @@
 import type { Clock } from "@traslia/shared/domain/time/clock";
 import type { AxiosAdapter } from "axios";
+import type { FleetHubConnection } from "./realtime/signalr-connection";
 
 export type AppDependencies = {
   /** Origin of the Traslia server. */
@@ -7,6 +8,8 @@ export type AppDependencies = {
   clock: Clock;
   /** Defaults to the platform's HTTP transport. */
   httpAdapter?: AxiosAdapter;
+  /** Defaults to the SignalR client, which loads after sign-in. */
+  createHubConnection?: (url: string, accessToken: string) => FleetHubConnection;
 };
 
 let currentDependencies: AppDependencies | undefined;

@@ -6,6 +6,7 @@ import type { Endpoint } from "./core/endpoint";
 import { driverEndpoints } from "./drivers";
 import { errorLogEndpoints } from "./error-logs";
 import { fileEndpoints } from "./files";
+import { locationEndpoints } from "./locations";
 import { serviceEndpoints } from "./service-endpoints";
 import { systemEndpoints } from "./system";
 import { userEndpoints } from "./users";
@@ -19,6 +20,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   driverEndpoints,
   errorLogEndpoints,
   fileEndpoints,
+  locationEndpoints,
   serviceEndpoints,
   systemEndpoints,
   userEndpoints,

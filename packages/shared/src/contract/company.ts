@@ -39,6 +39,7 @@ const companySchema = z.object({
   logoFileId: z.string().nullable(),
   timeZone: z.string(),
   defaultVat: z.number(),
+  locationRetentionDays: z.number(),
   ...dispatchSettingsSchema.shape,
 });
 
@@ -51,6 +52,7 @@ const companyFieldsSchema = z.object({
   logoFileId: idField.nullable(),
   timeZone: timeZoneField,
   defaultVat: percentageField,
+  locationRetentionDays: z.int().min(1).max(730),
   ...dispatchSettingsSchema.shape,
 });
 

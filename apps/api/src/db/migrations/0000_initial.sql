@@ -31,6 +31,7 @@ CREATE TABLE "companies" (
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
 	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
 	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
+	"location_retention_days" integer DEFAULT 90 NOT NULL,
 	CONSTRAINT "companies__code__unique" UNIQUE("code")
 );
 --> statement-breakpoint
@@ -138,6 +139,17 @@ CREATE TABLE "link_tokens" (
 );
 --> statement-breakpoint
 ALTER TABLE "link_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "location_pings" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "location_pings__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "location_pings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "processed_requests" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -291,6 +303,8 @@ ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs__user_id__fk" FOREIGN KEY ("
 ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploader_id__fk" FOREIGN KEY ("company_id","uploader_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_requests" ADD CONSTRAINT "processed_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +329,7 @@ CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","n
 CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "location_pings__driver_id_at__unique" ON "location_pings" USING btree ("company_id","driver_id","at");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes__number__unique" ON "quotes" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "quotes__client_id__index" ON "quotes" USING btree ("company_id","client_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "services__quote_id__unique" ON "services" USING btree ("company_id","quote_id") WHERE "services"."quote_id" is not null;--> statement-breakpoint
@@ -342,6 +357,7 @@ CREATE POLICY "tenant_isolation" ON "drivers" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "files" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "location_pings" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "quotes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "services" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

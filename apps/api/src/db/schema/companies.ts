@@ -22,6 +22,7 @@ export const companies = pgTable(
     turnaroundMinutes: integer().notNull().default(10),
     maxDutyMinutes: integer().notNull().default(720),
     minRestMinutes: integer().notNull().default(540),
+    locationRetentionDays: integer().notNull().default(90),
   },
   () => [pgPolicy("tenant_isolation", { using: sql`id = ${CURRENT_COMPANY_ID}` })],
 );

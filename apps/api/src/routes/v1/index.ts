@@ -6,6 +6,7 @@ import { customerRoutes } from "./customers";
 import { errorLogRoutes } from "./error-logs";
 import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
+import { locationRoutes } from "./locations";
 import { serviceRoutes } from "./services";
 import { systemRoutes } from "./system";
 import { userRoutes } from "./users";
@@ -18,6 +19,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...errorLogRoutes,
     ...fileRoutes,
     ...fleetRoutes,
+    ...locationRoutes,
     ...serviceRoutes,
     ...systemRoutes,
     ...userRoutes,

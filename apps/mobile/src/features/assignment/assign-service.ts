@@ -12,6 +12,7 @@ import { runReportingFailure } from "@/hooks/use-action";
 import { ApiError } from "@/services/api/api-error";
 import { callApi } from "@/services/api/call-api";
 import { getQueryKey, invalidateEntities, queryClient } from "@/services/api/query-client";
+import { deferLiveUpdates } from "@/services/realtime/live-invalidation";
 import { showToast, useFeedbackStore } from "@/store/feedback-store";
 import { describeAssignment, type Assignment } from "./describe-assignment";
 
@@ -50,7 +51,7 @@ async function saveAssignment(
     callApi(serviceEndpoints.update, { params: { id: service.id }, body: { ...assignment, version: service.version } });
   const request = (lastRequest = lastRequest.then(sendUpdate, sendUpdate));
   try {
-    await request;
+    await deferLiveUpdates(request);
   } catch (error) {
     writeCachedService(service);
     useFeedbackStore.setState({ toast: null });

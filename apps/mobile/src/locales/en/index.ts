@@ -12,6 +12,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { live } from "./live";
 import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
@@ -34,6 +35,7 @@ export const en: typeof es = {
   files,
   fleet,
   period,
+  live,
   records,
   services,
   settings,

@@ -11,6 +11,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { live } from "./live";
 import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
@@ -33,6 +34,7 @@ export const es = {
   files,
   fleet,
   period,
+  live,
   records,
   services,
   settings,

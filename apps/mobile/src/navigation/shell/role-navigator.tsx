@@ -13,6 +13,7 @@ import {
   type ScreenDefinition,
   type Shell,
 } from "../screen-definition";
+import { LiveUpdates } from "./live-updates";
 import { MenuNavigator } from "./menu-navigator";
 import { NavigationRoot } from "./navigation-root";
 import { ScreenHost } from "./screen-host";
@@ -62,6 +63,7 @@ export function RoleNavigator({ screens: roleScreens, children }: Props): ReactN
               />
             ))}
         </Stack.Navigator>
+        <LiveUpdates />
         {children}
       </NavigationRoot>
     </ShellContext>

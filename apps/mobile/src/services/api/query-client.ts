@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryFilters } from "@tanstack/react-query";
 import type { Endpoint } from "@traslia/shared/contract/core/endpoint";
 import type { EntityName } from "@traslia/shared/contract/core/entities";
 
@@ -15,8 +15,11 @@ export function getQueryKey(endpoint: Endpoint, shape: QueryShape, request: obje
   return [endpoint.entities, endpoint.path, shape, request];
 }
 
+/** Matches the queries that read any of `entities`. */
+export function getEntityFilter(entities: readonly EntityName[]): QueryFilters {
+  return { predicate: ({ queryKey }) => (queryKey as ApiQueryKey)[0].some((entity) => entities.includes(entity)) };
+}
+
 export function invalidateEntities(entities: readonly EntityName[]): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => (queryKey as ApiQueryKey)[0].some((entity) => entities.includes(entity)),
-  });
+  void queryClient.invalidateQueries(getEntityFilter(entities));
 }
