@@ -3,8 +3,10 @@ import type { TenantContext } from "@traslia/api/db/tenant-context";
 import { applyServiceChanges } from "@traslia/api/use-cases/services/apply-service-changes";
 import type { DriverAction } from "@traslia/shared/contract/driver-actions";
 import { getDurationMinutes, getEmptyKm } from "@traslia/shared/domain/assignment/travel";
+import { getAmountToCollect } from "@traslia/shared/domain/money/amount-to-collect";
 import { resolveDriverAction } from "@traslia/shared/domain/services/driver-action";
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from "@traslia/shared/domain/time/clock";
+import { addDemoExpenses } from "./demo-driver-records";
 import { createRandom } from "./random";
 
 const ODOMETER_EPOCH_MS = Date.parse("2026-09-01T00:00:00Z");
@@ -25,9 +27,20 @@ function getNextAction(service: ServiceRow): DriverAction | undefined {
   if (state === "confirmed") {
     return { type: "start", occurredAt: addMilliseconds(start, -10 * MINUTE_MS), startKm: estimateStartKm(service) };
   }
+  if (state === "started" && !service.arrivedAt)
+    return { type: "arrive", occurredAt: addMilliseconds(start, -3 * MINUTE_MS) };
+  if (state === "started" && !service.boardedAt) {
+    const delayMinutes = createRandom(contractNumber).pickInteger(0, 9);
+    return { type: "board", occurredAt: addMilliseconds(start, delayMinutes * MINUTE_MS) };
+  }
   if (state === "started") {
     const endKm = (startKm ?? 0) + Math.round(getEmptyKm(service, service) ?? 0);
-    return { type: "close", occurredAt: addMilliseconds(start, getDurationMinutes(service) * MINUTE_MS), endKm };
+    return {
+      type: "close",
+      occurredAt: addMilliseconds(start, getDurationMinutes(service) * MINUTE_MS),
+      endKm,
+      collectedAmount: getAmountToCollect(service),
+    };
   }
   return undefined;
 }
@@ -39,5 +52,11 @@ export async function advanceDemoServices(context: TenantContext, services: read
     const isDue = action && action.occurredAt <= context.now;
     return isDue ? [{ service, changes: resolveDriverAction(service, action), action: action.type }] : [];
   });
-  if (dueChanges.length > 0) await advanceDemoServices(context, await applyServiceChanges(context, dueChanges));
+  if (dueChanges.length === 0) return;
+  const changedServices = await applyServiceChanges(context, dueChanges);
+  await addDemoExpenses(
+    context,
+    changedServices.filter(({ state }) => state === "closed"),
+  );
+  await advanceDemoServices(context, changedServices);
 }

@@ -6,8 +6,8 @@ import { findCompanyByCode } from "@traslia/api/repositories/cross-tenant";
 import { createCompany } from "@traslia/api/use-cases/companies/create-company";
 import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { loadDemoCustomers } from "./demo-customers";
+import { loadDemoDriverRecords } from "./demo-driver-records";
 import { loadDemoErrorLogs } from "./demo-error-logs";
-import { addDemoFile } from "./demo-files";
 import { loadDemoFleet } from "./demo-fleet";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoDay } from "./demo-services";
@@ -33,12 +33,6 @@ async function loadDemoRecords(context: TenantContext): Promise<void> {
   await loadDemoCustomers(context);
   await loadDemoUsers(context);
   await loadDemoErrorLogs(context);
-  await addDemoFile(context, {
-    purpose: "receipt",
-    issuerName: "Aparcamientos del Sur",
-    title: "Recibo",
-    lines: ["Total: 4,20 €"],
-  });
 }
 
 /**
@@ -58,6 +52,7 @@ export async function loadDemoCompany(
 
     const today = getLocalDate(context.now, context.company.timeZone);
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
+    if (isFirstLoad) await loadDemoDriverRecords(context);
   });
   return companyId;
 }

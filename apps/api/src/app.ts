@@ -11,6 +11,13 @@ import { createHubRouter } from "./routes/hub-router";
 import { createMapRouter } from "./routes/map-router";
 import { createWebAppRouter } from "./routes/web-app-router";
 
+/** The web app holds picked and downloaded files as `blob:` URLs. */
+const CONTENT_SECURITY_DIRECTIVES = {
+  imgSrc: ["'self'", "data:", "blob:"],
+  connectSrc: ["'self'", "blob:"],
+  upgradeInsecureRequests: null,
+};
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
   const app = express();
@@ -18,9 +25,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.set("etag", false);
 
   app.use(createRequestLogger(logger));
-  app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(helmet({ contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES } }));
   app.use(createMapRouter(config));
-  if (config.corsOrigins.length > 0) app.use(cors({ origin: config.corsOrigins, credentials: true }));
+  if (config.corsOrigins.length > 0)
+    app.use(cors({ origin: config.corsOrigins, credentials: true, exposedHeaders: "Content-Disposition" }));
   app.use(compression());
 
   app.use(API_BASE_PATH, createApiRouter(dependencies));

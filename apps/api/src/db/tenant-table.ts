@@ -55,13 +55,15 @@ function createConstraintBuilders(tableName: string, companyId: PgColumn) {
   };
 }
 
+export type ConstraintBuilders = ReturnType<typeof createConstraintBuilders>;
+
 /** A table with `company_id`, `id`, their composite primary key, and row-level security. */
 export function defineTenantTable<Name extends string, Columns extends Record<string, PgColumnBuilderBase>>(
   name: Name,
   columns: Columns,
   getConstraints: (
     table: BuildExtraConfigColumns<Name, ReturnType<typeof createTenantColumns> & Columns, "pg">,
-    builders: ReturnType<typeof createConstraintBuilders>,
+    builders: ConstraintBuilders,
   ) => PgTableExtraConfigValue[] = () => [],
 ) {
   return pgTable(name, { ...createTenantColumns(), ...columns }, (table) => [

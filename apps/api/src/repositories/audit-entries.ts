@@ -8,7 +8,10 @@ import type { TenantContext } from "../db/tenant-context";
 import { selectPage } from "./core/select-page";
 import { joinByReference, whereInCompany } from "./core/tenant-filter";
 
-type NewAuditEntry = Pick<typeof auditEntries.$inferInsert, "entity" | "entityId" | "action" | "reason" | "changes">;
+type NewAuditEntry = Pick<
+  typeof auditEntries.$inferInsert,
+  "entity" | "entityId" | "action" | "reason" | "occurredAt" | "changes"
+>;
 
 export function insertAuditEntries(
   { tx, companyId, actor, now }: TenantContext,

@@ -6,6 +6,8 @@ export const auditEntrySchema = z.object({
   /** Null for changes that the system made. */
   userName: z.string().nullable(),
   at: z.string(),
+  /** For a driver's action: its time by the device's clock. `at` is when the server received it. */
+  occurredAt: z.string().nullable(),
   reason: z.string().nullable(),
   changes: z.record(z.string(), z.object({ from: z.unknown(), to: z.unknown() })),
 });

@@ -39,6 +39,7 @@ const companySchema = z.object({
   logoFileId: z.string().nullable(),
   timeZone: z.string(),
   defaultVat: z.number(),
+  allowOfficeClose: z.boolean(),
   locationRetentionDays: z.number(),
   ...dispatchSettingsSchema.shape,
 });
@@ -52,6 +53,7 @@ const companyFieldsSchema = z.object({
   logoFileId: idField.nullable(),
   timeZone: timeZoneField,
   defaultVat: percentageField,
+  allowOfficeClose: z.boolean(),
   locationRetentionDays: z.int().min(1).max(730),
   ...dispatchSettingsSchema.shape,
 });

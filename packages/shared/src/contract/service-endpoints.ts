@@ -9,17 +9,20 @@ import {
   dateField,
   idField,
   netPriceField,
+  odometerField,
   reasonField,
 } from "./core/fields";
 import { createPageSchema, pageQuerySchema } from "./core/page";
 import { expectedVersionShape, idParamsSchema, requestIdShape } from "./core/resource";
 import { driverActionSchema } from "./driver-actions";
+import { officeClosingSchema, serviceResultSchema } from "./service-results";
 import {
   driverServiceSchema,
   newServiceSchema,
   serviceDetailSchema,
   serviceFieldsSchema,
   serviceSchema,
+  serviceWithRecordsSchema,
 } from "./services";
 
 const serviceQuerySchema = pageQuerySchema.extend({
@@ -37,6 +40,9 @@ const serviceChangesSchema = serviceFieldsSchema.partial().extend({
   ...expectedVersionShape,
   /** Required to change the driver or vehicle of a started service. */
   reason: allowBlank(reasonField).optional(),
+  /** With `reason`: the odometer reading of the vehicle that was in use. */
+  handoverKm: odometerField.nullish(),
+  ...serviceResultSchema.partial().shape,
 });
 
 const cancellationSchema = z.object({
@@ -67,7 +73,7 @@ export const serviceEndpoints = {
     permission: "services:read",
     entities: ["services"],
     params: idParamsSchema,
-    response: serviceDetailSchema,
+    response: serviceWithRecordsSchema,
     responseByRole: { driver: driverServiceSchema },
   }),
   create: defineEndpoint({
@@ -110,13 +116,23 @@ export const serviceEndpoints = {
     response: createPageSchema(auditEntrySchema),
   }),
   performAction: defineEndpoint({
-    summary: "Record an action of the assigned driver",
+    summary: "Record a driver's action; a former driver receives only the service's id",
     method: "POST",
     path: "/services/:id/actions",
     permission: "services:drive",
     entities: ["services"],
     params: idParamsSchema,
     body: driverActionSchema,
-    response: driverServiceSchema,
+    response: z.union([driverServiceSchema, z.strictObject({ id: z.string() })]),
+  }),
+  closeForDriver: defineEndpoint({
+    summary: "Close a service on behalf of its driver; requires the setting allowOfficeClose",
+    method: "POST",
+    path: "/services/:id/close",
+    permission: "services:closeForDriver",
+    entities: ["services"],
+    params: idParamsSchema,
+    body: officeClosingSchema,
+    response: serviceSchema,
   }),
 };

@@ -17,6 +17,11 @@ import {
   percentageField,
 } from "./core/fields";
 import { recordShape } from "./core/resource";
+import { expenseSchema } from "./expenses";
+import { handoverSchema } from "./handovers";
+import { incidentSchema } from "./incidents";
+import { routeSheetSchema } from "./route-sheets";
+import { SERVICE_OUTCOMES } from "./service-results";
 
 export const SERVICE_KINDS = ["transfer", "vtc", "taxi"] as const;
 export const MAX_DURATION_MINUTES = 7 * 24 * 60;
@@ -92,7 +97,12 @@ const commonServiceShape = {
   startKm: z.number().nullable(),
   endKm: z.number().nullable(),
   startedAt: z.string().nullable(),
+  arrivedAt: z.string().nullable(),
+  boardedAt: z.string().nullable(),
   closedAt: z.string().nullable(),
+  outcome: z.enum(SERVICE_OUTCOMES).nullable(),
+  collectedAmount: z.number().nullable(),
+  routeSheetHash: z.string().nullable(),
 };
 
 export const serviceSchema = z.object({
@@ -114,8 +124,17 @@ export const serviceSchema = z.object({
 
 export const serviceDetailSchema = serviceSchema.extend({ warnings: z.array(assignmentIssueSchema) });
 
+const recordsShape = { expenses: z.array(expenseSchema), incidents: z.array(incidentSchema) };
+
+export const serviceWithRecordsSchema = serviceDetailSchema.extend({
+  ...recordsShape,
+  handovers: z.array(handoverSchema),
+});
+
 export const driverServiceSchema = z.object({
   ...commonServiceShape,
+  ...recordsShape,
+  routeSheet: routeSheetSchema.nullable(),
   amountToCollect: z.number().nullable(),
   vehicle: z.object({ plate: z.string(), model: z.string(), odometerKm: z.number().nullable() }).nullable(),
 });
@@ -124,4 +143,5 @@ export type ServiceFields = z.output<typeof serviceFieldsSchema>;
 export type NewService = z.output<typeof newServiceSchema>;
 export type Service = z.output<typeof serviceSchema>;
 export type ServiceDetail = z.output<typeof serviceDetailSchema>;
+export type ServiceWithRecords = z.output<typeof serviceWithRecordsSchema>;
 export type DriverService = z.output<typeof driverServiceSchema>;

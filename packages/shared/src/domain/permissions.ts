@@ -15,6 +15,7 @@ const ROLES_BY_PERMISSION = {
   "customers:manage": OFFICE_ROLES,
   "services:read": [...OFFICE_ROLES, "driver"],
   "services:manage": OFFICE_ROLES,
+  "services:closeForDriver": ["admin"],
   "services:drive": ["driver"],
   "quotes:manage": OFFICE_ROLES,
   "billing:manage": OFFICE_ROLES,

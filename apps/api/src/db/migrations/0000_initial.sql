@@ -1,5 +1,23 @@
 CREATE SCHEMA "platform";
 --> statement-breakpoint
+CREATE TABLE "action_reviews" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "action_reviews_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"action" jsonb NOT NULL,
+	"error_code" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"state" text NOT NULL,
+	"resolver_id" uuid,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "action_reviews__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "action_reviews__state__check" CHECK ("action_reviews"."state" in ('pending', 'applied', 'dismissed'))
+);
+--> statement-breakpoint
+ALTER TABLE "action_reviews" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -9,6 +27,7 @@ CREATE TABLE "audit_entries" (
 	"action" text NOT NULL,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
+	"occurred_at" timestamp (3) with time zone,
 	"reason" text,
 	"changes" jsonb NOT NULL,
 	CONSTRAINT "audit_entries__pk" PRIMARY KEY("company_id","id")
@@ -28,6 +47,7 @@ CREATE TABLE "companies" (
 	"time_zone" text DEFAULT 'Europe/Madrid' NOT NULL,
 	"default_vat" numeric(5, 2) DEFAULT 10 NOT NULL,
 	"conflict_window_minutes" integer DEFAULT 60 NOT NULL,
+	"allow_office_close" boolean DEFAULT false NOT NULL,
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
 	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
 	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
@@ -111,6 +131,26 @@ CREATE TABLE "error_logs" (
 );
 --> statement-breakpoint
 ALTER TABLE "error_logs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "expenses" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"category" text NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"paid_by" text NOT NULL,
+	"description" text,
+	"receipt_file_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "expenses__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "expenses__category__check" CHECK ("expenses"."category" in ('fuel', 'toll', 'parking', 'other')),
+	CONSTRAINT "expenses__paid_by__check" CHECK ("expenses"."paid_by" in ('driver', 'company'))
+);
+--> statement-breakpoint
+ALTER TABLE "expenses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "files" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -127,6 +167,36 @@ CREATE TABLE "files" (
 );
 --> statement-breakpoint
 ALTER TABLE "files" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "handovers" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"start_km" integer NOT NULL,
+	"end_km" integer,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "handovers__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "handovers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"photo_file_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "incidents__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "link_tokens" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -226,13 +296,21 @@ CREATE TABLE "services" (
 	"start_km" integer,
 	"end_km" integer,
 	"started_at" timestamp (3) with time zone,
+	"arrived_at" timestamp (3) with time zone,
+	"boarded_at" timestamp (3) with time zone,
 	"closed_at" timestamp (3) with time zone,
+	"outcome" text,
+	"collected_amount" numeric(14, 2),
+	"former_assignments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"route_sheet_parties" jsonb,
+	"route_sheet_hash" text,
 	"decline_reason" text,
 	"cancel_reason" text,
 	"cancellation_fee" numeric(14, 4),
 	"search_text" text DEFAULT '' NOT NULL,
 	CONSTRAINT "services__pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "services__state__check" CHECK ("services"."state" in ('draft', 'assigned', 'confirmed', 'started', 'closed', 'cancelled')),
+	CONSTRAINT "services__outcome__check" CHECK ("services"."outcome" in ('completed', 'no_show')),
 	CONSTRAINT "services__kind__check" CHECK ("services"."kind" in ('transfer', 'vtc', 'taxi')),
 	CONSTRAINT "services__payment_method__check" CHECK ("services"."payment_method" in ('account', 'prepaid', 'cash', 'card'))
 );
@@ -290,6 +368,11 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "vehicles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__resolver_id__fk" FOREIGN KEY ("company_id","resolver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,8 +383,22 @@ ALTER TABLE "drivers" ADD CONSTRAINT "drivers_company_id_companies_id_fk" FOREIG
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers__default_vehicle_id__fk" FOREIGN KEY ("company_id","default_vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__receipt_file_id__fk" FOREIGN KEY ("company_id","receipt_file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploader_id__fk" FOREIGN KEY ("company_id","uploader_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handovers" ADD CONSTRAINT "handovers__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents__photo_file_id__fk" FOREIGN KEY ("company_id","photo_file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -323,10 +420,20 @@ ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "action_reviews__service_id__index" ON "action_reviews" USING btree ("company_id","service_id");--> statement-breakpoint
+CREATE INDEX "action_reviews__state_sequence_number__index" ON "action_reviews" USING btree ("company_id","state","sequence_number");--> statement-breakpoint
 CREATE INDEX "audit_entries__entity_id_sequence_number__index" ON "audit_entries" USING btree ("company_id","entity_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "counters__name__unique" ON "counters" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "expenses__service_id__index" ON "expenses" USING btree ("company_id","service_id");--> statement-breakpoint
+CREATE INDEX "expenses__receipt_file_id__index" ON "expenses" USING btree ("company_id","receipt_file_id");--> statement-breakpoint
+CREATE INDEX "expenses__driver_id__index" ON "expenses" USING btree ("company_id","driver_id");--> statement-breakpoint
+CREATE INDEX "handovers__service_id__index" ON "handovers" USING btree ("company_id","service_id");--> statement-breakpoint
+CREATE INDEX "handovers__vehicle_id__index" ON "handovers" USING btree ("company_id","vehicle_id");--> statement-breakpoint
+CREATE INDEX "incidents__service_id__index" ON "incidents" USING btree ("company_id","service_id");--> statement-breakpoint
+CREATE INDEX "incidents__photo_file_id__index" ON "incidents" USING btree ("company_id","photo_file_id");--> statement-breakpoint
+CREATE INDEX "incidents__received_at__index" ON "incidents" USING btree ("company_id","received_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "location_pings__driver_id_at__unique" ON "location_pings" USING btree ("company_id","driver_id","at");--> statement-breakpoint
@@ -348,6 +455,7 @@ CREATE INDEX "sessions__user_id__index" ON "sessions" USING btree ("company_id",
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "action_reviews" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -355,7 +463,10 @@ CREATE POLICY "tenant_isolation" ON "agencies" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "tenant_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "drivers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "files" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "handovers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "incidents" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "location_pings" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

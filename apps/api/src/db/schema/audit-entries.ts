@@ -15,6 +15,7 @@ export const auditEntries = defineTenantTable(
     action: text().notNull(),
     userId: uuid(),
     at: instant().notNull(),
+    occurredAt: instant(),
     reason: text(),
     changes: jsonb().$type<AuditEntry["changes"]>().notNull(),
   },

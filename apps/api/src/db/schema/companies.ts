@@ -1,7 +1,7 @@
 import { DEFAULT_VAT_RATE } from "@traslia/shared/domain/money/vat";
 import { DEFAULT_TIME_ZONE } from "@traslia/shared/domain/time/local-time";
 import { sql } from "drizzle-orm";
-import { integer, pgPolicy, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, integer, pgPolicy, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { CURRENT_COMPANY_ID, percentage, recordVersion } from "../columns";
 
 export const companies = pgTable(
@@ -19,6 +19,7 @@ export const companies = pgTable(
     timeZone: text().notNull().default(DEFAULT_TIME_ZONE),
     defaultVat: percentage().notNull().default(DEFAULT_VAT_RATE),
     conflictWindowMinutes: integer().notNull().default(60),
+    allowOfficeClose: boolean().notNull().default(false),
     turnaroundMinutes: integer().notNull().default(10),
     maxDutyMinutes: integer().notNull().default(720),
     minRestMinutes: integer().notNull().default(540),

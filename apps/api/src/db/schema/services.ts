@@ -1,9 +1,12 @@
+import type { RouteSheetParties } from "@traslia/shared/contract/route-sheets";
+import { SERVICE_OUTCOMES } from "@traslia/shared/contract/service-results";
 import { SERVICE_KINDS, type Service } from "@traslia/shared/contract/services";
 import { PAYMENT_METHODS } from "@traslia/shared/domain/money/amount-to-collect";
+import type { Assignment } from "@traslia/shared/domain/services/former-assignments";
 import { OPEN_STATES, SERVICE_STATES } from "@traslia/shared/domain/services/service-states";
 import { isNotNull } from "drizzle-orm";
 import { doublePrecision, integer, jsonb, text, uuid } from "drizzle-orm/pg-core";
-import { instant, netPrice, percentage, recordVersion } from "../columns";
+import { amount, instant, netPrice, percentage, recordVersion } from "../columns";
 import { defineTenantTable, isOneOf } from "../tenant-table";
 import { agencies, clients } from "./customers";
 import { drivers } from "./drivers";
@@ -45,7 +48,14 @@ export const services = defineTenantTable(
     startKm: integer(),
     endKm: integer(),
     startedAt: instant(),
+    arrivedAt: instant(),
+    boardedAt: instant(),
     closedAt: instant(),
+    outcome: text({ enum: SERVICE_OUTCOMES }),
+    collectedAmount: amount(),
+    formerAssignments: jsonb().$type<Assignment[]>().notNull().default([]),
+    routeSheetParties: jsonb().$type<RouteSheetParties>(),
+    routeSheetHash: text(),
     declineReason: text(),
     cancelReason: text(),
     cancellationFee: netPrice(),
@@ -53,6 +63,7 @@ export const services = defineTenantTable(
   },
   (table, { createEnumCheck, createIndex, createPartialIndex, createReference, createUniqueIndex }) => [
     createEnumCheck(table.state, SERVICE_STATES),
+    createEnumCheck(table.outcome, SERVICE_OUTCOMES),
     createEnumCheck(table.kind, SERVICE_KINDS),
     createEnumCheck(table.paymentMethod, PAYMENT_METHODS),
     createReference(table.clientId, clients),

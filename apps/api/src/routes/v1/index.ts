@@ -3,6 +3,7 @@ import type { Route } from "../bind-endpoint";
 import { createAuthRoutes } from "./auth";
 import { companyRoutes } from "./company";
 import { customerRoutes } from "./customers";
+import { driverDayRoutes } from "./driver-day";
 import { errorLogRoutes } from "./error-logs";
 import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
@@ -16,6 +17,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...createAuthRoutes(dependencies),
     ...companyRoutes,
     ...customerRoutes,
+    ...driverDayRoutes,
     ...errorLogRoutes,
     ...fileRoutes,
     ...fleetRoutes,

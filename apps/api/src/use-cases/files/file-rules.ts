@@ -1,6 +1,7 @@
 import type { FilePurpose } from "@traslia/shared/contract/files";
 import type { Permission } from "@traslia/shared/domain/permissions";
 import type { UserContext } from "../../db/tenant-context";
+import { isOwnReceipt } from "../../repositories/expenses";
 
 export type FileRule = {
   uploadPermission: Permission;
@@ -23,7 +24,7 @@ const SERVICE_ATTACHMENT_RULE: FileRule = {
 };
 
 export const FILE_RULES: Record<FilePurpose, FileRule> = {
-  receipt: SERVICE_ATTACHMENT_RULE,
+  receipt: { ...SERVICE_ATTACHMENT_RULE, isOnOwnRecord: isOwnReceipt },
   incident: SERVICE_ATTACHMENT_RULE,
   document: {
     uploadPermission: "fleet:manage",

@@ -2,16 +2,24 @@ import { buildServiceSearchText } from "@traslia/shared/domain/services/search-t
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveServices } from "../../repositories/services";
+import { recordHandovers } from "../handovers/record-handovers";
+import { deriveRouteSheets } from "../route-sheets/derive-route-sheets";
 import { publishServiceChanges } from "./publish-service-changes";
 import { copyCommissionRates } from "./copy-commission-rates";
+import { deriveFormerAssignments } from "./derive-former-assignments";
 import { recordServiceHistory } from "./record-service-history";
 import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./service-change";
 
 /** Steps that derive columns by assigning to `next`, before it is written. */
-const DERIVATION_STEPS: readonly ServiceChangeStep[] = [deriveSearchText, copyCommissionRates];
+const DERIVATION_STEPS: readonly ServiceChangeStep[] = [
+  deriveSearchText,
+  deriveFormerAssignments,
+  deriveRouteSheets,
+  copyCommissionRates,
+];
 
 /** Steps that follow from the written rows, in the same transaction. */
-const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory, publishServiceChanges];
+const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory, recordHandovers, publishServiceChanges];
 
 function deriveSearchText(_context: TenantContext, changes: readonly AppliedServiceChange[]): void {
   for (const { next } of changes) next.searchText = buildServiceSearchText(next);
@@ -24,7 +32,8 @@ export async function applyServiceChanges(
 ): Promise<ServiceRow[]> {
   if (serviceChanges.length === 0) return [];
 
-  const appliedChanges = serviceChanges.map(({ service, changes, action, reason = null }) => ({
+  const appliedChanges = serviceChanges.map(({ service, changes, action, reason = null, ...details }) => ({
+    ...details,
     previous: action === "create" ? null : service,
     next: { ...service, ...changes, version: service.version + 1 },
     action,

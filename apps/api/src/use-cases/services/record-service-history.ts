@@ -9,11 +9,12 @@ const RECORDED_FIELDS = serviceSchema.omit({ id: true, companyId: true, version:
 export function recordServiceHistory(context: TenantContext, changes: readonly AppliedServiceChange[]): Promise<void> {
   return insertAuditEntries(
     context,
-    changes.map(({ previous, next, action, reason }) => ({
+    changes.map(({ previous, next, action, reason, occurredAt }) => ({
       entity: "services",
       entityId: next.id,
       action,
       reason,
+      occurredAt,
       changes: describeChanges(previous, next, RECORDED_FIELDS),
     })),
   );

@@ -2,7 +2,14 @@ import type { ServiceHistoryAction } from "@traslia/shared/domain/services/histo
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 
-export type ServiceChange = {
+type ChangeDetails = {
+  /** For a driver's action: its time by the device's clock. */
+  occurredAt?: string;
+  /** For a hand-over: the odometer reading of the vehicle that was in use. */
+  handoverKm?: number | null;
+};
+
+export type ServiceChange = ChangeDetails & {
   /** A row that this transaction has locked or, for `create`, an unsaved row with version 0. */
   service: ServiceRow;
   changes: Partial<ServiceRow>;
@@ -10,7 +17,7 @@ export type ServiceChange = {
   reason?: string | null;
 };
 
-export type AppliedServiceChange = {
+export type AppliedServiceChange = ChangeDetails & {
   /** Null for a new service. */
   previous: ServiceRow | null;
   next: ServiceRow;

@@ -7,6 +7,7 @@ export const ENTITY_NAMES = [
   "agencies",
   "clients",
   "services",
+  "expenses",
   "quotes",
   "settlements",
   "errorLogs",

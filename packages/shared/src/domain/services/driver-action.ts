@@ -1,41 +1,52 @@
 import type { DriverAction } from "../../contract/driver-actions";
 import type { Service } from "../../contract/services";
-import { createValidationError } from "../errors";
+import { DomainError } from "../errors";
+import { assertKmOrder } from "./service-result";
 import { assertTransition } from "./service-states";
 
-type DriverActionResult = Partial<
-  Pick<Service, "state" | "driverId" | "vehicleId" | "declineReason" | "startKm" | "endKm" | "startedAt" | "closedAt">
->;
+type DrivenService = Pick<Service, "state" | "startKm" | "routeSheetHash" | "arrivedAt" | "boardedAt">;
 
-function assertKmOrder(startKm: number, endKm: number): void {
-  if (endKm < startKm) {
-    throw createValidationError({
-      field: "endKm",
-      code: "END_KM_BELOW_START_KM",
-      message: `endKm ${endKm} is below startKm ${startKm}`,
-      params: { startKm },
-    });
+export type RecordAction = Extract<DriverAction, { type: "add_expense" | "add_incident" }>;
+
+/** An expense or incident adds a record, changes nothing on the service, and fits every state. */
+export function isRecordAction(action: DriverAction): action is RecordAction {
+  return action.type === "add_expense" || action.type === "add_incident";
+}
+
+/** The changes that `action` makes to `service`, without any check. */
+export function getActionChanges(service: DrivenService, action: DriverAction): Partial<Service> {
+  switch (action.type) {
+    case "confirm":
+      return { state: "confirmed" };
+    case "decline":
+      return { state: "draft", driverId: null, vehicleId: null, declineReason: action.reason };
+    case "start":
+      return { state: "started", startKm: action.startKm, startedAt: action.occurredAt };
+    case "arrive":
+      return { arrivedAt: service.arrivedAt ?? action.occurredAt };
+    case "board":
+      return { boardedAt: service.boardedAt ?? action.occurredAt };
+    case "close": {
+      const { endKm, outcome = "completed", collectedAmount = null, occurredAt } = action;
+      return { state: "closed", endKm, outcome, collectedAmount, closedAt: occurredAt };
+    }
+    case "add_expense":
+    case "add_incident":
+      return {};
   }
 }
 
-/** The changes that `action` makes to `service`. Throws if the action does not fit the service's state. */
-export function resolveDriverAction(
-  service: Pick<Service, "state" | "startKm">,
-  action: DriverAction,
-): DriverActionResult {
-  switch (action.type) {
-    case "confirm":
-      assertTransition(service.state, "confirmed");
-      return { state: "confirmed" };
-    case "decline":
-      assertTransition(service.state, "draft");
-      return { state: "draft", driverId: null, vehicleId: null, declineReason: action.reason };
-    case "start":
-      assertTransition(service.state, "started");
-      return { state: "started", startKm: action.startKm, startedAt: action.occurredAt };
-    case "close":
-      assertTransition(service.state, "closed");
-      assertKmOrder(service.startKm ?? 0, action.endKm);
-      return { state: "closed", endKm: action.endKm, closedAt: action.occurredAt };
+/** Like `getActionChanges`, and throws if `action` does not fit `service`. */
+export function resolveDriverAction(service: DrivenService, action: DriverAction): Partial<Service> {
+  const changes = getActionChanges(service, action);
+  if (changes.state) {
+    assertTransition(service.state, changes.state);
+  } else if (!isRecordAction(action) && service.state !== "started") {
+    throw new DomainError("INVALID_TRANSITION", `Action ${action.type} requires state started, not ${service.state}`);
   }
+  if ("routeSheetHash" in action && action.routeSheetHash && action.routeSheetHash !== service.routeSheetHash) {
+    throw new DomainError("ROUTE_SHEET_CHANGED", `routeSheetHash ${action.routeSheetHash} is not the current one`);
+  }
+  assertKmOrder(service.startKm, changes.endKm);
+  return changes;
 }

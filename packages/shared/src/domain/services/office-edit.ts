@@ -4,7 +4,9 @@ import { createValidationError, DomainError } from "../errors";
 import { assertTransition, isFinishedState, type ServiceState } from "./service-states";
 
 type EditedService = ServiceFields & Pick<Service, "id" | "state">;
-type OfficeEditResult = Partial<ServiceFields & Pick<Service, "state" | "declineReason" | "startKm" | "startedAt">>;
+type OfficeEditResult = Partial<
+  ServiceFields & Pick<Service, "state" | "declineReason" | "startKm" | "startedAt" | "arrivedAt" | "boardedAt">
+>;
 
 const FIELDS_REQUIRING_CONFIRMATION = ["start", "pickup", "dropoff"] as const;
 const CANCELLED_SERVICE_FIELDS = ["officeNotes", "clientId", "agencyId", "externalReference"] as const;
@@ -65,5 +67,5 @@ export function resolveOfficeEdit(
       message: "Required to reassign a started service",
     });
   }
-  return { ...changes, state, startKm: null, startedAt: null };
+  return { ...changes, state, startKm: null, startedAt: null, arrivedAt: null, boardedAt: null };
 }

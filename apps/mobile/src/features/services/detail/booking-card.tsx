@@ -13,7 +13,7 @@ export function BookingCard({ service }: Props): ReactNode {
   const { formatAmount } = useFormatter();
   const { formatField } = useFieldFormatters();
 
-  function renderFields(...fields: DisplayedField[]): ReactNode {
+  function renderFields(...fields: (DisplayedField & keyof Service)[]): ReactNode {
     return fields.map((field) => (
       <DetailRow key={field} label={t(`services.fields.${field}`)} value={formatField(field, service[field])} />
     ));

@@ -1,3 +1,4 @@
+import type { Expense } from "@traslia/shared/contract/expenses";
 import type { Service } from "@traslia/shared/contract/services";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import { useTranslation } from "react-i18next";
@@ -9,7 +10,10 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 
 export type DisplayedField = keyof (typeof es)["services"]["fields"];
 
-type FieldFormatters = { [Field in DisplayedField]: (value: NonNullable<Service[Field]>) => string | undefined };
+/** A service's history also records changes of its expenses and hand-overs. */
+type FieldValues = Service & Pick<Expense, "category" | "amount" | "paidBy"> & { handoverKm: number };
+
+type FieldFormatters = { [Field in DisplayedField]: (value: NonNullable<FieldValues[Field]>) => string | undefined };
 
 type FieldDisplay = {
   isDisplayedField: (field: string) => field is DisplayedField;
@@ -53,6 +57,16 @@ export function useFieldFormatters(): FieldDisplay {
     vehicleId: (id) => formatPlate(vehicles?.find((vehicle) => vehicle.id === id)?.plate ?? ""),
     startKm: formatKm,
     endKm: formatKm,
+    handoverKm: formatKm,
+    startedAt: formatDateTime,
+    arrivedAt: formatDateTime,
+    boardedAt: formatDateTime,
+    closedAt: formatDateTime,
+    outcome: (outcome) => t(`services.outcomes.${outcome}`),
+    collectedAmount: formatAmount,
+    category: (category) => t(`services.expenseCategories.${category}`),
+    amount: formatAmount,
+    paidBy: (payer) => t(`services.expensePayers.${payer}`),
   };
 
   return {

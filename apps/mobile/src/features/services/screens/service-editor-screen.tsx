@@ -1,6 +1,6 @@
 import { dateField } from "@traslia/shared/contract/core/fields";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import type { ServiceDetail } from "@traslia/shared/contract/services";
+import type { ServiceWithRecords } from "@traslia/shared/contract/services";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
 import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
@@ -19,7 +19,7 @@ import { PriceFields } from "../editor/price-fields";
 import { NEW_SERVICE_VALUES, serviceFormSchema } from "../editor/service-form";
 import { TripFields } from "../editor/trip-fields";
 
-type Props = { record: ServiceDetail | undefined; date?: string };
+type Props = { record: ServiceWithRecords | undefined; date?: string };
 
 function ServiceEditor({ record, date }: Props): ReactNode {
   const { t } = useTranslation();

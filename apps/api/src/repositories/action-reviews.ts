@@ -1,0 +1,58 @@
+import type { ActionReview, ActionReviewQuery } from "@traslia/shared/contract/action-reviews";
+import type { Page } from "@traslia/shared/contract/core/page";
+import type { DriverSchedule } from "@traslia/shared/contract/driver-day";
+import { eq, getTableColumns, sql } from "drizzle-orm";
+import { actionReviews, type ActionReviewRow } from "../db/schema/action-reviews";
+import { services } from "../db/schema/services";
+import type { TenantContext, UserContext } from "../db/tenant-context";
+import { selectPage } from "./core/select-page";
+import { isAnyId, joinByReference, whereInCompany } from "./core/tenant-filter";
+
+const serviceJoin = joinByReference(actionReviews, actionReviews.serviceId, services);
+
+export async function insertActionReview(
+  { tx, companyId, now }: TenantContext,
+  review: Omit<typeof actionReviews.$inferInsert, "companyId" | "receivedAt">,
+): Promise<void> {
+  await tx.insert(actionReviews).values({ ...review, companyId, receivedAt: now });
+}
+
+export function listActionReviews(context: TenantContext, query: ActionReviewQuery): Promise<Page<ActionReview>> {
+  const { start, pickup, dropoff, state, driverId, vehicleId, startedAt } = services;
+  const service = { start, pickup, dropoff, state, driverId, vehicleId, startedAt };
+  const rows = context.tx
+    .select({ ...getTableColumns(actionReviews), service })
+    .from(actionReviews)
+    .innerJoin(services, serviceJoin);
+  const isOfService = query.serviceId ? eq(actionReviews.serviceId, query.serviceId) : undefined;
+  const where = whereInCompany(context, actionReviews, eq(actionReviews.state, query.state), isOfService);
+  return selectPage(rows, { ...query, where, sortColumns: [actionReviews.sequenceNumber] });
+}
+
+export function listActionReviewsByIds(context: TenantContext, ids: readonly string[]): Promise<ActionReviewRow[]> {
+  return context.tx
+    .select()
+    .from(actionReviews)
+    .where(whereInCompany(context, actionReviews, isAnyId(actionReviews.id, ids)))
+    .orderBy(actionReviews.sequenceNumber);
+}
+
+export function listOwnPendingReviews(context: UserContext): Promise<DriverSchedule["reviews"]> {
+  const isOwn = sql`${actionReviews.driverId} = ${context.actor.driverId}`;
+  return context.tx
+    .selectDistinct({ serviceId: services.id, contractNumber: services.contractNumber })
+    .from(actionReviews)
+    .innerJoin(services, serviceJoin)
+    .where(whereInCompany(context, actionReviews, eq(actionReviews.state, "pending"), isOwn));
+}
+
+export async function markActionReviews(
+  context: UserContext,
+  ids: readonly string[],
+  state: ActionReview["state"],
+): Promise<void> {
+  await context.tx
+    .update(actionReviews)
+    .set({ state, resolverId: context.actor.id, resolvedAt: context.now })
+    .where(whereInCompany(context, actionReviews, isAnyId(actionReviews.id, ids)));
+}
