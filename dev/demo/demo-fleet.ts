@@ -1,6 +1,7 @@
 import type { TenantContext } from "@traslia/api/db/tenant-context";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { vehicleRepository } from "@traslia/api/repositories/vehicles";
+import { loadDemoFleetRecords } from "./demo-fleet-records";
 
 const FLEET = [
   { name: "Nuria Campos", plate: "0934MBC", model: "Mercedes Clase V", seats: 7 },
@@ -22,4 +23,5 @@ export async function loadDemoFleet(context: TenantContext): Promise<void> {
     const vehicle = await vehicleRepository.create(context, vehicleFields);
     await driverRepository.create(context, { name, phone: `+346000001${10 + index}`, defaultVehicleId: vehicle.id });
   }
+  await loadDemoFleetRecords(context);
 }

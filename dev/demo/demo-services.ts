@@ -7,6 +7,7 @@ import { vehicleRepository } from "@traslia/api/repositories/vehicles";
 import { createServices } from "@traslia/api/use-cases/services/create-services";
 import { editServices } from "@traslia/api/use-cases/services/edit-services";
 import { MAX_PAGE_SIZE } from "@traslia/shared/contract/core/page";
+import { isBlockingIssue } from "@traslia/shared/domain/assignment/check-assignment";
 import { rankCandidates } from "@traslia/shared/domain/assignment/rank-candidates";
 import { buildSchedule } from "@traslia/shared/domain/assignment/schedule";
 import { indexById } from "@traslia/shared/domain/collections";
@@ -55,7 +56,7 @@ async function assignServices(context: TenantContext, services: ServiceRow[], dr
   const scheduledServices = services.filter((service) => service.state !== "draft");
   const edits = drafts.flatMap((service) => {
     const [candidate] = rankCandidates(service, "driver", { ...fleet, schedule: buildSchedule(scheduledServices) });
-    if (!candidate) return [];
+    if (!candidate || candidate.issues.some(isBlockingIssue)) return [];
     const changes = { driverId: candidate.driverId, vehicleId: candidate.vehicleId };
     scheduledServices.push({ ...service, ...changes });
     return [{ service, changes, action: "update" as const }];

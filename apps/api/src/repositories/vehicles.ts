@@ -1,3 +1,4 @@
+import { getResourceStatus } from "@traslia/shared/domain/fleet/availability";
 import { and, desc, getTableColumns, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { services } from "../db/schema/services";
@@ -6,7 +7,9 @@ import { subqueryBuilder } from "../db/subquery-builder";
 import { isOneOf } from "../db/tenant-table";
 import { createRecordRepository } from "./core/record-repository";
 import { joinByReference } from "./core/tenant-filter";
-import { selectResourceStatus } from "./resource-status";
+import { selectDocumentExpiries, vehicleAuthorization } from "./documents";
+import { selectHasStartedService } from "./resource-status";
+import { vehicleMaintenanceWindows } from "./unavailability";
 
 const closedServices = alias(services, "closed_services");
 
@@ -22,6 +25,14 @@ export const vehicleOdometerKm = sql<number | null>`${subqueryBuilder
 
 export const vehicleRepository = createRecordRepository({
   table: vehicles,
-  selection: { ...getTableColumns(vehicles), status: selectResourceStatus(vehicles, services.vehicleId) },
+  selection: {
+    ...getTableColumns(vehicles),
+    hasStartedService: selectHasStartedService(vehicles, services.vehicleId),
+    odometerKm: vehicleOdometerKm,
+    documentExpiries: selectDocumentExpiries(vehicles),
+    authorization: vehicleAuthorization,
+    maintenanceWindows: vehicleMaintenanceWindows,
+  },
   sortColumn: vehicles.plate,
+  deriveFields: (vehicle, { now, company }) => ({ status: getResourceStatus(vehicle, now, company.timeZone) }),
 });

@@ -1,9 +1,12 @@
+import { absenceEndpoints } from "./absences";
 import { actionReviewEndpoints } from "./action-reviews";
 import { agencyEndpoints } from "./agencies";
+import { alertEndpoints } from "./alerts";
 import { authEndpoints } from "./auth";
 import { clientEndpoints } from "./clients";
 import { companyEndpoints } from "./company";
 import type { Endpoint } from "./core/endpoint";
+import { documentEndpoints } from "./documents";
 import { driverDayEndpoints } from "./driver-day";
 import { driverEndpoints } from "./drivers";
 import { errorLogEndpoints } from "./error-logs";
@@ -11,6 +14,8 @@ import { expenseEndpoints } from "./expenses";
 import { fileEndpoints } from "./files";
 import { handoverEndpoints } from "./handovers";
 import { locationEndpoints } from "./locations";
+import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndpoints } from "./maintenance";
+import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
 import { serviceEndpoints } from "./service-endpoints";
 import { systemEndpoints } from "./system";
@@ -19,11 +24,14 @@ import { vehicleEndpoints } from "./vehicles";
 
 const endpointGroups: Record<string, Endpoint>[] = [
   actionReviewEndpoints,
+  absenceEndpoints,
   agencyEndpoints,
+  alertEndpoints,
   authEndpoints,
   clientEndpoints,
   companyEndpoints,
   driverDayEndpoints,
+  documentEndpoints,
   driverEndpoints,
   errorLogEndpoints,
   expenseEndpoints,
@@ -31,10 +39,14 @@ const endpointGroups: Record<string, Endpoint>[] = [
   handoverEndpoints,
   locationEndpoints,
   routeSheetEndpoints,
+  maintenanceEntryEndpoints,
+  maintenanceWindowEndpoints,
+  reminderEndpoints,
   serviceEndpoints,
   systemEndpoints,
   userEndpoints,
   vehicleEndpoints,
+  vehicleUsageEndpoints,
 ];
 
 export const allEndpoints: readonly Endpoint[] = endpointGroups.flatMap((group) => Object.values(group));

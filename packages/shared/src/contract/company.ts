@@ -14,6 +14,7 @@ import {
   percentageField,
 } from "./core/fields";
 import { expectedVersionShape } from "./core/resource";
+import { reminderSettingsShape } from "./reminder-settings";
 
 const timeZoneField = createTextField(60).refine(
   (timeZone) => /^[A-Za-z]/.test(timeZone) && IANAZone.isValidZone(timeZone),
@@ -42,6 +43,7 @@ const companySchema = z.object({
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.number(),
   ...dispatchSettingsSchema.shape,
+  ...reminderSettingsShape,
 });
 
 const companyFieldsSchema = z.object({
@@ -56,6 +58,7 @@ const companyFieldsSchema = z.object({
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.int().min(1).max(730),
   ...dispatchSettingsSchema.shape,
+  ...reminderSettingsShape,
 });
 
 export const newCompanySchema = z.object({

@@ -1,7 +1,9 @@
 import { z } from "zod";
+import { AUTHORIZATION_KINDS } from "../domain/fleet/documents";
 import { normalizeIdentifier } from "../domain/input/normalize-text";
 import { createNormalizedField, nameField, notesField } from "./core/fields";
 import { defineResource, expectedVersionShape, recordShape, requestIdShape } from "./core/resource";
+import { documentExpiriesSchema } from "./documents";
 
 const plateField = createNormalizedField(
   (text) => /^[A-Z\d]{4,10}$/.exec(normalizeIdentifier(text))?.[0] ?? null,
@@ -17,6 +19,13 @@ const vehicleSchema = z.object({
   notes: z.string().nullable(),
   active: z.boolean(),
   status: z.enum(["available", "on_service", "off"]),
+  /** The `endKm` of the latest closed service. */
+  odometerKm: z.number().nullable(),
+  documentExpiries: documentExpiriesSchema,
+  /** From the latest document of type `authorization`. */
+  authorization: z.object({ kind: z.enum(AUTHORIZATION_KINDS), number: z.string().nullable() }).nullable(),
+  /** Omits those that ended over a month ago. */
+  maintenanceWindows: z.array(z.object({ start: z.string(), end: z.string() })),
 });
 
 const vehicleFieldsSchema = z.object({
@@ -32,7 +41,8 @@ export type Vehicle = z.output<typeof vehicleSchema>;
 
 export const vehicleEndpoints = defineResource({
   entity: "vehicles",
-  derivedFrom: ["services"],
+  derivedFrom: ["services", "documents", "maintenanceWindows"],
+  affects: ["alerts"],
   path: "/vehicles",
   permission: "fleet:manage",
   record: vehicleSchema,

@@ -12,6 +12,7 @@ const ROLES_BY_PERMISSION = {
   "users:manage": ["admin"],
   "errorLogs:read": ["admin"],
   "fleet:manage": OFFICE_ROLES,
+  "documents:read": [...OFFICE_ROLES, "driver"],
   "customers:manage": OFFICE_ROLES,
   "services:read": [...OFFICE_ROLES, "driver"],
   "services:manage": OFFICE_ROLES,

@@ -1,5 +1,19 @@
 CREATE SCHEMA "platform";
 --> statement-breakpoint
+CREATE TABLE "absences" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"notes" text,
+	CONSTRAINT "absences__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "absences__reason__check" CHECK ("absences"."reason" in ('holiday', 'day_off', 'leave', 'other'))
+);
+--> statement-breakpoint
+ALTER TABLE "absences" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "action_reviews" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -18,6 +32,16 @@ CREATE TABLE "action_reviews" (
 );
 --> statement-breakpoint
 ALTER TABLE "action_reviews" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "alert_dismissals" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"audience_id" uuid NOT NULL,
+	"alert_id" text NOT NULL,
+	"dismissed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "alert_dismissals__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "alert_dismissals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -51,6 +75,11 @@ CREATE TABLE "companies" (
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
 	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
 	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
+	"reminder_days" integer DEFAULT 30 NOT NULL,
+	"final_reminder_days" integer DEFAULT 7 NOT NULL,
+	"service_reminder_minutes" integer DEFAULT 60 NOT NULL,
+	"dispatch_alert_hours" integer DEFAULT 3 NOT NULL,
+	"delivery_alert_hours" integer DEFAULT 12 NOT NULL,
 	"location_retention_days" integer DEFAULT 90 NOT NULL,
 	CONSTRAINT "companies__code__unique" UNIQUE("code")
 );
@@ -102,12 +131,34 @@ CREATE TABLE "clients" (
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "documents" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"owner_type" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"driver_id" uuid GENERATED ALWAYS AS (case when owner_type = 'driver' then owner_id end) STORED,
+	"vehicle_id" uuid GENERATED ALWAYS AS (case when owner_type = 'vehicle' then owner_id end) STORED,
+	"type" text NOT NULL,
+	"number" text,
+	"expiry" date NOT NULL,
+	"authorization_kind" text,
+	"file_id" uuid,
+	CONSTRAINT "documents__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "documents__owner_type__check" CHECK ("documents"."owner_type" in ('vehicle', 'driver')),
+	CONSTRAINT "documents__type__check" CHECK ("documents"."type" in ('inspection', 'insurance', 'authorization', 'maintenance', 'licence', 'cap')),
+	CONSTRAINT "documents__authorization_kind__check" CHECK ("documents"."authorization_kind" in ('vtc', 'taxi', 'vd'))
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "drivers" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"name" text NOT NULL,
 	"phone" text,
+	"tax_id" text,
+	"shifts" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"default_vehicle_id" uuid,
 	"notes" text,
 	"pay_type" text DEFAULT 'none' NOT NULL,
@@ -220,6 +271,49 @@ CREATE TABLE "location_pings" (
 );
 --> statement-breakpoint
 ALTER TABLE "location_pings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "maintenance_entries" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"date" date NOT NULL,
+	"description" text,
+	"odometer_km" integer,
+	"cost" numeric(14, 2),
+	"next_due_date" date,
+	"next_due_km" integer,
+	CONSTRAINT "maintenance_entries__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "maintenance_entries__kind__check" CHECK ("maintenance_entries"."kind" in ('scheduled', 'oil', 'tyres', 'brakes', 'repair', 'other'))
+);
+--> statement-breakpoint
+ALTER TABLE "maintenance_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "maintenance_windows" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"notes" text,
+	CONSTRAINT "maintenance_windows__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "maintenance_windows" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "pending_deliveries" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"driver_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"service_version" integer NOT NULL,
+	"change" text NOT NULL,
+	"known_start" timestamp (3) with time zone NOT NULL,
+	"pending_since" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pending_deliveries__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "pending_deliveries__change__check" CHECK ("pending_deliveries"."change" in ('assignment', 'update', 'removal'))
+);
+--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "processed_requests" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -261,6 +355,22 @@ CREATE TABLE "platform"."rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "reminders" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"stage" integer NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"event_at" timestamp (3) with time zone NOT NULL,
+	"sent" boolean DEFAULT false NOT NULL,
+	"is_email_pending" boolean NOT NULL,
+	CONSTRAINT "reminders__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "reminders__kind__check" CHECK ("reminders"."kind" in ('service', 'document'))
+);
+--> statement-breakpoint
+ALTER TABLE "reminders" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "services" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -350,8 +460,11 @@ CREATE TABLE "users" (
 	"active" boolean DEFAULT true NOT NULL,
 	"password_hash" text,
 	"activated_at" timestamp (3) with time zone,
+	"language" text DEFAULT 'es' NOT NULL,
+	"expiry_email_date" date,
 	CONSTRAINT "users__pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "users__role__check" CHECK ("users"."role" in ('admin', 'dispatcher', 'driver', 'partner'))
+	CONSTRAINT "users__role__check" CHECK ("users"."role" in ('admin', 'dispatcher', 'driver', 'partner')),
+	CONSTRAINT "users__language__check" CHECK ("users"."language" in ('es', 'en'))
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -368,17 +481,24 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "vehicles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__resolver_id__fk" FOREIGN KEY ("company_id","resolver_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_dismissals" ADD CONSTRAINT "alert_dismissals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agencies" ADD CONSTRAINT "agencies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agencies" ADD CONSTRAINT "agencies__billing_client_id__fk" FOREIGN KEY ("company_id","billing_client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents__file_id__fk" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers__default_vehicle_id__fk" FOREIGN KEY ("company_id","default_vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "error_logs" ADD CONSTRAINT "error_logs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -402,10 +522,19 @@ ALTER TABLE "incidents" ADD CONSTRAINT "incidents__photo_file_id__fk" FOREIGN KE
 ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_entries" ADD CONSTRAINT "maintenance_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_entries" ADD CONSTRAINT "maintenance_entries__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_windows" ADD CONSTRAINT "maintenance_windows_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_windows" ADD CONSTRAINT "maintenance_windows__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_requests" ADD CONSTRAINT "processed_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,11 +549,16 @@ ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "absences__driver_id_end_date__index" ON "absences" USING btree ("company_id","driver_id","end_date");--> statement-breakpoint
 CREATE INDEX "action_reviews__service_id__index" ON "action_reviews" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "action_reviews__state_sequence_number__index" ON "action_reviews" USING btree ("company_id","state","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_dismissals__audience_id_alert_id__unique" ON "alert_dismissals" USING btree ("company_id","audience_id","alert_id");--> statement-breakpoint
 CREATE INDEX "audit_entries__entity_id_sequence_number__index" ON "audit_entries" USING btree ("company_id","entity_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "counters__name__unique" ON "counters" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "documents__owner_id_type_expiry__index" ON "documents" USING btree ("company_id","owner_id","type","expiry");--> statement-breakpoint
+CREATE INDEX "documents__expiry__index" ON "documents" USING btree ("company_id","expiry");--> statement-breakpoint
+CREATE INDEX "documents__file_id__set" ON "documents" USING btree ("company_id","file_id") WHERE "documents"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "expenses__service_id__index" ON "expenses" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "expenses__receipt_file_id__index" ON "expenses" USING btree ("company_id","receipt_file_id");--> statement-breakpoint
@@ -437,8 +571,15 @@ CREATE INDEX "incidents__received_at__index" ON "incidents" USING btree ("compan
 CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "location_pings__driver_id_at__unique" ON "location_pings" USING btree ("company_id","driver_id","at");--> statement-breakpoint
+CREATE INDEX "maintenance_entries__vehicle_id_kind_date__index" ON "maintenance_entries" USING btree ("company_id","vehicle_id","kind","date");--> statement-breakpoint
+CREATE INDEX "maintenance_windows__vehicle_id_end__index" ON "maintenance_windows" USING btree ("company_id","vehicle_id","end");--> statement-breakpoint
+CREATE UNIQUE INDEX "pending_deliveries__driver_id_service_id__unique" ON "pending_deliveries" USING btree ("company_id","driver_id","service_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "quotes__number__unique" ON "quotes" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "quotes__client_id__index" ON "quotes" USING btree ("company_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reminders__target_id_user_id_stage__unique" ON "reminders" USING btree ("company_id","target_id","user_id","stage");--> statement-breakpoint
+CREATE INDEX "reminders__user_id_due_at__index" ON "reminders" USING btree ("company_id","user_id","due_at");--> statement-breakpoint
+CREATE INDEX "reminders__due_at__unsent" ON "reminders" USING btree ("due_at") WHERE not "reminders"."sent";--> statement-breakpoint
+CREATE INDEX "reminders__due_at__email" ON "reminders" USING btree ("due_at") WHERE "reminders"."is_email_pending";--> statement-breakpoint
 CREATE UNIQUE INDEX "services__quote_id__unique" ON "services" USING btree ("company_id","quote_id") WHERE "services"."quote_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__contract_number__unique" ON "services" USING btree ("company_id","contract_number");--> statement-breakpoint
 CREATE INDEX "services__start_id__index" ON "services" USING btree ("company_id","start","id");--> statement-breakpoint
@@ -446,6 +587,7 @@ CREATE INDEX "services__driver_id_start__index" ON "services" USING btree ("comp
 CREATE INDEX "services__vehicle_id_start__index" ON "services" USING btree ("company_id","vehicle_id","start");--> statement-breakpoint
 CREATE INDEX "services__client_id_start__set" ON "services" USING btree ("company_id","client_id","start") WHERE "services"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__agency_id_start__set" ON "services" USING btree ("company_id","agency_id","start") WHERE "services"."agency_id" is not null;--> statement-breakpoint
+CREATE INDEX "services__start__declined" ON "services" USING btree ("company_id","start") WHERE "services"."decline_reason" is not null;--> statement-breakpoint
 CREATE INDEX "services__driver_id_start__open" ON "services" USING btree ("company_id","driver_id","start") WHERE "services"."state" in ('assigned', 'confirmed', 'started');--> statement-breakpoint
 CREATE INDEX "services__driver_id_vehicle_id__started" ON "services" USING btree ("company_id","driver_id","vehicle_id") WHERE "services"."state" in ('started');--> statement-breakpoint
 CREATE INDEX "services__vehicle_id_start__closed" ON "services" USING btree ("company_id","vehicle_id","start") WHERE "services"."state" in ('closed');--> statement-breakpoint
@@ -455,12 +597,15 @@ CREATE INDEX "sessions__user_id__index" ON "sessions" USING btree ("company_id",
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "absences" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "action_reviews" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "alert_dismissals" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "agencies" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "documents" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "drivers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -469,8 +614,12 @@ CREATE POLICY "tenant_isolation" ON "handovers" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "tenant_isolation" ON "incidents" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "location_pings" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "maintenance_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "maintenance_windows" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "pending_deliveries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "quotes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "reminders" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "services" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

@@ -1,5 +1,6 @@
+import type { Shift } from "@traslia/shared/domain/fleet/shifts";
 import { PAY_TYPES } from "@traslia/shared/domain/settlements/pay-terms";
-import { boolean, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, jsonb, text, uuid } from "drizzle-orm/pg-core";
 import { amount, percentage, recordVersion } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 import { vehicles } from "./vehicles";
@@ -10,6 +11,8 @@ export const drivers = defineTenantTable(
     version: recordVersion(),
     name: text().notNull(),
     phone: text(),
+    taxId: text(),
+    shifts: jsonb().$type<Shift[]>().notNull().default([]),
     defaultVehicleId: uuid(),
     notes: text(),
     payType: text({ enum: PAY_TYPES }).notNull().default("none"),

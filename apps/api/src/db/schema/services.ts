@@ -78,6 +78,7 @@ export const services = defineTenantTable(
     createIndex(table.vehicleId, table.start),
     createPartialIndex("set", isNotNull(table.clientId), table.clientId, table.start),
     createPartialIndex("set", isNotNull(table.agencyId), table.agencyId, table.start),
+    createPartialIndex("declined", isNotNull(table.declineReason), table.start),
     createPartialIndex("open", isOneOf(table.state, OPEN_STATES), table.driverId, table.start),
     createPartialIndex("started", isOneOf(table.state, ["started"]), table.driverId, table.vehicleId),
     createPartialIndex("closed", isOneOf(table.state, ["closed"]), table.vehicleId, table.start),

@@ -1,5 +1,6 @@
+import { LANGUAGES } from "@traslia/shared/domain/languages";
 import { ROLES } from "@traslia/shared/domain/permissions";
-import { boolean, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, text, uuid } from "drizzle-orm/pg-core";
 import { instant, recordVersion } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 import { agencies } from "./customers";
@@ -18,9 +19,14 @@ export const users = defineTenantTable(
     active: boolean().notNull().default(true),
     passwordHash: text(),
     activatedAt: instant(),
+    /** The language in which the user last ran the app. */
+    language: text({ enum: LANGUAGES }).notNull().default("es"),
+    /** The local date of the latest expiry email. */
+    expiryEmailDate: date(),
   },
   (table, { createEnumCheck, createReference, createUniqueIndex }) => [
     createEnumCheck(table.role, ROLES),
+    createEnumCheck(table.language, LANGUAGES),
     createReference(table.driverId, drivers),
     createReference(table.agencyId, agencies),
     createUniqueIndex(table.email),

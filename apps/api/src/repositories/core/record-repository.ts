@@ -31,13 +31,23 @@ export type RecordRepository<Item, Values> = {
 };
 
 /** The queries that every editable record shares. `selection` may add derived fields to the table's columns. */
-export function createRecordRepository<Table extends VersionedTable, Selection extends SelectedFields>(options: {
+export function createRecordRepository<
+  Table extends VersionedTable,
+  Selection extends SelectedFields,
+  Derived = unknown,
+>(options: {
   table: Table;
   selection: Selection;
   sortColumn: PgColumn;
   isDescending?: boolean;
-}): RecordRepository<SelectResultFields<Selection>, Omit<Table["$inferInsert"], "companyId">> {
-  type Item = SelectResultFields<Selection>;
+  /** `list` compares each with the query parameter of the same name, if that is present. */
+  filterColumns?: readonly PgColumn[];
+  /** Fields that a domain rule computes from the selected row. */
+  deriveFields?: (row: SelectResultFields<Selection>, context: TenantContext) => Derived;
+  /** Checks a rule across fields after each write. Throwing rolls the write back. */
+  assertValid?: (row: NoInfer<SelectResultFields<Selection>>) => void;
+}): RecordRepository<SelectResultFields<Selection> & Derived, Omit<Table["$inferInsert"], "companyId">> {
+  type Item = SelectResultFields<Selection> & Derived;
   const table: VersionedTable = options.table;
   const selection: SelectedFields = options.selection;
   const tableName = getTableName(table);
@@ -54,14 +64,26 @@ export function createRecordRepository<Table extends VersionedTable, Selection e
     return whereInCompany(context, table, eq(table.id, id));
   }
 
-  async function listByIds({ tx, companyId }: TenantContext, ids: readonly (string | null)[]): Promise<Item[]> {
+  function toItems(context: TenantContext, rows: object[]): Item[] {
+    return (rows as Item[]).map((row) => Object.assign(row, options.deriveFields?.(row, context)));
+  }
+
+  async function listByIds(context: TenantContext, ids: readonly (string | null)[]): Promise<Item[]> {
     const uniqueIds = [...new Set(ids)].filter((id) => id !== null);
-    return uniqueIds.length > 0 ? ((await getByIdsQuery(tx).execute({ companyId, ids: uniqueIds })) as Item[]) : [];
+    if (uniqueIds.length === 0) return [];
+    const { tx, companyId, now } = context;
+    return toItems(context, await getByIdsQuery(tx).execute({ companyId, now, ids: uniqueIds }));
   }
 
   async function get(context: TenantContext, id: string): Promise<Item> {
     const [item] = await listByIds(context, [id]);
     if (!item) throw createNotFoundError(tableName, id);
+    return item;
+  }
+
+  async function getWritten(context: TenantContext, id: string): Promise<Item> {
+    const item = await get(context, id);
+    options.assertValid?.(item);
     return item;
   }
 
@@ -78,14 +100,29 @@ export function createRecordRepository<Table extends VersionedTable, Selection e
   return {
     get,
     listByIds,
-    async list(context, { limit, cursor }, condition) {
-      const where = whereInCompany(context, table, condition);
-      const pageOptions = { limit, cursor, where, sortColumns, isDescending: options.isDescending };
-      return (await selectPage(context.tx.select(selection).from(table), pageOptions)) as Page<Item>;
+    async list(context, { limit, cursor, ...filter }, condition) {
+      const filterConditions = (options.filterColumns ?? []).map((column) => {
+        const value = (filter as Record<string, unknown>)[column.name];
+        return value === undefined ? undefined : eq(column, value);
+      });
+      const where = whereInCompany(context, table, condition, ...filterConditions);
+      const pageOptions = {
+        limit,
+        cursor,
+        where,
+        sortColumns,
+        isDescending: options.isDescending,
+        placeholderValues: { now: context.now },
+      };
+      const page = await selectPage(context.tx.select(selection).from(table), pageOptions);
+      return { ...page, items: toItems(context, page.items) };
     },
     async listAll(context, condition) {
-      const query = context.tx.select(selection).from(table);
-      return (await query.where(whereInCompany(context, table, condition)).orderBy(...sortColumns)) as Item[];
+      const query = context.tx
+        .select(selection)
+        .from(table)
+        .where(whereInCompany(context, table, condition));
+      return toItems(context, await query.orderBy(...sortColumns).execute({ now: context.now }));
     },
     async lock(context, id) {
       await lockVersion(context, id);
@@ -97,7 +134,7 @@ export function createRecordRepository<Table extends VersionedTable, Selection e
       if (!(await isRepeatedRequest(context, requestedId))) {
         await context.tx.insert(table).values({ ...values, id, companyId: context.companyId });
       }
-      return get(context, id);
+      return getWritten(context, id);
     },
     async update(context, id, { version: expectedVersion, ...changes }) {
       const version = await lockVersion(context, id);
@@ -106,7 +143,7 @@ export function createRecordRepository<Table extends VersionedTable, Selection e
         .update(table)
         .set({ ...changes, version: version + 1 })
         .where(whereId(context, id));
-      return get(context, id);
+      return getWritten(context, id);
     },
     async remove(context, id) {
       await lockVersion(context, id);

@@ -9,7 +9,9 @@ const DATA_EXCEPTION_CLASS = "22";
 
 type PageableQuery<Row> = {
   where: (condition: SQL | undefined) => {
-    orderBy: (...order: SQL[]) => { limit: (limit: number) => PromiseLike<Row[]> };
+    orderBy: (...order: SQL[]) => {
+      limit: (limit: number) => { execute: (placeholderValues?: Record<string, unknown>) => Promise<Row[]> };
+    };
   };
 };
 
@@ -18,10 +20,15 @@ type PageOptions = PageQuery & {
   /** Non-null columns that are unique together. The query must select each under its own key. */
   sortColumns: readonly PgColumn[];
   isDescending?: boolean;
+  placeholderValues?: Record<string, unknown>;
 };
 
 function createCursorError(): DomainError {
   return createValidationError({ field: "cursor", code: "INVALID", message: "Must be the nextCursor of this list" });
+}
+
+function encodeCursor(values: readonly unknown[]): string {
+  return Buffer.from(JSON.stringify(values)).toString("base64url");
 }
 
 function decodeCursor(cursor: string, valueCount: number): (string | number)[] {
@@ -41,7 +48,18 @@ export function toPage<Row>(rows: Row[], limit: number, sortColumns: readonly Pg
   const lastRow = rows[limit - 1];
   if (rows.length <= limit || !lastRow) return { items: rows, nextCursor: null };
   const sortValues = sortColumns.map((column) => lastRow[column.name as keyof Row]);
-  return { items: rows.slice(0, limit), nextCursor: Buffer.from(JSON.stringify(sortValues)).toString("base64url") };
+  return { items: rows.slice(0, limit), nextCursor: encodeCursor(sortValues) };
+}
+
+/** Offset pagination of a list that is computed in memory. */
+export function slicePage<Item>(items: readonly Item[], { limit, cursor }: PageQuery): Page<Item> {
+  const startIndex = cursor ? Number(decodeCursor(cursor, 1)[0]) : 0;
+  if (!Number.isInteger(startIndex) || startIndex < 0) throw createCursorError();
+  const endIndex = startIndex + limit;
+  return {
+    items: items.slice(startIndex, endIndex),
+    nextCursor: endIndex < items.length ? encodeCursor([endIndex]) : null,
+  };
 }
 
 /** Keyset pagination. */
@@ -54,7 +72,8 @@ export async function selectPage<Row>(query: PageableQuery<Row>, options: PageOp
     const rows = await query
       .where(and(where, isAfterCursor))
       .orderBy(...sortColumns.map(isDescending ? desc : asc))
-      .limit(limit + 1);
+      .limit(limit + 1)
+      .execute(options.placeholderValues);
     return toPage(rows, limit, sortColumns);
   } catch (error) {
     throw cursor && getDatabaseError(error)?.code?.startsWith(DATA_EXCEPTION_CLASS) ? createCursorError() : error;

@@ -5,6 +5,9 @@ import type { TenantTable } from "../../db/tenant-table";
 /** In a prepared query, stands in for the context that `whereInCompany` takes. */
 export const COMPANY_PLACEHOLDER = { companyId: sql.placeholder("companyId") };
 
+/** `context.now` in a prepared query or in the `selection` of a record repository. */
+export const NOW_PLACEHOLDER = sql`${sql.placeholder("now")}::timestamptz`;
+
 /** Row-level security already confines the query; the explicit filter lets PostgreSQL use the indexes. */
 export function whereInCompany(
   { companyId }: { companyId: string | Placeholder },

@@ -1,5 +1,6 @@
 import type { Dependencies } from "../../dependencies";
 import type { Route } from "../bind-endpoint";
+import { alertRoutes } from "./alerts";
 import { createAuthRoutes } from "./auth";
 import { companyRoutes } from "./company";
 import { customerRoutes } from "./customers";
@@ -14,6 +15,7 @@ import { userRoutes } from "./users";
 
 export function createRoutes(dependencies: Dependencies): Route[] {
   return [
+    ...alertRoutes,
     ...createAuthRoutes(dependencies),
     ...companyRoutes,
     ...customerRoutes,

@@ -1,6 +1,7 @@
 import type { FilePurpose } from "@traslia/shared/contract/files";
 import type { Permission } from "@traslia/shared/domain/permissions";
 import type { UserContext } from "../../db/tenant-context";
+import { isOnReadableDocument } from "../../repositories/documents";
 import { isOwnReceipt } from "../../repositories/expenses";
 
 export type FileRule = {
@@ -29,6 +30,7 @@ export const FILE_RULES: Record<FilePurpose, FileRule> = {
   document: {
     uploadPermission: "fleet:manage",
     readPermission: "fleet:manage",
+    isOnOwnRecord: isOnReadableDocument,
     allowsPdf: true,
     imageFormat: "jpeg",
     maxSidePixels: 2400,

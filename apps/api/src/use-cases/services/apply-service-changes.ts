@@ -3,6 +3,8 @@ import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveServices } from "../../repositories/services";
 import { recordHandovers } from "../handovers/record-handovers";
+import { moveServiceReminders } from "../reminders/move-service-reminders";
+import { trackPendingDeliveries } from "../reminders/track-deliveries";
 import { deriveRouteSheets } from "../route-sheets/derive-route-sheets";
 import { publishServiceChanges } from "./publish-service-changes";
 import { copyCommissionRates } from "./copy-commission-rates";
@@ -19,7 +21,13 @@ const DERIVATION_STEPS: readonly ServiceChangeStep[] = [
 ];
 
 /** Steps that follow from the written rows, in the same transaction. */
-const EFFECT_STEPS: readonly ServiceChangeStep[] = [recordServiceHistory, recordHandovers, publishServiceChanges];
+const EFFECT_STEPS: readonly ServiceChangeStep[] = [
+  recordServiceHistory,
+  moveServiceReminders,
+  trackPendingDeliveries,
+  recordHandovers,
+  publishServiceChanges,
+];
 
 function deriveSearchText(_context: TenantContext, changes: readonly AppliedServiceChange[]): void {
   for (const { next } of changes) next.searchText = buildServiceSearchText(next);

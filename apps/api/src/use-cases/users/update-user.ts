@@ -4,6 +4,7 @@ import { resolveRoleLinks } from "@traslia/shared/domain/users/role-links";
 import type { TenantContext } from "../../db/tenant-context";
 import { deleteUserSessions } from "../../repositories/sessions";
 import { lockActiveAdminIds, userRepository } from "../../repositories/users";
+import { requestReminderPass } from "../reminders/request-reminder-pass";
 
 const ACCESS_FIELDS = ["active", "role", "driverId", "agencyId"] as const;
 
@@ -20,5 +21,6 @@ export async function updateUser(context: TenantContext, userId: string, changes
   const updatedUser = await userRepository.update(context, userId, { ...changes, ...resolveRoleLinks(nextUser) });
   // Access tokens carry the role, and devices cache what it could read.
   if (ACCESS_FIELDS.some((field) => updatedUser[field] !== user[field])) await deleteUserSessions(context, userId);
+  await requestReminderPass(context);
   return updatedUser;
 }

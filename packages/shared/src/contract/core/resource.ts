@@ -44,15 +44,17 @@ export function defineResource<
   entity: EntityName;
   /** Other entities from which fields of the record are derived. */
   derivedFrom?: readonly EntityName[];
+  /** Other entities that a write changes. */
+  affects?: readonly EntityName[];
   path: string;
   permission: Permission;
   record: RecordSchema;
   create: CreateSchema;
   update: UpdateSchema;
 }): ResourceEndpoints<RecordSchema, CreateSchema, UpdateSchema> {
-  const { entity, derivedFrom = [], path, permission, record } = resource;
+  const { entity, derivedFrom = [], affects = [], path, permission, record } = resource;
   const read = { method: "GET", permission, entities: [entity, ...derivedFrom] } as const;
-  const write = { permission, entities: [entity], response: record };
+  const write = { permission, entities: [entity, ...affects], response: record };
   const member = { path: `${path}/:id`, params: idParamsSchema };
   return {
     list: { ...read, summary: `List ${entity}`, path, query: pageQuerySchema, response: createPageSchema(record) },
@@ -67,4 +69,15 @@ export function defineResource<
       response: deletedRecordSchema,
     },
   };
+}
+
+/** Adds query parameters to the list of `resource`. The repository names their columns in `filterColumns`. */
+export function addListFilter<Resource extends ResourceEndpoints, Filter extends z.ZodRawShape>(
+  resource: Resource,
+  filter: Filter,
+): Omit<Resource, "list"> & {
+  list: Omit<Resource["list"], "query"> & { query: z.ZodObject<typeof pageQuerySchema.shape & Filter> };
+} {
+  const list: Resource["list"] = resource.list;
+  return { ...resource, list: { ...list, query: z.object({ ...pageQuerySchema.shape, ...filter }) } };
 }

@@ -29,9 +29,24 @@ function buildService(time, fields) {
 function buildContext(services) {
   return {
     driversById: indexById(
-      [1, 2, 3].map((number) => ({ id: `d${number}`, active: true, defaultVehicleId: `v${number}` })),
+      [1, 2, 3].map((number) => ({
+        id: `d${number}`,
+        active: true,
+        documentExpiries: {},
+        shifts: [],
+        absences: [],
+        defaultVehicleId: `v${number}`,
+      })),
     ),
-    vehiclesById: indexById([1, 2, 3].map((number) => ({ id: `v${number}`, active: true, seats: 4 }))),
+    vehiclesById: indexById(
+      [1, 2, 3].map((number) => ({
+        id: `v${number}`,
+        active: true,
+        documentExpiries: {},
+        maintenanceWindows: [],
+        seats: 4,
+      })),
+    ),
     schedule: buildSchedule(services),
     settings: { conflictWindowMinutes: 60, turnaroundMinutes: 10, maxDutyMinutes: 720, minRestMinutes: 540 },
     timeZone: "Europe/Madrid",

@@ -6,11 +6,12 @@ import type { Vehicle } from "../../contract/vehicles";
 import { DomainError } from "../errors";
 import { countPassengers } from "../services/passengers";
 import { isFinishedState } from "../services/service-states";
+import { checkFleetRecord, isVehicleAuthorized } from "./check-fleet-record";
 import { getDutyMinutes } from "./duty";
 import { findConflict } from "./find-conflict";
 import { createScheduleEntry, type Schedule, type ScheduledService, type ScheduleEntry } from "./schedule";
 
-const BLOCKING_CODES = ["RESOURCE_ARCHIVED"] as const;
+const BLOCKING_CODES = ["RESOURCE_ARCHIVED", "DOCUMENT_EXPIRED"] as const;
 
 type BlockingIssue = AssignmentIssue & { code: (typeof BLOCKING_CODES)[number] };
 
@@ -37,8 +38,7 @@ export function checkDriver(service: AssignedService, driver: Driver, context: A
   const otherEntries = excludeService(schedule.entriesByDriverId.get(driver.id), service.id);
   const conflict = findConflict(entry, otherEntries, settings);
 
-  const issues: AssignmentIssue[] = [];
-  if (!driver.active) issues.push({ code: "RESOURCE_ARCHIVED" });
+  const issues = checkFleetRecord(driver, entry, context);
   if (conflict) issues.push({ code: "DRIVER_CONFLICT", conflictStart: conflict.service.start });
   if (getDutyMinutes(entry, otherEntries, settings.minRestMinutes) > settings.maxDutyMinutes) {
     issues.push({ code: "DUTY_EXCEEDED" });
@@ -52,10 +52,11 @@ export function checkVehicle(
   context: AssignmentContext,
 ): AssignmentIssue[] {
   const otherEntries = excludeService(context.schedule.entriesByVehicleId.get(vehicle.id), service.id);
-  const conflict = findConflict(createScheduleEntry(service), otherEntries, context.settings);
+  const entry = createScheduleEntry(service);
+  const conflict = findConflict(entry, otherEntries, context.settings);
 
-  const issues: AssignmentIssue[] = [];
-  if (!vehicle.active) issues.push({ code: "RESOURCE_ARCHIVED" });
+  const issues = checkFleetRecord(vehicle, entry, context);
+  if (!isVehicleAuthorized(vehicle, service.kind)) issues.push({ code: "VEHICLE_NOT_AUTHORIZED" });
   if (conflict) issues.push({ code: "VEHICLE_CONFLICT", conflictStart: conflict.service.start });
   if (countPassengers(service.passengers) > vehicle.seats) issues.push({ code: "SEATS_EXCEEDED" });
   return issues;
@@ -82,6 +83,7 @@ export function assertAssignable(service: AssignedService, issues: readonly Assi
     throw new DomainError(
       block.code,
       `${block.code} blocks driverId ${service.driverId} with vehicleId ${service.vehicleId} on service ${service.id}`,
+      { params: block.document },
     );
   }
 }

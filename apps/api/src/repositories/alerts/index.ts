@@ -1,0 +1,28 @@
+import { actionReviewAlerts } from "./action-review";
+import type { AlertSource } from "./alert-source";
+import { documentExpiredAlerts, documentExpiringAlerts } from "./document-expiry";
+import { incidentReportedAlerts } from "./incident-reported";
+import { maintenanceDueAlerts } from "./maintenance-due";
+import { serviceBlockedAlerts } from "./service-blocked";
+import { serviceDeclinedAlerts } from "./service-declined";
+import { serviceLateAlerts } from "./service-late";
+import { serviceReminderAlerts } from "./service-reminder";
+import { serviceUnassignedAlerts } from "./service-unassigned";
+import { serviceUnconfirmedAlerts } from "./service-unconfirmed";
+import { serviceUndeliveredAlerts } from "./service-undelivered";
+
+/** Alerts of equal severity are listed in this order. */
+export const ALERT_SOURCES: readonly AlertSource[] = [
+  serviceLateAlerts,
+  serviceUndeliveredAlerts,
+  serviceDeclinedAlerts,
+  documentExpiredAlerts,
+  serviceBlockedAlerts,
+  serviceUnassignedAlerts,
+  serviceUnconfirmedAlerts,
+  actionReviewAlerts,
+  incidentReportedAlerts,
+  documentExpiringAlerts,
+  maintenanceDueAlerts,
+  serviceReminderAlerts,
+];
