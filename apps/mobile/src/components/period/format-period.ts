@@ -1,5 +1,5 @@
 import { getMonthPeriod, type Period } from "@traslia/shared/domain/time/month";
-import { capitalizeText, type Formatter } from "@/services/i18n/create-formatter";
+import { capitalizeText, type Formatter } from "@traslia/shared/domain/formatter";
 
 /** The name of a whole calendar month, else both dates. */
 export function formatPeriod({ from, to }: Period, { formatDate }: Formatter): string {

@@ -1,7 +1,7 @@
 import { addMonths } from "@traslia/shared/domain/time/month";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { capitalizeText } from "@/services/i18n/create-formatter";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { Stepper, Text } from "../ui";
 

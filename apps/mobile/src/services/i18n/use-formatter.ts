@@ -1,7 +1,7 @@
 import { DEFAULT_TIME_ZONE } from "@traslia/shared/domain/time/local-time";
 import { useTranslation } from "react-i18next";
 import { useSessionStore } from "@/store/session-store";
-import { getFormatter, type Formatter } from "./create-formatter";
+import { getFormatter, type Formatter } from "@traslia/shared/domain/formatter";
 
 /** Formats in the user's language and the company's time zone, never the device's. */
 export function useFormatter(): Formatter {

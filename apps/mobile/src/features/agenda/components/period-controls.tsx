@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PickerButton } from "@/components/form";
 import { SegmentedControl, Stepper } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
-import { capitalizeText } from "@/services/i18n/create-formatter";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
 import type { AgendaParams, AgendaSelection } from "../agenda-params";

@@ -7,7 +7,7 @@ import { QueryBoundary } from "@/components/feedback";
 import { Card, StatusBadge, Text, Touchable } from "@/components/ui";
 import { getDayQueryOptions } from "@/features/assignment";
 import { useToday } from "@/hooks/use-now";
-import { capitalizeText } from "@/services/i18n/create-formatter";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { colors, sizes, spacing } from "@/theme/tokens";

@@ -7,7 +7,7 @@ import { useDayPlan } from "@/features/assignment";
 import { NewServiceButton } from "@/features/services";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { capitalizeText } from "@/services/i18n/create-formatter";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { ResourceStatusCard } from "../components/resource-status-card";

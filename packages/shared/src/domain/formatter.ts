@@ -1,4 +1,4 @@
-import { getLocalDate, getLocalTime } from "@traslia/shared/domain/time/local-time";
+import { getLocalDate, getLocalTime } from "./time/local-time";
 
 const DATE_STYLES = {
   numeric: { day: "2-digit", month: "2-digit", year: "numeric" },
