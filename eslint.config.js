@@ -58,7 +58,8 @@ export default defineConfig(
   restrictImports(["apps/api/src/use-cases/**"], SQL_PATTERN, forbidLayers("routes", "middlewares")),
   restrictImports(["apps/api/src/repositories/**"], forbidLayers("routes", "middlewares", "use-cases")),
   restrictImports(["apps/api/src/db/**"], forbidLayers("routes", "middlewares", "use-cases", "repositories")),
-  restrictImports(["packages/**"], {
+  restrictImports(["packages/map/**"]),
+  restrictImports(["packages/shared/**"], {
     regex: "^node:|^@traslia/(api|mobile)",
     message: "packages/shared does no I/O and imports no app.",
   }),

@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
-    include: ["{packages/shared,apps/api,dev,scripts}/**/*.test.ts"],
+    include: ["{packages,apps/api,dev,scripts}/**/*.test.ts"],
     // Test files share no state, so a worker loads the modules once.
     isolate: false,
     maxWorkers: 2,

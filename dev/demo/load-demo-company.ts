@@ -10,6 +10,7 @@ import { loadDemoDriverRecords } from "./demo-driver-records";
 import { loadDemoErrorLogs } from "./demo-error-logs";
 import { loadDemoFleet } from "./demo-fleet";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
+import { loadDemoPings } from "./demo-pings";
 import { loadDemoDay } from "./demo-services";
 import { loadDemoUsers } from "./demo-users";
 
@@ -52,6 +53,7 @@ export async function loadDemoCompany(
 
     const today = getLocalDate(context.now, context.company.timeZone);
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
+    await loadDemoPings(context);
     if (isFirstLoad) await loadDemoDriverRecords(context);
   });
   return companyId;

@@ -1,4 +1,5 @@
 import type { JobBinding } from "./core/bind-job";
+import { locationJobs } from "./locations";
 import { reminderJobs } from "./reminders";
 
-export const JOB_BINDINGS: JobBinding[] = [...reminderJobs];
+export const JOB_BINDINGS: JobBinding[] = [...locationJobs, ...reminderJobs];

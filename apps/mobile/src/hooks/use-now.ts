@@ -11,11 +11,11 @@ function subscribeToClock(onTick: () => void): () => void {
   return () => clearInterval(intervalId);
 }
 
-/** The start of the current minute, in epoch milliseconds. */
-export function useNowMs(): number {
+/** Epoch milliseconds, rounded down to a multiple of `resolutionMs`. */
+export function useNowMs(resolutionMs: number = MINUTE_MS): number {
   return useSyncExternalStore(
     subscribeToClock,
-    () => Math.floor(getDependencies().clock.now().getTime() / MINUTE_MS) * MINUTE_MS,
+    () => Math.floor(getDependencies().clock.now().getTime() / resolutionMs) * resolutionMs,
   );
 }
 

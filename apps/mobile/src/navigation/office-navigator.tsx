@@ -4,6 +4,7 @@ import { customerScreens } from "@/features/customers";
 import { dashboardScreens } from "@/features/dashboard";
 import { errorLogScreens } from "@/features/error-logs";
 import { fleetScreens } from "@/features/fleet";
+import { fleetMapScreens, locationSettingsScreens } from "@/features/fleet-map";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { userScreens } from "@/features/users";
@@ -12,10 +13,12 @@ import { RoleNavigator } from "./shell/role-navigator";
 const OFFICE_SCREENS = [
   ...dashboardScreens,
   ...agendaScreens,
+  ...fleetMapScreens,
   ...serviceScreens,
   ...fleetScreens,
   ...customerScreens,
   ...settingsScreens,
+  ...locationSettingsScreens,
   ...userScreens,
   ...errorLogScreens,
 ];

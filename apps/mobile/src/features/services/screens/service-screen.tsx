@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { Button, Screen } from "@/components/ui";
+import { TrackCard } from "@/features/fleet-map";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
 import { AssignmentCard } from "../detail/assignment-card";
@@ -35,6 +36,7 @@ export function ServiceScreen({ id }: Props): ReactNode {
             <AssignmentCard service={service} />
             <BookingCard service={service} />
             <ServiceActions service={service} />
+            {service.state === "closed" && <TrackCard serviceId={id} />}
             <HistoryCard serviceId={id} />
           </>
         )}

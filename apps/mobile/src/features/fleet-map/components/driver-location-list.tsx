@@ -1,0 +1,50 @@
+import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, CardList, EmptyState, SearchInput } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import type { MapDriver } from "../hooks/use-driver-locations";
+import { usePositionStatus } from "../hooks/use-position-status";
+import { DriverLocationCard } from "./driver-location-card";
+
+const MIN_SEARCHABLE_COUNT = 10;
+
+type Props = { drivers: MapDriver[]; onOpen: (driverId: string) => void; onLocate: (driverId: string) => void };
+
+export function DriverLocationList({ drivers, onOpen, onLocate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const getPositionStatus = usePositionStatus();
+  const [search, setSearch] = useState("");
+  const searchText = normalizeSearchText(search);
+
+  const emptyState = search ? (
+    <EmptyState icon="search-outline" title={t("common.noResults")} />
+  ) : (
+    <EmptyState
+      icon="navigate-outline"
+      title={t("live.map.emptyTitle")}
+      message={t("live.map.emptyMessage")}
+      action={<Button label={t("live.map.openAgenda")} onPress={() => openScreen("Agenda")} />}
+    />
+  );
+  return (
+    <>
+      {(drivers.length >= MIN_SEARCHABLE_COUNT || search !== "") && (
+        <SearchInput label={t("live.map.searchDrivers")} value={search} onChangeText={setSearch} />
+      )}
+      <CardList
+        items={searchText ? drivers.filter(({ name }) => normalizeSearchText(name).includes(searchText)) : drivers}
+        ListEmptyComponent={emptyState}
+        renderCard={(driver) => (
+          <DriverLocationCard
+            driver={driver}
+            status={getPositionStatus(driver)}
+            onOpen={() => onOpen(driver.id)}
+            onLocate={() => onLocate(driver.id)}
+          />
+        )}
+      />
+    </>
+  );
+}

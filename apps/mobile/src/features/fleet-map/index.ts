@@ -1,0 +1,2 @@
+export { TrackCard } from "./components/track-card";
+export { fleetMapScreens, locationSettingsScreens } from "./screen-definitions";
