@@ -11,7 +11,10 @@ import { loadDemoErrorLogs } from "./demo-error-logs";
 import { loadDemoFleet } from "./demo-fleet";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoPings } from "./demo-pings";
+import { addDemoLogo } from "./demo-logo";
+import { loadDemoQuotes } from "./demo-quotes";
 import { loadDemoDay } from "./demo-services";
+import { loadDemoPayTerms, loadDemoSettlements } from "./demo-settlements";
 import { loadDemoUsers } from "./demo-users";
 
 const COMPANY = {
@@ -29,8 +32,9 @@ const COMPANY_SETTINGS = {
 };
 
 async function loadDemoRecords(context: TenantContext): Promise<void> {
-  context.company = await updateCompany(context, COMPANY_SETTINGS);
+  context.company = await updateCompany(context, { ...COMPANY_SETTINGS, logoFileId: await addDemoLogo(context) });
   await loadDemoFleet(context);
+  await loadDemoPayTerms(context);
   await loadDemoCustomers(context);
   await loadDemoUsers(context);
   await loadDemoErrorLogs(context);
@@ -55,6 +59,8 @@ export async function loadDemoCompany(
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
     await loadDemoPings(context);
     if (isFirstLoad) await loadDemoDriverRecords(context);
+    await loadDemoQuotes(context);
+    await loadDemoSettlements(context, dayRange);
   });
   return companyId;
 }

@@ -12,7 +12,7 @@ type IdSource = (fieldName: string) => string;
 type IdProbe = { part: RequestPart; field: string; request: Request };
 
 /** For id fields and path segments whose name does not end in their table's name. */
-const TABLE_BY_NAME: Record<string, string> = { ownerId: "vehicles" };
+const TABLE_BY_NAME: Record<string, string> = { partyId: "drivers", ownerId: "vehicles" };
 
 /** Selects the row whose id a request uses, where the row's state matters. */
 const ROW_FILTER_BY_TABLE: Record<string, (row: Fields) => boolean> = {

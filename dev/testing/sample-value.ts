@@ -5,7 +5,11 @@ export type JsonSchema = z.core.JSONSchema.JSONSchema;
 const SAMPLE_BY_FORMAT: Record<string, string> = { date: "2027-08-07", "date-time": "2027-08-07T10:00:00.000Z" };
 
 /** For fields whose rule is a refinement, which JSON Schema cannot express. */
-const SAMPLE_BY_FIELD_NAME: Record<string, unknown> = { email: "sample@test.example", password: "sample-password" };
+const SAMPLE_BY_FIELD_NAME: Record<string, unknown> = {
+  month: "2027-08",
+  email: "sample@test.example",
+  password: "sample-password",
+};
 
 export function toJsonSchema(schema: z.ZodType): JsonSchema {
   return z.toJSONSchema(schema, { io: "input", unrepresentable: "any" });

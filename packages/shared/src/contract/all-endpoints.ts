@@ -4,6 +4,7 @@ import { agencyEndpoints } from "./agencies";
 import { alertEndpoints } from "./alerts";
 import { authEndpoints } from "./auth";
 import { clientEndpoints } from "./clients";
+import { commissionEndpoints } from "./commissions";
 import { companyEndpoints } from "./company";
 import type { Endpoint } from "./core/endpoint";
 import { documentEndpoints } from "./documents";
@@ -17,7 +18,10 @@ import { locationEndpoints } from "./locations";
 import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndpoints } from "./maintenance";
 import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
+import { quoteEndpoints } from "./quotes";
+import { reportEndpoints } from "./reports";
 import { serviceEndpoints } from "./service-endpoints";
+import { settlementEndpoints } from "./settlement-endpoints";
 import { systemEndpoints } from "./system";
 import { userEndpoints } from "./users";
 import { vehicleEndpoints } from "./vehicles";
@@ -29,6 +33,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   alertEndpoints,
   authEndpoints,
   clientEndpoints,
+  commissionEndpoints,
   companyEndpoints,
   driverDayEndpoints,
   documentEndpoints,
@@ -42,7 +47,10 @@ const endpointGroups: Record<string, Endpoint>[] = [
   maintenanceEntryEndpoints,
   maintenanceWindowEndpoints,
   reminderEndpoints,
+  quoteEndpoints,
+  reportEndpoints,
   serviceEndpoints,
+  settlementEndpoints,
   systemEndpoints,
   userEndpoints,
   vehicleEndpoints,

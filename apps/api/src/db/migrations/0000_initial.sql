@@ -343,6 +343,7 @@ CREATE TABLE "quotes" (
 	"notes" text,
 	"sent_at" timestamp (3) with time zone,
 	"sent_to" text,
+	"send_request_id" uuid,
 	CONSTRAINT "quotes__pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "quotes__state__check" CHECK ("quotes"."state" in ('draft', 'sent', 'accepted', 'rejected')),
 	CONSTRAINT "quotes__kind__check" CHECK ("quotes"."kind" in ('transfer', 'vtc', 'taxi'))
@@ -447,6 +448,53 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "settlement_items" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"settlement_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"contract_number" text NOT NULL,
+	"external_reference" text,
+	"start" timestamp (3) with time zone NOT NULL,
+	"pickup" text NOT NULL,
+	"dropoff" text NOT NULL,
+	"expense_category" text,
+	"base_amount" numeric(14, 4) NOT NULL,
+	"rate" numeric(5, 2),
+	"amount" numeric(14, 2) NOT NULL,
+	"is_adjustment" boolean NOT NULL,
+	CONSTRAINT "settlement_items__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "settlement_items__kind__check" CHECK ("settlement_items"."kind" in ('commission', 'pay', 'expense', 'cash'))
+);
+--> statement-breakpoint
+ALTER TABLE "settlement_items" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" text NOT NULL,
+	"request_id" uuid NOT NULL,
+	"party_type" text NOT NULL,
+	"party_id" uuid NOT NULL,
+	"driver_id" uuid GENERATED ALWAYS AS (case when party_type = 'driver' then party_id end) STORED,
+	"agency_id" uuid GENERATED ALWAYS AS (case when party_type = 'agency' then party_id end) STORED,
+	"party_name" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"subtotals" jsonb NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"state" text DEFAULT 'issued' NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"paid_date" date,
+	"void_reason" text,
+	CONSTRAINT "settlements__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "settlements__party_type__check" CHECK ("settlements"."party_type" in ('driver', 'agency')),
+	CONSTRAINT "settlements__state__check" CHECK ("settlements"."state" in ('issued', 'paid', 'voided'))
+);
+--> statement-breakpoint
+ALTER TABLE "settlements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "users" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -545,6 +593,12 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_company_id_companies
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens__session_id__fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items__settlement_id__fk" FOREIGN KEY ("company_id","settlement_id") REFERENCES "public"."settlements"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -594,6 +648,10 @@ CREATE INDEX "services__vehicle_id_start__closed" ON "services" USING btree ("co
 CREATE UNIQUE INDEX "refresh_tokens__token_hash__unique" ON "refresh_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "refresh_tokens__session_id_is_superseded__index" ON "refresh_tokens" USING btree ("company_id","session_id","is_superseded");--> statement-breakpoint
 CREATE INDEX "sessions__user_id__index" ON "sessions" USING btree ("company_id","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "settlement_items__settlement_id_position__unique" ON "settlement_items" USING btree ("company_id","settlement_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "settlements__number__unique" ON "settlements" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "settlements__party_id_number__index" ON "settlements" USING btree ("company_id","party_id","number");--> statement-breakpoint
+CREATE INDEX "settlements__request_id__index" ON "settlements" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
@@ -623,5 +681,7 @@ CREATE POLICY "tenant_isolation" ON "reminders" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "tenant_isolation" ON "services" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "settlement_items" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "settlements" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

@@ -26,6 +26,7 @@ export const quotes = defineTenantTable(
     notes: text(),
     sentAt: instant(),
     sentTo: text(),
+    sendRequestId: uuid(),
   },
   (table, { createEnumCheck, createIndex, createReference, createUniqueIndex }) => [
     createEnumCheck(table.state, STORED_QUOTE_STATES),

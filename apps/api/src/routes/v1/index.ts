@@ -2,6 +2,7 @@ import type { Dependencies } from "../../dependencies";
 import type { Route } from "../bind-endpoint";
 import { alertRoutes } from "./alerts";
 import { createAuthRoutes } from "./auth";
+import { commissionRoutes } from "./commissions";
 import { companyRoutes } from "./company";
 import { customerRoutes } from "./customers";
 import { driverDayRoutes } from "./driver-day";
@@ -9,7 +10,10 @@ import { errorLogRoutes } from "./error-logs";
 import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
 import { locationRoutes } from "./locations";
+import { quoteRoutes } from "./quotes";
+import { reportRoutes } from "./reports";
 import { serviceRoutes } from "./services";
+import { settlementRoutes } from "./settlements";
 import { systemRoutes } from "./system";
 import { userRoutes } from "./users";
 
@@ -17,6 +21,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
   return [
     ...alertRoutes,
     ...createAuthRoutes(dependencies),
+    ...commissionRoutes,
     ...companyRoutes,
     ...customerRoutes,
     ...driverDayRoutes,
@@ -24,7 +29,10 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...fileRoutes,
     ...fleetRoutes,
     ...locationRoutes,
+    ...quoteRoutes,
+    ...reportRoutes,
     ...serviceRoutes,
+    ...settlementRoutes,
     ...systemRoutes,
     ...userRoutes,
   ];

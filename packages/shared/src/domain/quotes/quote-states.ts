@@ -29,3 +29,10 @@ export function assertQuoteAction({ id, state }: { id: string; state: QuoteState
     `Cannot ${action} quote ${id} in state ${state}`,
   );
 }
+
+export function getQuoteState(
+  { state, validUntil }: { state: QuoteState; validUntil: string },
+  today: string,
+): QuoteState {
+  return isQuoteActionAllowed(state, "accept") && validUntil < today ? "expired" : state;
+}

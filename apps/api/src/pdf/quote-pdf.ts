@@ -1,0 +1,66 @@
+import type { Client } from "@traslia/shared/contract/clients";
+import type { Quote } from "@traslia/shared/contract/quotes";
+import { getCountryName, SPAIN_COUNTRY_CODE } from "@traslia/shared/domain/countries";
+import { getFormatter } from "@traslia/shared/domain/formatter";
+import { sumAmounts } from "@traslia/shared/domain/money/amounts";
+import { getGrossAmount } from "@traslia/shared/domain/money/vat";
+import type { CompanyRow } from "../db/schema/companies";
+import { COMMON_TEXTS, QUOTE_TEXTS } from "../texts/finance-texts";
+import type { RenderedPdf } from "./lay-out-pdf";
+import { buildLabelledValue, buildTotalsTable } from "./pdf-blocks";
+import { PDF_TABLE_LAYOUT } from "./pdf-styles";
+import { renderPdf } from "./render-pdf";
+
+export type QuoteDocument = { quote: Quote; client: Client; company: CompanyRow; logo: Uint8Array | null };
+
+export function renderQuotePdf({ quote, client, company, logo }: QuoteDocument): Promise<RenderedPdf> {
+  const { language, countryCode } = client;
+  const { formatAmount, formatDate, formatDateTime, formatNumber } = getFormatter(language)(company.timeZone);
+  const total = getGrossAmount(quote.price, quote.vatRate);
+  const base = sumAmounts([quote.price]);
+  const country = countryCode !== SPAIN_COUNTRY_CODE && getCountryName(countryCode, language);
+  const tripRows = [
+    [COMMON_TEXTS.start, formatDateTime(quote.start)],
+    [COMMON_TEXTS.pickup, quote.pickup],
+    [COMMON_TEXTS.dropoff, quote.dropoff],
+    [COMMON_TEXTS.passengers, [quote.passengerCount, quote.passengerName].filter(Boolean).join(" · ")],
+  ] as const;
+
+  return renderPdf({
+    company,
+    logo,
+    language,
+    title: QUOTE_TEXTS.title[language],
+    reference: quote.number,
+    content: [
+      {
+        columns: [
+          {
+            width: 290,
+            stack: [
+              buildLabelledValue(COMMON_TEXTS.client[language], client.name, client.taxId, client.address, country),
+            ],
+          },
+          buildLabelledValue(COMMON_TEXTS.issueDate[language], formatDate(quote.issueDate)),
+          buildLabelledValue(QUOTE_TEXTS.validUntil[language], formatDate(quote.validUntil)),
+        ],
+        columnGap: 16,
+      },
+      { text: COMMON_TEXTS.service[language], style: "heading" },
+      {
+        table: {
+          widths: [90, "*"],
+          body: tripRows.map(([label, value]) => [{ text: label[language], style: "label", marginTop: 1 }, value]),
+        },
+        layout: PDF_TABLE_LAYOUT,
+      },
+      buildTotalsTable([
+        [COMMON_TEXTS.netPrice[language], formatAmount(base)],
+        [`${QUOTE_TEXTS.vat[language]} ${formatNumber(quote.vatRate)} %`, formatAmount(sumAmounts([total, -base]))],
+        [COMMON_TEXTS.total[language], formatAmount(total)],
+      ]),
+      quote.notes ? [{ text: QUOTE_TEXTS.conditions[language], style: "heading" }, quote.notes] : [],
+      { text: QUOTE_TEXTS.howToAccept[language], style: "detail", marginTop: 20 },
+    ],
+  });
+}
