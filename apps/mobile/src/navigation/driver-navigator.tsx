@@ -1,7 +1,11 @@
 import type { ReactNode } from "react";
+import { alertScreens } from "@/features/alerts";
+import { ownDocumentScreens } from "@/features/documents";
 import { driverDayScreens } from "@/features/driver-day";
 import { RoleNavigator } from "./shell/role-navigator";
 
+const DRIVER_SCREENS = [...driverDayScreens, ...alertScreens, ...ownDocumentScreens];
+
 export default function DriverNavigator(): ReactNode {
-  return <RoleNavigator screens={driverDayScreens} />;
+  return <RoleNavigator screens={DRIVER_SCREENS} />;
 }

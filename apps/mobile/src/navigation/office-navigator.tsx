@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { agendaScreens } from "@/features/agenda";
+import { alertScreens } from "@/features/alerts";
 import { customerScreens } from "@/features/customers";
 import { dashboardScreens } from "@/features/dashboard";
 import { errorLogScreens } from "@/features/error-logs";
@@ -14,6 +15,7 @@ const OFFICE_SCREENS = [
   ...dashboardScreens,
   ...agendaScreens,
   ...fleetMapScreens,
+  ...alertScreens,
   ...serviceScreens,
   ...fleetScreens,
   ...customerScreens,

@@ -5,6 +5,7 @@ const DATE_STYLES = {
   dayMonth: { day: "numeric", month: "short" },
   short: { weekday: "short", day: "numeric", month: "short" },
   long: { weekday: "long", day: "numeric", month: "long" },
+  weekday: { weekday: "long" },
   weekdayInitial: { weekday: "narrow" },
   month: { month: "long", year: "numeric" },
   shortMonth: { month: "short" },

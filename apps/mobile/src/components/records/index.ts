@@ -1,3 +1,4 @@
+export { DeleteRecordButton } from "./delete-record-button";
 export { RecordListScreen } from "./record-list-screen";
 export { createRecordScreen, NEW_RECORD_ID } from "./create-record-screen";
 export { toRecordOptions } from "./record-options";

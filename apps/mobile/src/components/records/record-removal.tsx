@@ -2,12 +2,12 @@ import type { ResourceEndpoints } from "@traslia/shared/contract/core/resource";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "@/hooks/use-action";
-import { hasErrorCode } from "@/services/api/api-error";
 import { mutateApi } from "@/services/api/call-api";
 import { requestConfirmation, showToast } from "@/store/feedback-store";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { FieldRow } from "../form";
 import { Button } from "../ui";
+import { DeleteRecordButton } from "./delete-record-button";
 
 type Props = {
   endpoints: Pick<ResourceEndpoints, "update" | "remove">;
@@ -27,30 +27,16 @@ export function RecordRemoval({ endpoints, record, name }: Props): ReactNode {
     goBack?.();
   }
 
-  async function deleteRecord(): Promise<void> {
-    const confirmation = {
-      title: t("records.deleteTitle", { name }),
-      message: t("records.deleteMessage"),
-      confirmLabel: t("common.delete"),
+  async function offerArchival(): Promise<void> {
+    const offer = {
+      title: t("records.inUseTitle"),
+      message: t("records.inUseMessage", { name }),
+      confirmLabel: t("records.archive"),
     };
-    if (!(await requestConfirmation({ ...confirmation, isDestructive: true }))) return;
-    try {
-      await mutateApi(endpoints.remove, { params });
-      showToast(t("records.deletedToast", { name }));
-      goBack?.();
-    } catch (error) {
-      if (!hasErrorCode(error, "RECORD_IN_USE") || !record.active) throw error;
-      const offer = {
-        title: t("records.inUseTitle"),
-        message: t("records.inUseMessage", { name }),
-        confirmLabel: t("records.archive"),
-      };
-      if (await requestConfirmation(offer)) await setActive(false);
-    }
+    if (await requestConfirmation(offer)) await setActive(false);
   }
 
   const archival = useAction(setActive);
-  const deletion = useAction(deleteRecord);
   return (
     <FieldRow>
       <Button
@@ -59,12 +45,11 @@ export function RecordRemoval({ endpoints, record, name }: Props): ReactNode {
         isLoading={archival.isPending}
         onPress={() => archival.run(!record.active)}
       />
-      <Button
-        variant="danger"
-        icon="trash-outline"
-        label={t("common.delete")}
-        isLoading={deletion.isPending}
-        onPress={deletion.run}
+      <DeleteRecordButton
+        endpoint={endpoints.remove}
+        id={record.id}
+        name={name}
+        onRecordInUse={record.active ? offerArchival : undefined}
       />
     </FieldRow>
   );

@@ -1,6 +1,7 @@
 import type { ScreenDefinition } from "@/navigation/screen-definition";
 import { CompanySettingsScreen } from "./screens/company-settings-screen";
 import { DispatchSettingsScreen } from "./screens/dispatch-settings-screen";
+import { ReminderSettingsScreen } from "./screens/reminder-settings-screen";
 import { SettingsScreen } from "./screens/settings-screen";
 
 declare module "@/navigation/screen-definition" {
@@ -8,6 +9,7 @@ declare module "@/navigation/screen-definition" {
     Settings: undefined;
     CompanySettings: undefined;
     DispatchSettings: undefined;
+    ReminderSettings: undefined;
   }
 }
 
@@ -35,5 +37,13 @@ export const settingsScreens: ScreenDefinition[] = [
     component: DispatchSettingsScreen,
     permission: "company:manage",
     settings: { icon: "calendar-outline", descriptionKey: "settings.dispatchDescription" },
+  },
+  {
+    name: "ReminderSettings",
+    path: "settings/reminders",
+    titleKey: "alerts.settings.title",
+    component: ReminderSettingsScreen,
+    permission: "company:manage",
+    settings: { icon: "notifications-outline", descriptionKey: "alerts.settings.description" },
   },
 ];

@@ -1,11 +1,14 @@
 import type { es } from "../es";
 import { account } from "./account";
 import { agenda } from "./agenda";
+import { alerts } from "./alerts";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
+import { availability } from "./availability";
 import { common } from "./common";
 import { customers } from "./customers";
 import { dashboard } from "./dashboard";
+import { documents } from "./documents";
 import { driverDay } from "./driver-day";
 import { errorLogs } from "./error-logs";
 import { errors } from "./errors";
@@ -13,6 +16,7 @@ import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
 import { live } from "./live";
+import { maintenance } from "./maintenance";
 import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
@@ -23,11 +27,14 @@ import { validation } from "./validation";
 export const en: typeof es = {
   account,
   agenda,
+  alerts,
   assignment,
   auth,
+  availability,
   common,
   customers,
   dashboard,
+  documents,
   driverDay,
   errorLogs,
   errors,
@@ -36,6 +43,7 @@ export const en: typeof es = {
   fleet,
   period,
   live,
+  maintenance,
   records,
   services,
   settings,

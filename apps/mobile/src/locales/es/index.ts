@@ -1,10 +1,13 @@
 import { account } from "./account";
 import { agenda } from "./agenda";
+import { alerts } from "./alerts";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
+import { availability } from "./availability";
 import { common } from "./common";
 import { customers } from "./customers";
 import { dashboard } from "./dashboard";
+import { documents } from "./documents";
 import { driverDay } from "./driver-day";
 import { errorLogs } from "./error-logs";
 import { errors } from "./errors";
@@ -12,6 +15,7 @@ import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
 import { live } from "./live";
+import { maintenance } from "./maintenance";
 import { period } from "./period";
 import { records } from "./records";
 import { services } from "./services";
@@ -22,11 +26,14 @@ import { validation } from "./validation";
 export const es = {
   account,
   agenda,
+  alerts,
   assignment,
   auth,
+  availability,
   common,
   customers,
   dashboard,
+  documents,
   driverDay,
   errorLogs,
   errors,
@@ -35,6 +42,7 @@ export const es = {
   fleet,
   period,
   live,
+  maintenance,
   records,
   services,
   settings,

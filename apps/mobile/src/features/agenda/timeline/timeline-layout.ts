@@ -1,4 +1,6 @@
+import type { AssignmentIssue } from "@traslia/shared/contract/assignment-issues";
 import type { Service } from "@traslia/shared/contract/services";
+import { checkFleetRecord } from "@traslia/shared/domain/assignment/check-fleet-record";
 import {
   listResources,
   type ResourceReference,
@@ -17,7 +19,14 @@ const ROW_PADDING = 6;
 const MIN_BLOCK_WIDTH = HOUR_WIDTH;
 
 type TimelineBlock = { service: Service; left: number; top: number; width: number };
-export type TimelineRow = { resource: ResourceReference; top: number; height: number; blocks: TimelineBlock[] };
+export type TimelineRow = {
+  resource: ResourceReference;
+  top: number;
+  height: number;
+  blocks: TimelineBlock[];
+  /** An issue that holds all day, in a lane of its own below the blocks. */
+  notice?: { issue: AssignmentIssue; top: number };
+};
 
 export type TimelineLayout = {
   startMs: number;
@@ -63,12 +72,20 @@ export function layOutTimeline({ date, services, context }: DayPlan, type: Resou
   let height = 0;
   const rows = listResources(type, context)
     .filter(({ id, active }) => active || servicesByResourceId.has(id))
-    .map(({ id }) => {
-      const row = {
+    .map((record) => {
+      const { id } = record;
+      const row: TimelineRow = {
         resource: { type, id },
         top: height,
         ...layOutBlocks(servicesByResourceId.get(id) ?? [], startMs, width),
       };
+      const issue = checkFleetRecord(record, { startMs, endMs: startMs + 1 }, context).find(
+        ({ document, cause }) => document || cause === "absence",
+      );
+      if (issue && date >= context.today) {
+        row.notice = { issue, top: row.top + (row.blocks.length > 0 ? row.height - ROW_PADDING / 2 : ROW_PADDING) };
+        if (row.blocks.length > 0) row.height += LANE_HEIGHT;
+      }
       height += row.height;
       return row;
     });

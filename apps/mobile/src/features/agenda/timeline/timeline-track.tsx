@@ -1,8 +1,8 @@
 import { checkAssignment, type AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { describeResource, DragItemView } from "@/features/assignment";
+import { describeResource, DragItemView, getIssueLabel } from "@/features/assignment";
+import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors } from "@/theme/tokens";
 import { ServiceBlock } from "../components/service-block";
 import type { TimelineRow } from "./timeline-layout";
@@ -10,7 +10,7 @@ import type { TimelineRow } from "./timeline-layout";
 type Props = { row: TimelineRow; context: AssignmentContext; isVisible: (left: number, width: number) => boolean };
 
 export function TimelineTrack({ row: { resource, top, height, blocks }, context, isVisible }: Props): ReactNode {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
   return (
     <DragItemView isTarget item={{ resource }} style={[styles.track, { top, height }]}>
       <View role="group" aria-label={describeResource(resource, context)} style={StyleSheet.absoluteFill}>
@@ -20,7 +20,7 @@ export function TimelineTrack({ row: { resource, top, height, blocks }, context,
             const [issue] = checkAssignment(service, context);
             return (
               <DragItemView key={service.id} isSource isTarget item={{ service }} style={[styles.block, position]}>
-                <ServiceBlock service={service} warningLabel={issue && t(`assignment.issueLabels.${issue.code}`)} />
+                <ServiceBlock service={service} warningLabel={issue && getIssueLabel(issue, formatter)} />
               </DragItemView>
             );
           })}

@@ -9,6 +9,7 @@ import { TimelineGrid } from "./timeline-grid";
 import { TimelineHeader } from "./timeline-header";
 import { TimelineLabel } from "./timeline-label";
 import { getOffsetX, HOUR_WIDTH, LABEL_WIDTH, layOutTimeline } from "./timeline-layout";
+import { TimelineNotice } from "./timeline-notice";
 import { TimelineTrack } from "./timeline-track";
 import { useVisibleRange } from "./use-visible-range";
 
@@ -57,6 +58,7 @@ export function Timeline({ plan, resourceType }: Props): ReactNode {
               />
             ))}
           </ScrollView>
+          {rows.map(({ resource, notice }) => notice && <TimelineNotice key={resource.id} {...notice} />)}
         </ScrollView>
       </DropRegion>
     </Card>

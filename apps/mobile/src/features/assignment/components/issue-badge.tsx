@@ -4,10 +4,12 @@ import type { Candidate } from "@traslia/shared/domain/assignment/rank-candidate
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { joinParts, StatusBadge } from "@/components/ui";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import { getIssueLabel } from "../describe-issue";
 
 /** The most serious of `issues`. */
 export function IssueBadge({ issues }: { issues: readonly AssignmentIssue[] }): ReactNode {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
   const block = issues.find(isBlockingIssue);
   const issue = block ?? issues[0];
   return (
@@ -15,7 +17,7 @@ export function IssueBadge({ issues }: { issues: readonly AssignmentIssue[] }): 
       <StatusBadge
         tone={block ? "error" : "warning"}
         icon={block ? "alert-circle" : "warning"}
-        label={t(`assignment.issueLabels.${issue.code}`)}
+        label={getIssueLabel(issue, formatter)}
       />
     )
   );

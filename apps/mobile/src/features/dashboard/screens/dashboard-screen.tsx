@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { FieldRow } from "@/components/form";
 import { MetricCard, Row, Screen } from "@/components/ui";
+import { AlertsCard } from "@/features/alerts";
 import { useDayPlan } from "@/features/assignment";
 import { NewServiceButton } from "@/features/services";
 import { useToday } from "@/hooks/use-now";
@@ -42,6 +43,7 @@ export function DashboardScreen(): ReactNode {
                 />
               ))}
             </Row>
+            <AlertsCard />
             <FieldRow minFieldWidth={340}>
               <ResourceStatusCard type="driver" plan={plan} />
               <ResourceStatusCard type="vehicle" plan={plan} />

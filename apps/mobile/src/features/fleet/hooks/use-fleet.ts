@@ -1,12 +1,16 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { driverEndpoints, type Driver } from "@traslia/shared/contract/drivers";
 import { vehicleEndpoints, type Vehicle } from "@traslia/shared/contract/vehicles";
+import { MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { useApiList } from "@/services/api/queries";
 
+/** `status` also changes when a shift, an absence or a maintenance window begins or ends. */
+const QUERY_OPTIONS = { refetchInterval: MINUTE_MS };
+
 export function useDrivers(): UseQueryResult<Driver[]> {
-  return useApiList(driverEndpoints.list);
+  return useApiList(driverEndpoints.list, {}, QUERY_OPTIONS);
 }
 
 export function useVehicles(): UseQueryResult<Vehicle[]> {
-  return useApiList(vehicleEndpoints.list);
+  return useApiList(vehicleEndpoints.list, {}, QUERY_OPTIONS);
 }

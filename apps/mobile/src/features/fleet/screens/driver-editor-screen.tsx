@@ -1,10 +1,9 @@
 import { driverEndpoints, type Driver } from "@traslia/shared/contract/drivers";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
-import { createRecordScreen, RecordRemoval, toRecordOptions, useCloseAfterSave } from "@/components/records";
+import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
+import { createRecordScreen, toRecordOptions, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
-import { DriverAccountCard } from "@/features/users";
 import { describeVehicle } from "../describe-vehicle";
 import { useVehicles } from "../hooks/use-fleet";
 
@@ -25,7 +24,16 @@ function DriverEditor({ record }: Props): ReactNode {
     <FormScreen form={form} title={record?.name ?? t("fleet.drivers.add")}>
       <Card>
         <TextField control={control} name="name" kind="name" label={t("fields.name")} />
-        <TextField control={control} name="phone" kind="phone" label={t("fields.phone")} />
+        <FieldRow>
+          <TextField control={control} name="phone" kind="phone" label={t("fields.phone")} />
+          <TextField control={control} name="taxId" kind="code" label={t("fields.taxId")} />
+        </FieldRow>
+        {!record && (
+          <FieldRow>
+            <DateField control={control} name="licenceExpiry" label={t("fleet.licenceExpiry")} />
+            <DateField control={control} name="capExpiry" label={t("fleet.capExpiry")} />
+          </FieldRow>
+        )}
         <SelectField
           control={control}
           name="defaultVehicleId"
@@ -36,8 +44,6 @@ function DriverEditor({ record }: Props): ReactNode {
         />
         <TextField control={control} name="notes" kind="multiline" label={t("fields.notes")} />
       </Card>
-      {record && <DriverAccountCard driver={record} />}
-      {record && <RecordRemoval endpoints={driverEndpoints} record={record} name={record.name} />}
     </FormScreen>
   );
 }

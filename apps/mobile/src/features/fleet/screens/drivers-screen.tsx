@@ -8,6 +8,7 @@ import { RecordListScreen } from "@/components/records";
 import { joinParts } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { ResourceStatusBadge } from "../components/resource-status-badge";
+import { WorstDocumentBadge } from "../components/worst-document-badge";
 import { useDrivers, useVehicles } from "../hooks/use-fleet";
 
 export function DriversScreen(): ReactNode {
@@ -26,12 +27,23 @@ export function DriversScreen(): ReactNode {
       getCardContent={(driver) => ({
         title: driver.name,
         subtitle: joinParts(getPlate(driver), formatPhone(driver.phone)),
-        accessory: <ResourceStatusBadge resource={driver} />,
+        accessory: (
+          <>
+            <WorstDocumentBadge expiries={driver.documentExpiries} />
+            <ResourceStatusBadge resource={driver} />
+          </>
+        ),
       })}
       columns={[
-        { title: t("fields.name"), flex: 2, renderCell: ({ name }) => name },
+        { title: t("fields.name"), flex: 1.5, renderCell: ({ name }) => name },
         { title: t("fields.phone"), renderCell: ({ phone }) => formatPhone(phone) },
         { title: t("fleet.defaultVehicle"), renderCell: getPlate },
+        { title: t("fleet.account"), renderCell: ({ accountStatus }) => t(`fleet.accountStatuses.${accountStatus}`) },
+        {
+          title: t("documents.title"),
+          flex: 2.5,
+          renderCell: (driver) => <WorstDocumentBadge expiries={driver.documentExpiries} />,
+        },
         { title: t("fields.status"), renderCell: (driver) => <ResourceStatusBadge resource={driver} /> },
       ]}
     />

@@ -3,7 +3,7 @@ import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldRow, FormScreen, NumberField, TextField, useRecordForm } from "@/components/form";
-import { createRecordScreen, RecordRemoval, useCloseAfterSave } from "@/components/records";
+import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
 
 type Props = { record: Vehicle | undefined };
@@ -29,7 +29,6 @@ function VehicleEditor({ record }: Props): ReactNode {
         <TextField control={control} name="model" kind="name" label={t("fleet.model")} />
         <TextField control={control} name="notes" kind="multiline" label={t("fields.notes")} />
       </Card>
-      {record && <RecordRemoval endpoints={vehicleEndpoints} record={record} name={title} />}
     </FormScreen>
   );
 }

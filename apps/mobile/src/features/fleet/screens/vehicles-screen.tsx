@@ -3,12 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RecordListScreen } from "@/components/records";
 import { useOpenScreen } from "@/navigation/use-open-screen";
+import { useFormatter } from "@/services/i18n/use-formatter";
 import { ResourceStatusBadge } from "../components/resource-status-badge";
+import { WorstDocumentBadge } from "../components/worst-document-badge";
 import { describeVehicle } from "../describe-vehicle";
 import { useVehicles } from "../hooks/use-fleet";
 
 export function VehiclesScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
   const openScreen = useOpenScreen();
   return (
     <RecordListScreen
@@ -20,12 +23,26 @@ export function VehiclesScreen(): ReactNode {
       getCardContent={(vehicle) => ({
         title: formatPlate(vehicle.plate),
         subtitle: describeVehicle(vehicle).description,
-        accessory: <ResourceStatusBadge resource={vehicle} />,
+        accessory: (
+          <>
+            <WorstDocumentBadge expiries={vehicle.documentExpiries} />
+            <ResourceStatusBadge resource={vehicle} />
+          </>
+        ),
       })}
       columns={[
         { title: t("fleet.plate"), renderCell: ({ plate }) => formatPlate(plate) },
-        { title: t("fleet.model"), flex: 2, renderCell: ({ model }) => model },
+        { title: t("fleet.model"), flex: 1.5, renderCell: ({ model }) => model },
         { title: t("fleet.seats"), renderCell: ({ seats }) => String(seats) },
+        {
+          title: t("fleet.odometer"),
+          renderCell: ({ odometerKm }) => odometerKm !== null && `${formatNumber(odometerKm)} km`,
+        },
+        {
+          title: t("documents.title"),
+          flex: 2.5,
+          renderCell: (vehicle) => <WorstDocumentBadge expiries={vehicle.documentExpiries} />,
+        },
         { title: t("fields.status"), renderCell: (vehicle) => <ResourceStatusBadge resource={vehicle} /> },
       ]}
     />

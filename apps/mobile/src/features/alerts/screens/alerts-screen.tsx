@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryBoundary } from "@/components/feedback";
+import { Card, CardList, EmptyState, Screen } from "@/components/ui";
+import { AlertRow } from "../components/alert-row";
+import { useAlerts } from "../hooks/use-alerts";
+
+export function AlertsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useAlerts();
+  const count = query.data?.length;
+  return (
+    <Screen
+      hasOwnScroll
+      isNarrow
+      title={t("alerts.title")}
+      subtitle={count ? t("alerts.pendingCount", { count }) : undefined}
+    >
+      <QueryBoundary query={query}>
+        {(alerts) =>
+          alerts.length === 0 ? (
+            <EmptyState
+              icon="checkmark-done-outline"
+              title={t("alerts.emptyTitle")}
+              message={t("alerts.emptyMessage")}
+            />
+          ) : (
+            <CardList
+              items={alerts}
+              renderCard={(alert) => (
+                <Card isFlush>
+                  <AlertRow key={alert.id} alert={alert} />
+                </Card>
+              )}
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

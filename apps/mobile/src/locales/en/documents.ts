@@ -1,0 +1,37 @@
+import { DOCUMENT_TYPE_NAMES } from "@traslia/shared/domain/fleet/document-names";
+
+export const documents = {
+  title: "Documents",
+  document: "Document",
+  types: DOCUMENT_TYPE_NAMES.en,
+  statuses: {
+    valid: "Valid",
+    expiring: "Expiring",
+    expired: "Expired",
+    superseded: "Renewed",
+    none: "No documents",
+  },
+  authorizationKind: "Kind of authorisation",
+  authorizationKinds: {
+    vtc: "VTC",
+    taxi: "Taxi",
+    vd: "Bus (VD)",
+  },
+  number: "Number",
+  expiry: "Expiry date",
+  expiryHint: "It is valid through that day.",
+  file: "Photo or PDF",
+  notEntered: "Not entered",
+  renew: "Renew",
+  renewalHint: "The current document, with expiry {{date}}, stays in the history.",
+  history: "History ({{total}})",
+  validUntil: "Until {{date}}",
+  expiresIn_one: "Expires tomorrow, {{date}}",
+  expiresIn_other: "Expires in {{count}} days, on {{date}}",
+  expiresToday: "Expires today",
+  expiredOn: "Expired on {{date}}",
+  ownTitle: "My documents",
+  ownEmptyTitle: "No documents yet",
+  ownEmptyMessage: "Give your licence and CAP to the office, and we will remind you before they expire.",
+  ownRenewalHint: "When you renew a document, send a photo to the office.",
+};

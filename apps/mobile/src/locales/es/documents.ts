@@ -1,0 +1,37 @@
+import { DOCUMENT_TYPE_NAMES } from "@traslia/shared/domain/fleet/document-names";
+
+export const documents = {
+  title: "Documentos",
+  document: "Documento",
+  types: DOCUMENT_TYPE_NAMES.es,
+  statuses: {
+    valid: "En vigor",
+    expiring: "Caduca pronto",
+    expired: "Caducado",
+    superseded: "Renovado",
+    none: "Sin documentos",
+  },
+  authorizationKind: "Clase de autorización",
+  authorizationKinds: {
+    vtc: "VTC",
+    taxi: "Taxi",
+    vd: "Autobús (VD)",
+  },
+  number: "Número",
+  expiry: "Fecha de caducidad",
+  expiryHint: "Es válido hasta ese día, incluido.",
+  file: "Foto o PDF",
+  notEntered: "Sin registrar",
+  renew: "Renovar",
+  renewalHint: "El documento actual, con caducidad el {{date}}, quedará en el historial.",
+  history: "Historial ({{total}})",
+  validUntil: "Hasta el {{date}}",
+  expiresIn_one: "Caduca mañana, {{date}}",
+  expiresIn_other: "Caduca en {{count}} días, el {{date}}",
+  expiresToday: "Caduca hoy",
+  expiredOn: "Caducó el {{date}}",
+  ownTitle: "Mis documentos",
+  ownEmptyTitle: "Aún no hay documentos",
+  ownEmptyMessage: "Entrega tu permiso y tu CAP a la oficina y te avisaremos antes de que caduquen.",
+  ownRenewalHint: "Cuando renueves un documento, envía una foto a la oficina.",
+};
