@@ -9,6 +9,7 @@ import { loadDemoCustomers } from "./demo-customers";
 import { loadDemoDriverRecords } from "./demo-driver-records";
 import { loadDemoErrorLogs } from "./demo-error-logs";
 import { loadDemoFleet } from "./demo-fleet";
+import { loadDemoInvoices } from "./demo-invoices";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoPings } from "./demo-pings";
 import { addDemoLogo } from "./demo-logo";
@@ -62,5 +63,6 @@ export async function loadDemoCompany(
     await loadDemoQuotes(context);
     await loadDemoSettlements(context, dayRange);
   });
+  await loadDemoInvoices(dependencies, companyId);
   return companyId;
 }

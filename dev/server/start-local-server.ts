@@ -1,6 +1,7 @@
 import { loadConfig } from "@traslia/api/config/environment";
 import { createDependencies, type Dependencies } from "@traslia/api/dependencies";
 import { startServer } from "@traslia/api/start-server";
+import { FakeAeatServer } from "../aeat/fake-aeat-server";
 import { createDatabaseIfMissing } from "../database";
 import { FakeSmtpServer } from "../mail/fake-smtp-server";
 import { FakeClock } from "./fake-clock";
@@ -17,11 +18,14 @@ export type LocalServer = {
   dependencies: Dependencies;
   clock: FakeClock;
   smtp: FakeSmtpServer;
+  aeat: FakeAeatServer;
   stop: () => Promise<void>;
 };
 
 /** Starts the stand-ins and the real API wired to them. Serves `npm run dev`, the tests and the benchmarks. */
 export async function startLocalServer(environment: Environment): Promise<LocalServer> {
+  const clock = new FakeClock();
+  const aeat = await FakeAeatServer.start(clock);
   const smtp = await FakeSmtpServer.start();
   const config = loadConfig({
     ...DEVELOPMENT_SECRETS,
@@ -29,12 +33,12 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
     LOG_LEVEL: "error",
     SMTP_URL: smtp.url,
     MAIL_FROM: "Traslia <avisos@traslia.example>",
+    ...aeat.environment,
     ...environment,
   });
   await createDatabaseIfMissing(config.databaseUrl);
 
-  const clock = new FakeClock();
-  const dependencies = { ...createDependencies(config), clock };
+  const dependencies = { ...createDependencies(config), clock, aeat: aeat.gateway };
   const server = await startServer(dependencies);
 
   const url = `http://127.0.0.1:${server.port}`;
@@ -45,9 +49,11 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
     dependencies,
     clock,
     smtp,
+    aeat,
     async stop() {
       await server.stop();
       await smtp.stop();
+      await aeat.stop();
     },
   };
 }

@@ -24,6 +24,7 @@ const ROW_FILTER_BY_TABLE: Record<string, (row: Fields) => boolean> = {
 const COMPANION_FIELDS: Record<string, Fields> = {
   "users driverId": { role: "driver" },
   "users agencyId": { role: "partner" },
+  "invoices clientId": { lines: [{ concept: "Sample", unitPrice: 1 }] },
 };
 
 function findRecordId(rowsByTable: RowsByTable, name: string): string {

@@ -5,6 +5,8 @@ import type { Logger } from "pino";
 import type { Config } from "./config/environment";
 import { createLogger } from "./config/logger";
 import { createPool } from "./db/pool";
+import { createAeatClient } from "./gateways/aeat/aeat-client";
+import type { AeatGateway } from "./gateways/aeat/aeat-gateway";
 import { createMailGateway, type MailGateway } from "./gateways/mail";
 import { createJobQueue } from "./jobs/core/job-queue";
 import { createHubPublisher, type HubPublisher } from "./realtime/hub-publisher";
@@ -18,6 +20,7 @@ export type Dependencies = {
   accessTokens: AccessTokenCodec;
   jobQueue: PgBoss;
   mail: MailGateway;
+  aeat: AeatGateway | null;
   hubPublisher: HubPublisher;
 };
 
@@ -33,6 +36,7 @@ export function createDependencies(config: Config): Dependencies {
     accessTokens: createAccessTokenCodec(config.jwtSecret),
     jobQueue: createJobQueue(config.databaseUrl, logger),
     mail: createMailGateway(config),
+    aeat: config.verifactu && createAeatClient(config.verifactu.aeatUrl),
     hubPublisher: createHubPublisher(pool, logger),
   };
 }

@@ -3,6 +3,7 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { parseInput } from "@traslia/shared/contract/core/field-errors";
 import { z } from "zod";
+import { toVerifactuConfig, verifactuEnvironmentSchema } from "./verifactu-environment";
 
 const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
 
@@ -20,6 +21,7 @@ const configSchema = databaseEnvironmentSchema
     MAP_TILES_FILE: z.string().refine(existsSync, "Must be the path of an existing PMTiles file").optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().includes("@").optional(),
+    ...verifactuEnvironmentSchema.shape,
   })
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
@@ -35,6 +37,7 @@ const configSchema = databaseEnvironmentSchema
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     mapTilesFile: environment.MAP_TILES_FILE && path.resolve(environment.MAP_TILES_FILE),
+    verifactu: toVerifactuConfig(environment),
     webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
   }));
 

@@ -23,6 +23,7 @@ export type UserContext = TenantContext & { actor: Actor };
 
 /** Work for one company, such as a job, with no transaction open. */
 export type TenantSession<Context extends TenantContext = TenantContext> = {
+  companyId: string;
   dependencies: Dependencies;
   runInTransaction: <Result>(work: (context: Context) => Promise<Result>) => Promise<Result>;
 };

@@ -14,6 +14,11 @@ export async function insertCompanyWithAdmin(
   await tx.insert(users).values({ ...admin, companyId: company.id, role: "admin" });
 }
 
+export async function getCompany({ tx, companyId }: TenantContext): Promise<CompanyRow> {
+  const [company] = await tx.select().from(companies).where(eq(companies.id, companyId));
+  return company!;
+}
+
 export async function updateCompany(
   { tx, companyId }: TenantContext,
   { version: expectedVersion, ...changes }: Partial<CompanyRow>,

@@ -54,6 +54,11 @@ export async function hasService({ tx, companyId }: TenantContext, id: string): 
   return (await getByIdsQuery(tx, false).execute({ companyId, ids: [id] })).length > 0;
 }
 
+/** Throws `NOT_FOUND` if any id is unknown. */
+export function getServices(context: TenantContext, ids: readonly string[]): Promise<ServiceRow[]> {
+  return selectServices(context, ids, false);
+}
+
 export async function getService(context: TenantContext, id: string): Promise<ServiceRow> {
   const [service] = await selectServices(context, [id], false);
   return service!;

@@ -30,6 +30,8 @@ function createRequestHandler(
     await readBody(request, response);
     const result = await handle({ dependencies, request, response }, parseRequest(endpoint, request), claims);
 
+    // A long-running endpoint has already sent its 202.
+    if (response.headersSent) return;
     if (hasFileResponse(endpoint)) return sendFile(response, result as OutgoingFile);
     // Parsing drops every field that the caller's response schema does not name.
     response.json({ success: true, data: getResponseSchema(endpoint, claims?.role).parse(result) });

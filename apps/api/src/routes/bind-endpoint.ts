@@ -42,6 +42,7 @@ export function bindMultiTransactionEndpoint<E extends ProtectedEndpoint>(
     handle(exchange, input, claims) {
       const { dependencies } = exchange;
       const session: UserSession = {
+        companyId: claims!.companyId,
         dependencies,
         runInTransaction: (work) =>
           runInUserTransaction(dependencies, claims!, (context) => {

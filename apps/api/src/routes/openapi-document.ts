@@ -2,6 +2,7 @@ import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { hasFileResponse } from "@traslia/shared/contract/core/binary";
 import { API_BASE_PATH, type Endpoint } from "@traslia/shared/contract/core/endpoint";
 import { createSuccessEnvelopeSchema, failureEnvelopeSchema } from "@traslia/shared/contract/core/envelope";
+import { acceptedOperationSchema } from "@traslia/shared/contract/operations";
 import { z } from "zod";
 import {
   createDocument,
@@ -33,6 +34,12 @@ function describeOperation(endpoint: Endpoint): ZodOpenApiOperationObject {
             content: { "*/*": { schema: { type: "string", format: "binary" } } },
           }
         : { description: "Success", content: describeJson(createSuccessEnvelopeSchema(data)) },
+      ...(endpoint.isLongRunning && {
+        202: {
+          description: "Still running after 10 s, or requested with Prefer: respond-async",
+          content: describeJson(createSuccessEnvelopeSchema(acceptedOperationSchema)),
+        },
+      }),
       default: { description: "Failure", content: describeJson(failureEnvelopeSchema) },
     },
   };

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { agendaScreens } from "@/features/agenda";
 import { alertScreens } from "@/features/alerts";
+import { certificateScreens } from "@/features/certificate";
 import { customerScreens } from "@/features/customers";
 import { dashboardScreens } from "@/features/dashboard";
 import { errorLogScreens } from "@/features/error-logs";
 import { fleetScreens } from "@/features/fleet";
 import { fleetMapScreens, locationSettingsScreens } from "@/features/fleet-map";
+import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { userScreens } from "@/features/users";
@@ -19,9 +21,12 @@ const OFFICE_SCREENS = [
   ...serviceScreens,
   ...fleetScreens,
   ...customerScreens,
+  ...invoiceScreens,
   ...settingsScreens,
   ...locationSettingsScreens,
   ...userScreens,
+  ...certificateScreens,
+  ...invoiceSettingsScreens,
   ...errorLogScreens,
 ];
 

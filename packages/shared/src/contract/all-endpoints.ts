@@ -3,6 +3,7 @@ import { actionReviewEndpoints } from "./action-reviews";
 import { agencyEndpoints } from "./agencies";
 import { alertEndpoints } from "./alerts";
 import { authEndpoints } from "./auth";
+import { certificateEndpoints } from "./certificate";
 import { clientEndpoints } from "./clients";
 import { commissionEndpoints } from "./commissions";
 import { companyEndpoints } from "./company";
@@ -14,8 +15,11 @@ import { errorLogEndpoints } from "./error-logs";
 import { expenseEndpoints } from "./expenses";
 import { fileEndpoints } from "./files";
 import { handoverEndpoints } from "./handovers";
+import { invoiceEndpoints } from "./invoice-endpoints";
+import { invoiceRunEndpoints } from "./invoice-runs";
 import { locationEndpoints } from "./locations";
 import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndpoints } from "./maintenance";
+import { operationEndpoints } from "./operations";
 import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
 import { quoteEndpoints } from "./quotes";
@@ -25,6 +29,7 @@ import { settlementEndpoints } from "./settlement-endpoints";
 import { systemEndpoints } from "./system";
 import { userEndpoints } from "./users";
 import { vehicleEndpoints } from "./vehicles";
+import { verifactuEndpoints } from "./verifactu";
 
 const endpointGroups: Record<string, Endpoint>[] = [
   actionReviewEndpoints,
@@ -32,6 +37,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   agencyEndpoints,
   alertEndpoints,
   authEndpoints,
+  certificateEndpoints,
   clientEndpoints,
   commissionEndpoints,
   companyEndpoints,
@@ -42,6 +48,8 @@ const endpointGroups: Record<string, Endpoint>[] = [
   expenseEndpoints,
   fileEndpoints,
   handoverEndpoints,
+  invoiceEndpoints,
+  invoiceRunEndpoints,
   locationEndpoints,
   routeSheetEndpoints,
   maintenanceEntryEndpoints,
@@ -49,11 +57,13 @@ const endpointGroups: Record<string, Endpoint>[] = [
   reminderEndpoints,
   quoteEndpoints,
   reportEndpoints,
+  operationEndpoints,
   serviceEndpoints,
   settlementEndpoints,
   systemEndpoints,
   userEndpoints,
   vehicleEndpoints,
+  verifactuEndpoints,
   vehicleUsageEndpoints,
 ];
 

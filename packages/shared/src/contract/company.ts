@@ -14,6 +14,7 @@ import {
   percentageField,
 } from "./core/fields";
 import { expectedVersionShape } from "./core/resource";
+import { invoicingSettingsShape } from "./invoicing-settings";
 import { reminderSettingsShape } from "./reminder-settings";
 
 const timeZoneField = createTextField(60).refine(
@@ -43,6 +44,8 @@ const companySchema = z.object({
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.number(),
   ...dispatchSettingsSchema.shape,
+  ...invoicingSettingsShape,
+  invoiceFooter: z.string().nullable(),
   ...reminderSettingsShape,
 });
 
@@ -58,6 +61,7 @@ const companyFieldsSchema = z.object({
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.int().min(1).max(730),
   ...dispatchSettingsSchema.shape,
+  ...invoicingSettingsShape,
   ...reminderSettingsShape,
 });
 

@@ -120,6 +120,7 @@ export const serviceSchema = z.object({
   cancelReason: z.string().nullable(),
   /** Excludes VAT, like `price`. */
   cancellationFee: z.number().nullable(),
+  invoiceId: z.string().nullable(),
 });
 
 export const serviceDetailSchema = serviceSchema.extend({ warnings: z.array(assignmentIssueSchema) });

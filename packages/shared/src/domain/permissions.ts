@@ -14,6 +14,7 @@ const ROLES_BY_PERMISSION = {
   "fleet:manage": OFFICE_ROLES,
   "documents:read": [...OFFICE_ROLES, "driver"],
   "customers:manage": OFFICE_ROLES,
+  "invoices:read": [...OFFICE_ROLES, "partner"],
   "services:read": [...OFFICE_ROLES, "driver"],
   "services:manage": OFFICE_ROLES,
   "services:closeForDriver": ["admin"],

@@ -58,6 +58,20 @@ CREATE TABLE "audit_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "certificates" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"subject_name" text NOT NULL,
+	"issuer_name" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL,
+	"certificate_pem" text NOT NULL,
+	"chain_pem" text NOT NULL,
+	"encrypted_private_key" text NOT NULL,
+	CONSTRAINT "certificates__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "certificates" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -70,6 +84,16 @@ CREATE TABLE "companies" (
 	"logo_file_id" uuid,
 	"time_zone" text DEFAULT 'Europe/Madrid' NOT NULL,
 	"default_vat" numeric(5, 2) DEFAULT 10 NOT NULL,
+	"tax_type" text DEFAULT 'iva' NOT NULL,
+	"invoicing_regime" text,
+	"invoice_series" text DEFAULT 'F' NOT NULL,
+	"invoice_start_number" integer DEFAULT 1 NOT NULL,
+	"simplified_series" text DEFAULT 'FS' NOT NULL,
+	"simplified_start_number" integer DEFAULT 1 NOT NULL,
+	"rectifying_series" text DEFAULT 'FR' NOT NULL,
+	"rectifying_start_number" integer DEFAULT 1 NOT NULL,
+	"payment_term_days" integer DEFAULT 30 NOT NULL,
+	"invoice_footer" text,
 	"conflict_window_minutes" integer DEFAULT 60 NOT NULL,
 	"allow_office_close" boolean DEFAULT false NOT NULL,
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
@@ -248,6 +272,79 @@ CREATE TABLE "incidents" (
 );
 --> statement-breakpoint
 ALTER TABLE "incidents" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_payments" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"service_id" uuid,
+	"date" date NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"method" text NOT NULL,
+	CONSTRAINT "invoice_payments__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invoice_payments__method__check" CHECK ("invoice_payments"."method" in ('transfer', 'card', 'cash', 'prepaid', 'other'))
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_payments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_chains" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"last_invoice" jsonb,
+	"last_record" jsonb,
+	CONSTRAINT "invoice_chains__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_chains" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoice_pdfs" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "invoice_pdfs__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "invoice_pdfs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"series" text NOT NULL,
+	"number" integer NOT NULL,
+	"full_number" text NOT NULL,
+	"type" text NOT NULL,
+	"tax_type" text NOT NULL,
+	"language" text NOT NULL,
+	"issue_date" date NOT NULL,
+	"operation_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"issuer" jsonb NOT NULL,
+	"client_id" uuid,
+	"client" jsonb,
+	"original_id" uuid,
+	"original" jsonb,
+	"reason" text,
+	"notes" text,
+	"lines" jsonb NOT NULL,
+	"tax_breakdown" jsonb NOT NULL,
+	"base" numeric(14, 2) NOT NULL,
+	"vat" numeric(14, 2) NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"prev_full_number" text,
+	"prev_hash" text NOT NULL,
+	"hash" text NOT NULL,
+	"content_hash" text,
+	"search_text" text NOT NULL,
+	"state" text DEFAULT 'issued' NOT NULL,
+	"annulment_reason" text,
+	"agency_id" uuid,
+	"outstanding_amount" numeric(14, 2) DEFAULT 0 NOT NULL,
+	"record_status" text,
+	"needs_record_correction" boolean DEFAULT false NOT NULL,
+	"emailed_at" timestamp (3) with time zone,
+	CONSTRAINT "invoices__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invoices__type__check" CHECK ("invoices"."type" in ('F1', 'F2', 'F3', 'R1', 'R4', 'R5')),
+	CONSTRAINT "invoices__state__check" CHECK ("invoices"."state" in ('issued', 'rectified', 'replaced', 'annulled'))
+);
+--> statement-breakpoint
+ALTER TABLE "invoices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "link_tokens" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -300,6 +397,24 @@ CREATE TABLE "maintenance_windows" (
 );
 --> statement-breakpoint
 ALTER TABLE "maintenance_windows" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "operations" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"input" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'running' NOT NULL,
+	"progress" double precision DEFAULT 0 NOT NULL,
+	"result" jsonb,
+	"error" jsonb,
+	"is_cancel_requested" boolean DEFAULT false NOT NULL,
+	"is_started" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "operations__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "operations__state__check" CHECK ("operations"."state" in ('running', 'succeeded', 'failed'))
+);
+--> statement-breakpoint
+ALTER TABLE "operations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "pending_deliveries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -418,6 +533,8 @@ CREATE TABLE "services" (
 	"decline_reason" text,
 	"cancel_reason" text,
 	"cancellation_fee" numeric(14, 4),
+	"invoice_id" uuid,
+	"needs_rectification" boolean DEFAULT false NOT NULL,
 	"search_text" text DEFAULT '' NOT NULL,
 	CONSTRAINT "services__pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "services__state__check" CHECK ("services"."state" in ('draft', 'assigned', 'confirmed', 'started', 'closed', 'cancelled')),
@@ -529,6 +646,46 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "vehicles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "verifactu_queues" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"wait_seconds" integer DEFAULT 60 NOT NULL,
+	"next_submission_at" timestamp (3) with time zone,
+	"lease_expires_at" timestamp (3) with time zone,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"failure" text,
+	"failure_message" text,
+	CONSTRAINT "verifactu_queues__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "verifactu_queues" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "verifactu_records" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"issuer_tax_id" text NOT NULL,
+	"full_number" text NOT NULL,
+	"issue_date" text NOT NULL,
+	"invoice_type" text,
+	"tax_total" text,
+	"total" text,
+	"prev_record_hash" text NOT NULL,
+	"generated_at" text NOT NULL,
+	"record_hash" text NOT NULL,
+	"xml" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"unanswered_attempt_count" integer DEFAULT 0 NOT NULL,
+	"error_code" text,
+	"error_message" text,
+	"receipt_code" text,
+	CONSTRAINT "verifactu_records__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "verifactu_records__kind__check" CHECK ("verifactu_records"."kind" in ('registration', 'correction', 'annulment')),
+	CONSTRAINT "verifactu_records__status__check" CHECK ("verifactu_records"."status" in ('pending', 'accepted', 'accepted_with_errors', 'rejected'))
+);
+--> statement-breakpoint
+ALTER TABLE "verifactu_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -539,6 +696,7 @@ ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews__resolver_id__fk" FO
 ALTER TABLE "alert_dismissals" ADD CONSTRAINT "alert_dismissals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "certificates" ADD CONSTRAINT "certificates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counters" ADD CONSTRAINT "counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agencies" ADD CONSTRAINT "agencies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agencies" ADD CONSTRAINT "agencies__billing_client_id__fk" FOREIGN KEY ("company_id","billing_client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -567,6 +725,14 @@ ALTER TABLE "incidents" ADD CONSTRAINT "incidents__service_id__fk" FOREIGN KEY (
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents__photo_file_id__fk" FOREIGN KEY ("company_id","photo_file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments__invoice_id__fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_payments" ADD CONSTRAINT "invoice_payments__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_chains" ADD CONSTRAINT "invoice_chains_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_pdfs" ADD CONSTRAINT "invoice_pdfs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "link_tokens" ADD CONSTRAINT "link_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_pings" ADD CONSTRAINT "location_pings__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -574,6 +740,7 @@ ALTER TABLE "maintenance_entries" ADD CONSTRAINT "maintenance_entries_company_id
 ALTER TABLE "maintenance_entries" ADD CONSTRAINT "maintenance_entries__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_windows" ADD CONSTRAINT "maintenance_windows_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "maintenance_windows" ADD CONSTRAINT "maintenance_windows__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operations" ADD CONSTRAINT "operations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -588,6 +755,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services__client_id__fk" FOREIGN KEY ("co
 ALTER TABLE "services" ADD CONSTRAINT "services__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__invoice_id__fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__quote_id__fk" FOREIGN KEY ("company_id","quote_id") REFERENCES "public"."quotes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens__session_id__fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -603,6 +771,9 @@ ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifactu_queues" ADD CONSTRAINT "verifactu_queues_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifactu_records" ADD CONSTRAINT "verifactu_records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifactu_records" ADD CONSTRAINT "verifactu_records__invoice_id__fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "absences__driver_id_end_date__index" ON "absences" USING btree ("company_id","driver_id","end_date");--> statement-breakpoint
 CREATE INDEX "action_reviews__service_id__index" ON "action_reviews" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "action_reviews__state_sequence_number__index" ON "action_reviews" USING btree ("company_id","state","sequence_number");--> statement-breakpoint
@@ -622,6 +793,16 @@ CREATE INDEX "handovers__vehicle_id__index" ON "handovers" USING btree ("company
 CREATE INDEX "incidents__service_id__index" ON "incidents" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "incidents__photo_file_id__index" ON "incidents" USING btree ("company_id","photo_file_id");--> statement-breakpoint
 CREATE INDEX "incidents__received_at__index" ON "incidents" USING btree ("company_id","received_at");--> statement-breakpoint
+CREATE INDEX "invoice_payments__invoice_id__index" ON "invoice_payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoice_payments__service_id__unique" ON "invoice_payments" USING btree ("company_id","service_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices__sequence_number__unique" ON "invoices" USING btree ("company_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices__series_number__unique" ON "invoices" USING btree ("company_id","series","number");--> statement-breakpoint
+CREATE INDEX "invoices__issue_date_sequence_number__index" ON "invoices" USING btree ("company_id","issue_date","sequence_number");--> statement-breakpoint
+CREATE INDEX "invoices__client_id_issue_date__set" ON "invoices" USING btree ("company_id","client_id","issue_date") WHERE "invoices"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices__agency_id_issue_date__set" ON "invoices" USING btree ("company_id","agency_id","issue_date") WHERE "invoices"."agency_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices__original_id__set" ON "invoices" USING btree ("company_id","original_id") WHERE "invoices"."original_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices__due_date__unpaid" ON "invoices" USING btree ("company_id","due_date") WHERE "invoices"."outstanding_amount" > 0;--> statement-breakpoint
+CREATE INDEX "invoices__issue_date__correction" ON "invoices" USING btree ("company_id","issue_date") WHERE "invoices"."needs_record_correction";--> statement-breakpoint
 CREATE UNIQUE INDEX "link_tokens__token_hash__unique" ON "link_tokens" USING btree ("company_id","token_hash");--> statement-breakpoint
 CREATE INDEX "link_tokens__subject_id__index" ON "link_tokens" USING btree ("company_id","subject_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "location_pings__driver_id_at__unique" ON "location_pings" USING btree ("company_id","driver_id","at");--> statement-breakpoint
@@ -642,6 +823,8 @@ CREATE INDEX "services__vehicle_id_start__index" ON "services" USING btree ("com
 CREATE INDEX "services__client_id_start__set" ON "services" USING btree ("company_id","client_id","start") WHERE "services"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__agency_id_start__set" ON "services" USING btree ("company_id","agency_id","start") WHERE "services"."agency_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__start__declined" ON "services" USING btree ("company_id","start") WHERE "services"."decline_reason" is not null;--> statement-breakpoint
+CREATE INDEX "services__invoice_id__set" ON "services" USING btree ("company_id","invoice_id") WHERE "services"."invoice_id" is not null;--> statement-breakpoint
+CREATE INDEX "services__start__rectification" ON "services" USING btree ("company_id","start") WHERE "services"."needs_rectification";--> statement-breakpoint
 CREATE INDEX "services__driver_id_start__open" ON "services" USING btree ("company_id","driver_id","start") WHERE "services"."state" in ('assigned', 'confirmed', 'started');--> statement-breakpoint
 CREATE INDEX "services__driver_id_vehicle_id__started" ON "services" USING btree ("company_id","driver_id","vehicle_id") WHERE "services"."state" in ('started');--> statement-breakpoint
 CREATE INDEX "services__vehicle_id_start__closed" ON "services" USING btree ("company_id","vehicle_id","start") WHERE "services"."state" in ('closed');--> statement-breakpoint
@@ -655,10 +838,14 @@ CREATE INDEX "settlements__request_id__index" ON "settlements" USING btree ("com
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
+CREATE UNIQUE INDEX "verifactu_records__sequence_number__unique" ON "verifactu_records" USING btree ("company_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "verifactu_records__invoice_id_sequence_number__index" ON "verifactu_records" USING btree ("company_id","invoice_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "verifactu_records__sequence_number__pending" ON "verifactu_records" USING btree ("company_id","sequence_number") WHERE "verifactu_records"."status" in ('pending');--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "absences" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "action_reviews" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "alert_dismissals" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "audit_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "certificates" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING (id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "counters" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "agencies" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -670,10 +857,15 @@ CREATE POLICY "tenant_isolation" ON "expenses" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "tenant_isolation" ON "files" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "handovers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "incidents" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "invoice_payments" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "invoice_chains" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "invoice_pdfs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "invoices" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "link_tokens" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "location_pings" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "maintenance_entries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "maintenance_windows" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "operations" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "pending_deliveries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "quotes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -684,4 +876,6 @@ CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "tenant_isolation" ON "settlement_items" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlements" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);
+CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "verifactu_queues" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "verifactu_records" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

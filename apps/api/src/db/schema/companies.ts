@@ -1,3 +1,4 @@
+import { INVOICING_REGIMES, TAX_TYPES } from "@traslia/shared/domain/invoices/invoice-types";
 import { DEFAULT_VAT_RATE } from "@traslia/shared/domain/money/vat";
 import { DEFAULT_TIME_ZONE } from "@traslia/shared/domain/time/local-time";
 import { sql } from "drizzle-orm";
@@ -18,6 +19,16 @@ export const companies = pgTable(
     logoFileId: uuid(),
     timeZone: text().notNull().default(DEFAULT_TIME_ZONE),
     defaultVat: percentage().notNull().default(DEFAULT_VAT_RATE),
+    taxType: text({ enum: TAX_TYPES }).notNull().default("iva"),
+    invoicingRegime: text({ enum: INVOICING_REGIMES }),
+    invoiceSeries: text().notNull().default("F"),
+    invoiceStartNumber: integer().notNull().default(1),
+    simplifiedSeries: text().notNull().default("FS"),
+    simplifiedStartNumber: integer().notNull().default(1),
+    rectifyingSeries: text().notNull().default("FR"),
+    rectifyingStartNumber: integer().notNull().default(1),
+    paymentTermDays: integer().notNull().default(30),
+    invoiceFooter: text(),
     conflictWindowMinutes: integer().notNull().default(60),
     allowOfficeClose: boolean().notNull().default(false),
     turnaroundMinutes: integer().notNull().default(10),

@@ -4,12 +4,13 @@ import { SERVICE_KINDS, type Service } from "@traslia/shared/contract/services";
 import { PAYMENT_METHODS } from "@traslia/shared/domain/money/amount-to-collect";
 import type { Assignment } from "@traslia/shared/domain/services/former-assignments";
 import { OPEN_STATES, SERVICE_STATES } from "@traslia/shared/domain/services/service-states";
-import { isNotNull } from "drizzle-orm";
-import { doublePrecision, integer, jsonb, text, uuid } from "drizzle-orm/pg-core";
+import { isNotNull, sql } from "drizzle-orm";
+import { boolean, doublePrecision, integer, jsonb, text, uuid } from "drizzle-orm/pg-core";
 import { amount, instant, netPrice, percentage, recordVersion } from "../columns";
 import { defineTenantTable, isOneOf } from "../tenant-table";
 import { agencies, clients } from "./customers";
 import { drivers } from "./drivers";
+import { invoices } from "./invoices";
 import { quotes } from "./quotes";
 import { vehicles } from "./vehicles";
 
@@ -59,6 +60,9 @@ export const services = defineTenantTable(
     declineReason: text(),
     cancelReason: text(),
     cancellationFee: netPrice(),
+    invoiceId: uuid(),
+    /** Cancelled after it was invoiced. */
+    needsRectification: boolean().notNull().default(false),
     searchText: text().notNull().default(""),
   },
   (table, { createEnumCheck, createIndex, createPartialIndex, createReference, createUniqueIndex }) => [
@@ -70,6 +74,7 @@ export const services = defineTenantTable(
     createReference(table.agencyId, agencies),
     createReference(table.driverId, drivers),
     createReference(table.vehicleId, vehicles),
+    createReference(table.invoiceId, invoices),
     createReference(table.quoteId, quotes),
     createUniqueIndex(table.quoteId).where(isNotNull(table.quoteId)),
     createUniqueIndex(table.contractNumber),
@@ -79,6 +84,8 @@ export const services = defineTenantTable(
     createPartialIndex("set", isNotNull(table.clientId), table.clientId, table.start),
     createPartialIndex("set", isNotNull(table.agencyId), table.agencyId, table.start),
     createPartialIndex("declined", isNotNull(table.declineReason), table.start),
+    createPartialIndex("set", isNotNull(table.invoiceId), table.invoiceId),
+    createPartialIndex("rectification", sql`${table.needsRectification}`, table.start),
     createPartialIndex("open", isOneOf(table.state, OPEN_STATES), table.driverId, table.start),
     createPartialIndex("started", isOneOf(table.state, ["started"]), table.driverId, table.vehicleId),
     createPartialIndex("closed", isOneOf(table.state, ["closed"]), table.vehicleId, table.start),

@@ -19,6 +19,7 @@ export function bindJob<Data>(
     handlePayload: (dependencies, { companyId, data }) =>
       handler(
         {
+          companyId: companyId!,
           dependencies,
           runInTransaction: (work) => runInTenantTransaction(dependencies, { companyId: companyId! }, work),
         },

@@ -1,12 +1,14 @@
 import { companyEndpoints } from "@traslia/shared/contract/company";
 import { updateCompany } from "../../repositories/companies";
 import { assertAttachableFile } from "../../use-cases/files/file-access";
+import { assertInvoicingSettingsChange } from "../../use-cases/invoices/check-invoicing-settings";
 import { requestReminderPass } from "../../use-cases/reminders/request-reminder-pass";
 import { bindEndpoint, type Route } from "../bind-endpoint";
 
 export const companyRoutes: Route[] = [
   bindEndpoint(companyEndpoints.get, (context) => context.company),
   bindEndpoint(companyEndpoints.update, async (context, { body }) => {
+    await assertInvoicingSettingsChange(context, body);
     await requestReminderPass(context);
     await assertAttachableFile(context, body.logoFileId, "logo");
     return updateCompany(context, body);

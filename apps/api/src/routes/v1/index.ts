@@ -2,6 +2,7 @@ import type { Dependencies } from "../../dependencies";
 import type { Route } from "../bind-endpoint";
 import { alertRoutes } from "./alerts";
 import { createAuthRoutes } from "./auth";
+import { certificateRoutes } from "./certificate";
 import { commissionRoutes } from "./commissions";
 import { companyRoutes } from "./company";
 import { customerRoutes } from "./customers";
@@ -9,7 +10,9 @@ import { driverDayRoutes } from "./driver-day";
 import { errorLogRoutes } from "./error-logs";
 import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
+import { invoiceRoutes } from "./invoices";
 import { locationRoutes } from "./locations";
+import { operationRoutes } from "./operations";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
 import { serviceRoutes } from "./services";
@@ -22,6 +25,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...alertRoutes,
     ...createAuthRoutes(dependencies),
     ...commissionRoutes,
+    ...certificateRoutes,
     ...companyRoutes,
     ...customerRoutes,
     ...driverDayRoutes,
@@ -31,6 +35,8 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...locationRoutes,
     ...quoteRoutes,
     ...reportRoutes,
+    ...invoiceRoutes,
+    ...operationRoutes,
     ...serviceRoutes,
     ...settlementRoutes,
     ...systemRoutes,

@@ -3,6 +3,7 @@ import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveServices } from "../../repositories/services";
 import { recordHandovers } from "../handovers/record-handovers";
+import { deriveInvoicingState, updateServiceInvoices } from "../invoices/service-invoice-steps";
 import { moveServiceReminders } from "../reminders/move-service-reminders";
 import { trackPendingDeliveries } from "../reminders/track-deliveries";
 import { deriveRouteSheets } from "../route-sheets/derive-route-sheets";
@@ -18,6 +19,7 @@ const DERIVATION_STEPS: readonly ServiceChangeStep[] = [
   deriveFormerAssignments,
   deriveRouteSheets,
   copyCommissionRates,
+  deriveInvoicingState,
 ];
 
 /** Steps that follow from the written rows, in the same transaction. */
@@ -26,6 +28,7 @@ const EFFECT_STEPS: readonly ServiceChangeStep[] = [
   moveServiceReminders,
   trackPendingDeliveries,
   recordHandovers,
+  updateServiceInvoices,
   publishServiceChanges,
 ];
 

@@ -5,6 +5,7 @@ import { alerts } from "./alerts";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { availability } from "./availability";
+import { certificate } from "./certificate";
 import { common } from "./common";
 import { customers } from "./customers";
 import { dashboard } from "./dashboard";
@@ -15,6 +16,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
 import { period } from "./period";
@@ -23,6 +25,7 @@ import { services } from "./services";
 import { settings } from "./settings";
 import { users } from "./users";
 import { validation } from "./validation";
+import { verifactu } from "./verifactu";
 
 export const en: typeof es = {
   account,
@@ -31,6 +34,7 @@ export const en: typeof es = {
   assignment,
   auth,
   availability,
+  certificate,
   common,
   customers,
   dashboard,
@@ -41,6 +45,7 @@ export const en: typeof es = {
   fields,
   files,
   fleet,
+  invoices,
   period,
   live,
   maintenance,
@@ -49,4 +54,5 @@ export const en: typeof es = {
   settings,
   users,
   validation,
+  verifactu,
 };

@@ -109,5 +109,7 @@ export const services = {
     apply_review: "Driver's changes applied",
     dismiss_review: "Driver's changes dismissed",
     refresh_route_sheet: "Route sheet updated",
+    invoice: "Invoiced",
+    rectify: "Invoice rectified or annulled",
   },
 };

@@ -4,6 +4,7 @@ import { alerts } from "./alerts";
 import { assignment } from "./assignment";
 import { auth } from "./auth";
 import { availability } from "./availability";
+import { certificate } from "./certificate";
 import { common } from "./common";
 import { customers } from "./customers";
 import { dashboard } from "./dashboard";
@@ -14,6 +15,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
 import { period } from "./period";
@@ -22,6 +24,7 @@ import { services } from "./services";
 import { settings } from "./settings";
 import { users } from "./users";
 import { validation } from "./validation";
+import { verifactu } from "./verifactu";
 
 export const es = {
   account,
@@ -30,6 +33,7 @@ export const es = {
   assignment,
   auth,
   availability,
+  certificate,
   common,
   customers,
   dashboard,
@@ -40,6 +44,7 @@ export const es = {
   fields,
   files,
   fleet,
+  invoices,
   period,
   live,
   maintenance,
@@ -48,4 +53,5 @@ export const es = {
   settings,
   users,
   validation,
+  verifactu,
 };

@@ -109,5 +109,7 @@ export const services = {
     apply_review: "Cambios del conductor aplicados",
     dismiss_review: "Cambios del conductor descartados",
     refresh_route_sheet: "Hoja de ruta actualizada",
+    invoice: "Facturado",
+    rectify: "Factura rectificada o anulada",
   },
 };

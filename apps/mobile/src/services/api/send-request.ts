@@ -40,6 +40,7 @@ export async function sendRequest<E extends Endpoint>(
       responseType: isDownload ? "arraybuffer" : undefined,
       headers: {
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...(endpoint.isLongRunning && { Prefer: "respond-async" }),
         ...(isUpload && { "Content-Type": "multipart/form-data" }),
       },
       timeout: isUpload || isDownload ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,

@@ -16,6 +16,8 @@ export const ENTITY_NAMES = [
   "expenses",
   "quotes",
   "settlements",
+  "invoices",
+  "certificate",
   "errorLogs",
 ] as const;
 

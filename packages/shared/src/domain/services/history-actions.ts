@@ -12,4 +12,6 @@ export type ServiceHistoryAction =
   | "update_expense"
   | "delete_expense"
   | "refresh_route_sheet"
+  | "invoice"
+  | "rectify"
   | DriverAction["type"];

@@ -3,6 +3,7 @@ import { isFinishedState } from "@traslia/shared/domain/services/service-states"
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
+import { ServiceInvoiceButton } from "@/features/invoices";
 import { CancelServiceDialog } from "./cancel-service-dialog";
 
 type Props = { service: ServiceDetail };
@@ -13,6 +14,7 @@ export function ServiceActions({ service }: Props): ReactNode {
   const [isCancelling, setCancelling] = useState(false);
   return (
     <>
+      <ServiceInvoiceButton service={service} />
       {!isFinishedState(service.state) && (
         <Button
           variant="danger"

@@ -1,0 +1,62 @@
+import { X509Certificate } from "node:crypto";
+import type { Certificate } from "@traslia/shared/contract/certificate";
+import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
+import type { TenantContext } from "../../db/tenant-context";
+import { deleteCertificate, saveCertificate } from "../../repositories/certificates";
+import { encryptSecret } from "../../security/encryption";
+import type { CertificateCredentials, default as readPkcs12 } from "../../security/pkcs12";
+import { runInWorker } from "../../workers/run-in-worker";
+import { resumeSubmission } from "../verifactu/submission-queue";
+import { assertUnexpired } from "./load-certificate";
+
+function getCommonName(distinguishedName = ""): string {
+  return (/^CN=(.*)$/m.exec(distinguishedName)?.[1] ?? distinguishedName).replace(/\\(.)/g, "$1");
+}
+
+export async function installCertificate(
+  context: TenantContext,
+  { privateKeyPem, ...publicParts }: CertificateCredentials,
+): Promise<Certificate> {
+  const { companyId, now } = context;
+  const { subject, issuer, validTo } = new X509Certificate(publicParts.certificatePem);
+  const certificate = {
+    subjectName: getCommonName(subject),
+    issuerName: getCommonName(issuer),
+    expiresAt: new Date(validTo).toISOString(),
+    uploadedAt: now,
+  };
+  assertUnexpired(certificate.expiresAt, now);
+
+  const encryptedPrivateKey = encryptSecret(context, privateKeyPem);
+  await saveCertificate(context, { ...certificate, ...publicParts, encryptedPrivateKey, companyId, id: companyId });
+  await resumeSubmission(context);
+  return certificate;
+}
+
+/** Neither the file nor its password is stored. */
+export async function uploadCertificate(
+  context: TenantContext,
+  bytes: Uint8Array,
+  password: string,
+): Promise<Certificate> {
+  const moduleUrl = new URL("../../security/pkcs12.ts", import.meta.url);
+  const result = await runInWorker<typeof readPkcs12>(moduleUrl, { bytes, password });
+  if (!("errorCode" in result)) return installCertificate(context, result);
+  throw createValidationError(
+    result.errorCode === "INVALID_CERTIFICATE"
+      ? {
+          field: "file",
+          code: result.errorCode,
+          message: "Must be a PKCS #12 file with a certificate and its private key",
+        }
+      : { field: "password", code: result.errorCode, message: "Does not decrypt file" },
+  );
+}
+
+export async function removeCertificate(context: TenantContext): Promise<null> {
+  if (context.company.invoicingRegime === "verifactu") {
+    throw new DomainError("CERTIFICATE_IN_USE", "invoicingRegime verifactu needs a certificate; replace it instead");
+  }
+  await deleteCertificate(context);
+  return null;
+}

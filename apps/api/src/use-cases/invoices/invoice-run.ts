@@ -1,0 +1,59 @@
+import {
+  invoiceRunEndpoints,
+  type InvoicePeriod,
+  type InvoiceRunPreview,
+  type InvoiceRunResult,
+} from "@traslia/shared/contract/invoice-runs";
+import { DomainError } from "@traslia/shared/domain/errors";
+import { assertInvoicingConfigured } from "@traslia/shared/domain/invoices/check-invoice";
+import { planInvoiceRun } from "@traslia/shared/domain/invoices/plan-invoice-run";
+import { sumAmounts } from "@traslia/shared/domain/money/amounts";
+import type { TenantContext } from "../../db/tenant-context";
+import { clientRepository } from "../../repositories/customers";
+import { listPeriodServices } from "../../repositories/invoice-services";
+import { defineOperation, toOperationError, type OperationSession } from "../operations/define-operation";
+import { issueInvoice } from "./issue-invoice";
+import { runInChainTransaction } from "./run-in-chain-transaction";
+
+const MAX_LISTED_SERVICE_COUNT = 200;
+
+export async function previewInvoiceRun(context: TenantContext, period: InvoicePeriod): Promise<InvoiceRunPreview> {
+  const { invoices, exclusions } = planInvoiceRun(await listPeriodServices(context, period));
+  return {
+    invoices,
+    exclusions: exclusions.map(({ reason, services }) => ({
+      reason,
+      serviceCount: services.length,
+      services: services.slice(0, MAX_LISTED_SERVICE_COUNT),
+    })),
+  };
+}
+
+/** Each invoice commits by itself, so a cancelled or interrupted run can simply be run again. */
+async function issuePeriodInvoices(session: OperationSession, period: InvoicePeriod): Promise<InvoiceRunResult> {
+  const { invoices } = await session.runInTransaction((context) => previewInvoiceRun(context, period));
+
+  const result: InvoiceRunResult = { invoiceIds: [], total: 0, failures: [] };
+  for (const [index, { serviceIds, clientName }] of invoices.entries()) {
+    try {
+      const { id, total } = await runInChainTransaction(session, (context) =>
+        issueInvoice(context, { serviceIds, isSimplified: false }),
+      );
+      result.invoiceIds.push(id);
+      result.total = sumAmounts([result.total, total]);
+    } catch (error) {
+      if (session.signal.aborted || !(error instanceof DomainError)) throw error;
+      result.failures.push({ clientName, error: toOperationError(error) });
+    }
+    session.reportProgress((index + 1) / invoices.length);
+  }
+  return result;
+}
+
+export const invoiceRunOperation = defineOperation(invoiceRunEndpoints.issue, {
+  async checkRequest(context, { body }) {
+    if (body.clientId) await clientRepository.get(context, body.clientId);
+    assertInvoicingConfigured(context.company);
+  },
+  run: (session, { body }) => issuePeriodInvoices(session, body),
+});

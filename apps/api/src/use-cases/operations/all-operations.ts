@@ -1,0 +1,4 @@
+import { invoiceRunOperation } from "../invoices/invoice-run";
+import type { OperationDefinition } from "./define-operation";
+
+export const ALL_OPERATIONS: OperationDefinition[] = [invoiceRunOperation];

@@ -1,0 +1,1 @@
+export { certificateScreens } from "./screen-definitions";

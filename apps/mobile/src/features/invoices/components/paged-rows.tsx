@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/components/ui";
+
+const INITIAL_ROW_COUNT = 10;
+const PAGE_SIZE = 100;
+
+type Props<Item> = { items: readonly Item[]; renderRow: (item: Item, index: number) => ReactNode };
+
+/** The rows of a flush card, of which there may be thousands, revealed a page at a time. */
+export function PagedRows<Item>({ items, renderRow }: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const hiddenCount = items.length - visibleCount;
+  return (
+    <>
+      {items.slice(0, visibleCount).map(renderRow)}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={t("invoices.showMore", { hiddenCount })}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { ServiceInvoiceButton } from "./components/service-invoice-button";
+export { invoiceScreens, invoiceSettingsScreens } from "./screen-definitions";

@@ -1,0 +1,73 @@
+import type { ScreenDefinition } from "@/navigation/screen-definition";
+import { DeclarationScreen } from "./screens/declaration-screen";
+import { InvoiceRunScreen } from "./screens/invoice-run-screen";
+import { InvoiceScreen } from "./screens/invoice-screen";
+import { InvoicesScreen } from "./screens/invoices-screen";
+import { InvoicingSettingsScreen } from "./screens/invoicing-settings-screen";
+import { NewInvoiceScreen } from "./screens/new-invoice-screen";
+import { RectifyInvoiceScreen } from "./screens/rectify-invoice-screen";
+import { ReplaceInvoiceScreen } from "./screens/replace-invoice-screen";
+import { VerificationScreen } from "./screens/verification-screen";
+
+declare module "@/navigation/screen-definition" {
+  interface ScreenParams {
+    Invoices: { status?: string; from?: string; to?: string } | undefined;
+    Invoice: { id: string };
+    NewInvoice: { serviceId?: string } | undefined;
+    RectifyInvoice: { id: string };
+    ReplaceInvoice: { id: string };
+    InvoiceRun: undefined;
+    InvoiceVerification: undefined;
+    InvoicingDeclaration: undefined;
+    InvoicingSettings: undefined;
+  }
+}
+
+export const invoiceScreens: ScreenDefinition[] = [
+  {
+    name: "Invoices",
+    path: "invoices",
+    titleKey: "invoices.title",
+    component: InvoicesScreen,
+    menu: { icon: "receipt" },
+  },
+  { name: "NewInvoice", path: "invoices/new", titleKey: "invoices.new", component: NewInvoiceScreen },
+  { name: "InvoiceRun", path: "invoices/period", titleKey: "invoices.run.title", component: InvoiceRunScreen },
+  {
+    name: "InvoiceVerification",
+    path: "invoices/verification",
+    titleKey: "invoices.verification.title",
+    component: VerificationScreen,
+  },
+  { name: "Invoice", path: "invoices/:id", titleKey: "invoices.types.F1", component: InvoiceScreen },
+  {
+    name: "RectifyInvoice",
+    path: "invoices/:id/rectify",
+    titleKey: "invoices.rectify",
+    component: RectifyInvoiceScreen,
+  },
+  {
+    name: "ReplaceInvoice",
+    path: "invoices/:id/replace",
+    titleKey: "invoices.replace",
+    component: ReplaceInvoiceScreen,
+  },
+];
+
+export const invoiceSettingsScreens: ScreenDefinition[] = [
+  {
+    name: "InvoicingSettings",
+    path: "settings/invoicing",
+    titleKey: "invoices.settings.title",
+    component: InvoicingSettingsScreen,
+    permission: "company:manage",
+    settings: { icon: "receipt-outline", descriptionKey: "invoices.settings.description" },
+  },
+  {
+    name: "InvoicingDeclaration",
+    path: "invoices/declaration",
+    titleKey: "verifactu.declaration",
+    component: DeclarationScreen,
+    settings: { icon: "shield-checkmark-outline", descriptionKey: "verifactu.declarationDescription" },
+  },
+];

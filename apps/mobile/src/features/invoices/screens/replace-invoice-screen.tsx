@@ -1,0 +1,28 @@
+import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Text } from "@/components/ui";
+import { ClientSelectField } from "@/features/customers";
+import { callApi, mutateApi } from "@/services/api/call-api";
+import { IssueFormScreen } from "../editor/issue-form-screen";
+import { useIssueForm } from "../editor/use-issue-form";
+
+type Props = { id: string };
+
+export function ReplaceInvoiceScreen({ id }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { form, flow } = useIssueForm({
+    schema: invoiceEndpoints.replace.body,
+    defaultValues: {},
+    previewInvoice: (body) => callApi(invoiceEndpoints.previewReplacement, { params: { id }, body }),
+    issueInvoice: (body) => mutateApi(invoiceEndpoints.replace, { params: { id }, body }),
+  });
+  return (
+    <IssueFormScreen flow={flow}>
+      <Card>
+        <Text>{t("invoices.replaceMessage")}</Text>
+        <ClientSelectField control={form.control} name="clientId" />
+      </Card>
+    </IssueFormScreen>
+  );
+}

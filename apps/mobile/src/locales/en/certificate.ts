@@ -1,0 +1,23 @@
+export const certificate = {
+  title: "Digital certificate",
+  description: "Identifies the company to the tax agency and the VTC register",
+  emptyTitle: "No certificate yet",
+  emptyMessage: "Upload the .p12 or .pfx file of the company or its representative. It is stored encrypted.",
+  upload: "Upload certificate",
+  replace: "Replace certificate",
+  install: "Install",
+  installed: "Installed certificate",
+  password: "File password",
+  passwordHint: "The one you chose when exporting it. It is not stored.",
+  subject: "Holder",
+  issuer: "Issuer",
+  expiry: "Valid until",
+  uploadDate: "Uploaded on",
+  remove: "Delete certificate",
+  removeMessage: "Without it, nothing can be sent to the tax agency or the VTC register.",
+  statuses: {
+    valid: "Valid",
+    expiring: "Expires soon",
+    expired: "Expired",
+  },
+};

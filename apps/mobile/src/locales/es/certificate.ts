@@ -1,0 +1,23 @@
+export const certificate = {
+  title: "Certificado digital",
+  description: "Identifica a la empresa ante Hacienda y el registro VTC",
+  emptyTitle: "Aún no hay certificado",
+  emptyMessage: "Sube el archivo .p12 o .pfx de la empresa o de su representante. Se guarda cifrado.",
+  upload: "Subir certificado",
+  replace: "Sustituir certificado",
+  install: "Instalar",
+  installed: "Certificado instalado",
+  password: "Contraseña del archivo",
+  passwordHint: "La que elegiste al exportarlo. No se guarda.",
+  subject: "Titular",
+  issuer: "Emisor",
+  expiry: "Válido hasta",
+  uploadDate: "Subido el",
+  remove: "Eliminar certificado",
+  removeMessage: "Sin él no se puede comunicar nada a Hacienda ni al registro VTC.",
+  statuses: {
+    valid: "Vigente",
+    expiring: "Caduca pronto",
+    expired: "Caducado",
+  },
+};
