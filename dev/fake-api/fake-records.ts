@@ -1,5 +1,6 @@
 import type { SessionUser } from "@traslia/shared/contract/auth";
 import { getResponseSchema, type Endpoint } from "@traslia/shared/contract/core/endpoint";
+import { driverDayEndpoints } from "@traslia/shared/contract/driver-day";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { assertCurrentVersion } from "@traslia/shared/domain/errors";
 import { resolveDriverAction } from "@traslia/shared/domain/services/driver-action";
@@ -28,6 +29,10 @@ export function handleRecordRequest(
   { params, query, body = {} }: FakeInput,
   user: SessionUser,
 ): unknown {
+  if (endpoint === driverDayEndpoints.getSchedule) {
+    const { items } = handleRecordRequest(store, serviceEndpoints.list, {}, user) as Fields;
+    return { from: new Date(0).toISOString(), services: items, reviews: [] };
+  }
   const [, collection = "", , nestedCollection] = endpoint.path.split("/");
   const schema = toJsonSchema(getResponseSchema(endpoint, user.role));
 

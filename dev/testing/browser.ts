@@ -25,13 +25,15 @@ export type PageOptions = {
   locale?: string;
   /** The time that the browser's clock starts from. */
   now?: Date;
+  /** Lets the service worker install, which downloads the whole app. */
+  hasServiceWorker?: boolean;
 };
 
 /** A blank page in a browser context of its own. */
 export async function createAppPage(
   browser: Browser,
   serverUrl: string,
-  { user, width = DESKTOP_WIDTH, locale = "en-GB", now }: PageOptions,
+  { user, width = DESKTOP_WIDTH, locale = "en-GB", now, hasServiceWorker }: PageOptions,
 ): Promise<Page> {
   const session = { name: "traslia:session", value: JSON.stringify({ version: 1, state: { user } }) };
   const context = await browser.newContext({
@@ -40,6 +42,7 @@ export async function createAppPage(
     // Differs from every company's time zone, so that use of the device's zone shows.
     timezoneId: "America/Los_Angeles",
     viewport: { width, height: width < 768 ? 844 : 900 },
+    serviceWorkers: hasServiceWorker ? "allow" : "block",
     hasTouch: width < 1024,
     storageState: { cookies: [], origins: user ? [{ origin: serverUrl, localStorage: [session] }] : [] },
   });

@@ -1,7 +1,7 @@
 import type { OutgoingFile } from "@traslia/shared/contract/core/binary";
 import type { RouteSheet } from "@traslia/shared/contract/route-sheets";
 import { listRouteSheetRows, type RouteSheetRowName } from "@traslia/shared/domain/route-sheets/route-sheet-rows";
-import type { CompanyRow } from "../db/schema/companies";
+import type { Letterhead } from "./letterhead";
 import { PDF_TABLE_LAYOUT } from "./pdf-styles";
 import { renderPdf } from "./render-pdf";
 
@@ -22,13 +22,18 @@ const LABELS: Record<RouteSheetRowName, string> = {
   contractedAt: "Fecha y lugar del contrato",
 };
 
-export function renderRouteSheetPdf(company: CompanyRow, sheet: RouteSheet): Promise<OutgoingFile> {
+export function renderRouteSheetPdf({
+  company,
+  logo,
+  sheet,
+}: Pick<Letterhead, "company" | "logo"> & { sheet: RouteSheet }): Promise<OutgoingFile> {
   const body = listRouteSheetRows(sheet).map(({ name, value }) => [
     { text: LABELS[name], style: "label", marginTop: 2 },
     { text: value, fontSize: 11 },
   ]);
   return renderPdf({
     company: { ...company, name: sheet.companyName, taxId: sheet.companyTaxId },
+    logo,
     title: "Hoja de ruta",
     reference: sheet.contractNumber,
     language: "es",

@@ -10,6 +10,7 @@ import { vehicles } from "../db/schema/vehicles";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf, type TenantTable } from "../db/tenant-table";
 import { COMPANY_PLACEHOLDER, isAnyId, whereInCompany } from "./core/tenant-filter";
+import { vehicleAuthorization } from "./documents";
 
 export const PARTY_FIELDS = ["driverId", "vehicleId", "clientId", "agencyId"] as const;
 
@@ -37,7 +38,7 @@ const getPartiesQuery = definePreparedQuery((tx) => {
       .where(whereInCompany(COMPANY_PLACEHOLDER, table, isAnyId(table.id, sql.placeholder(field))));
   return unionAll(
     selectParties("driverId", drivers, drivers.name),
-    selectParties("vehicleId", vehicles, vehicles.plate),
+    selectParties("vehicleId", vehicles, vehicles.plate, sql`(${vehicleAuthorization} ->> 'number')`),
     selectParties("clientId", clients, clients.name, clients.taxId),
     selectParties("agencyId", agencies, agencies.name),
   );

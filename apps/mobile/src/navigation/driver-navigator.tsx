@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
 import { alertScreens } from "@/features/alerts";
 import { ownDocumentScreens } from "@/features/documents";
-import { driverDayScreens } from "@/features/driver-day";
+import { driverDayScreens, OutboxSender } from "@/features/driver-day";
 import { RoleNavigator } from "./shell/role-navigator";
 
 const DRIVER_SCREENS = [...driverDayScreens, ...alertScreens, ...ownDocumentScreens];
 
 export default function DriverNavigator(): ReactNode {
-  return <RoleNavigator screens={DRIVER_SCREENS} />;
+  return (
+    <RoleNavigator screens={DRIVER_SCREENS}>
+      <OutboxSender />
+    </RoleNavigator>
+  );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { actionReviewScreens } from "@/features/action-reviews";
 import { agendaScreens } from "@/features/agenda";
 import { alertScreens } from "@/features/alerts";
 import { certificateScreens } from "@/features/certificate";
@@ -19,6 +20,7 @@ const OFFICE_SCREENS = [
   ...fleetMapScreens,
   ...alertScreens,
   ...serviceScreens,
+  ...actionReviewScreens,
   ...fleetScreens,
   ...customerScreens,
   ...invoiceScreens,

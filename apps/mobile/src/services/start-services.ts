@@ -5,6 +5,7 @@ import { runWhenOnline } from "./connectivity/online-state";
 import { setDependencies, type AppDependencies } from "./dependencies";
 import { sendErrorReports, useErrorReportStore } from "./error-reports";
 import { initializeTranslations } from "./i18n/translations";
+import { persistQueries } from "./offline/persist-queries";
 import { revokePendingSession } from "./session/sign-out";
 
 /** Restores stored state and starts background work. Resolves to a function that stops it. */
@@ -15,6 +16,11 @@ export async function startServices(dependencies: AppDependencies): Promise<() =
   );
   await initializeTranslations();
 
-  const stopFunctions = [monitorConnectivity(), runWhenOnline(revokePendingSession), runWhenOnline(sendErrorReports)];
+  const stopFunctions = [
+    monitorConnectivity(),
+    persistQueries(),
+    runWhenOnline(revokePendingSession),
+    runWhenOnline(sendErrorReports),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }

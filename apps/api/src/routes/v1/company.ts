@@ -3,6 +3,7 @@ import { updateCompany } from "../../repositories/companies";
 import { assertAttachableFile } from "../../use-cases/files/file-access";
 import { assertInvoicingSettingsChange } from "../../use-cases/invoices/check-invoicing-settings";
 import { requestReminderPass } from "../../use-cases/reminders/request-reminder-pass";
+import { refreshRouteSheets } from "../../use-cases/route-sheets/refresh-route-sheets";
 import { bindEndpoint, type Route } from "../bind-endpoint";
 
 export const companyRoutes: Route[] = [
@@ -11,6 +12,8 @@ export const companyRoutes: Route[] = [
     await assertInvoicingSettingsChange(context, body);
     await requestReminderPass(context);
     await assertAttachableFile(context, body.logoFileId, "logo");
-    return updateCompany(context, body);
+    const company = await updateCompany(context, body);
+    await refreshRouteSheets({ ...context, company });
+    return company;
   }),
 ];

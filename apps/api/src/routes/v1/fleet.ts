@@ -15,12 +15,16 @@ import { vehicleRepository } from "../../repositories/vehicles";
 import { createDriver } from "../../use-cases/fleet/create-driver";
 import { deleteVehicle } from "../../use-cases/fleet/delete-vehicle";
 import { documentUseCases } from "../../use-cases/fleet/manage-documents";
+import { withRouteSheetRefresh } from "../../use-cases/route-sheets/refresh-route-sheets";
 import { bindEndpoint, type Route } from "../bind-endpoint";
 import { bindResource } from "../bind-resource";
 
 export const fleetRoutes: Route[] = [
-  ...bindResource(driverEndpoints, { ...driverRepository, create: createDriver }),
-  ...bindResource(vehicleEndpoints, { ...vehicleRepository, remove: deleteVehicle }),
+  ...bindResource(driverEndpoints, withRouteSheetRefresh("driverId", { ...driverRepository, create: createDriver })),
+  ...bindResource(
+    vehicleEndpoints,
+    withRouteSheetRefresh("vehicleId", { ...vehicleRepository, remove: deleteVehicle }),
+  ),
   ...bindResource(documentEndpoints, documentUseCases),
   ...bindResource(absenceEndpoints, absenceRepository),
   ...bindResource(maintenanceEntryEndpoints, maintenanceEntryRepository),

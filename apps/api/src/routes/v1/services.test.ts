@@ -40,7 +40,12 @@ describe("create", () => {
       vatRate: 10,
       notes: null,
     });
-    expect(await company.admin.call(serviceEndpoints.get, { params: { id: service.id } })).toEqual(service);
+    expect(await company.admin.call(serviceEndpoints.get, { params: { id: service.id } })).toEqual({
+      ...service,
+      expenses: [],
+      incidents: [],
+      handovers: [],
+    });
   });
 
   it("gives concurrent services consecutive contract numbers, and a repeated id none", async () => {

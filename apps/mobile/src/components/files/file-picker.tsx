@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { isCodedError } from "@/services/api/api-error";
 import { pickDocument } from "@/services/files/pick-document";
 import { CameraPermissionError, pickPhoto } from "@/services/files/pick-photo";
-import { describeError, describeFieldError } from "@/services/i18n/describe-error";
+import { describeFirstCause } from "@/services/i18n/describe-error";
 import { FieldFrame } from "../form/field-frame";
 import { Button, Row } from "../ui";
 
@@ -38,9 +38,7 @@ export function FilePicker({ label, hint, error, isDisabled, sources, preview, o
 
   function describeFailure(failure: unknown): string {
     if (failure instanceof CameraPermissionError) return t("files.cameraDenied");
-    if (!isCodedError(failure)) return t("files.unreadable");
-    const fieldError = failure.details.fields?.[0];
-    return fieldError ? describeFieldError(fieldError) : describeError(failure);
+    return isCodedError(failure) ? describeFirstCause(failure) : t("files.unreadable");
   }
 
   async function pickFromSource(source: Source): Promise<void> {

@@ -1,5 +1,6 @@
 import type { es } from "../es";
 import { account } from "./account";
+import { actionReviews } from "./action-reviews";
 import { agenda } from "./agenda";
 import { alerts } from "./alerts";
 import { assignment } from "./assignment";
@@ -19,8 +20,11 @@ import { fleet } from "./fleet";
 import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
+import { outbox } from "./outbox";
 import { period } from "./period";
 import { records } from "./records";
+import { routeSheet } from "./route-sheet";
+import { serviceRecords } from "./service-records";
 import { services } from "./services";
 import { settings } from "./settings";
 import { users } from "./users";
@@ -29,6 +33,7 @@ import { verifactu } from "./verifactu";
 
 export const en: typeof es = {
   account,
+  actionReviews,
   agenda,
   alerts,
   assignment,
@@ -46,10 +51,13 @@ export const en: typeof es = {
   files,
   fleet,
   invoices,
-  period,
   live,
   maintenance,
+  outbox,
+  period,
   records,
+  routeSheet,
+  serviceRecords,
   services,
   settings,
   users,

@@ -1,4 +1,5 @@
 import { account } from "./account";
+import { actionReviews } from "./action-reviews";
 import { agenda } from "./agenda";
 import { alerts } from "./alerts";
 import { assignment } from "./assignment";
@@ -18,8 +19,11 @@ import { fleet } from "./fleet";
 import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
+import { outbox } from "./outbox";
 import { period } from "./period";
 import { records } from "./records";
+import { routeSheet } from "./route-sheet";
+import { serviceRecords } from "./service-records";
 import { services } from "./services";
 import { settings } from "./settings";
 import { users } from "./users";
@@ -28,6 +32,7 @@ import { verifactu } from "./verifactu";
 
 export const es = {
   account,
+  actionReviews,
   agenda,
   alerts,
   assignment,
@@ -45,10 +50,13 @@ export const es = {
   files,
   fleet,
   invoices,
-  period,
   live,
   maintenance,
+  outbox,
+  period,
   records,
+  routeSheet,
+  serviceRecords,
   services,
   settings,
   users,

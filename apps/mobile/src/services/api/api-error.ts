@@ -1,7 +1,8 @@
 import type { ErrorCode } from "@traslia/shared/domain/error-codes";
 import { DomainError, type ErrorDetails } from "@traslia/shared/domain/errors";
 
-export type ApiErrorCode = ErrorCode | "NETWORK_ERROR" | "TIMEOUT" | "INVALID_RESPONSE";
+export type ApiErrorCode =
+  ErrorCode | "NETWORK_ERROR" | "TIMEOUT" | "INVALID_RESPONSE" | "STORAGE_FAILED" | "PHOTO_MISSING";
 
 const FAULT_CODES: readonly ApiErrorCode[] = ["TIMEOUT", "INVALID_RESPONSE", "INTERNAL_ERROR", "SERVICE_UNAVAILABLE"];
 
@@ -37,4 +38,9 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
 /** A fault is logged and shown with a reference. A refusal or a missing connection is only explained. */
 export function isFault(error: unknown): boolean {
   return !isCodedError(error) || FAULT_CODES.includes(error.code);
+}
+
+/** The server was not reached or could not answer, so the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === "NETWORK_ERROR" || FAULT_CODES.includes(error.code));
 }

@@ -12,3 +12,9 @@ export function describeError(error: unknown): string {
     ? t(`errors.${error.code}`, fallbackMessage, { replace: error.details.params })
     : fallbackMessage;
 }
+
+/** For a failure that appears outside a form, where no field shows its own error. */
+export function describeFirstCause(error: unknown): string {
+  const fieldError = isCodedError(error) ? error.details.fields?.[0] : undefined;
+  return fieldError ? describeFieldError(fieldError) : describeError(error);
+}

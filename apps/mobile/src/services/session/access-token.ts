@@ -6,7 +6,7 @@ import { readRefreshToken, runWithTokenLock } from "./token-storage";
 
 let pendingRefresh: Promise<string> | undefined;
 
-function assertSessionUser(userId: string | undefined): void {
+export function assertSessionUser(userId: string | undefined): void {
   if (!userId || getSessionUserId() !== userId) {
     throw new ApiError("UNAUTHENTICATED", `Session of user ${userId} has ended`, { status: 401 });
   }

@@ -5,8 +5,11 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 type PricedService = { paymentMethod: PaymentMethod; price: number | null; vatRate: number };
 
+export function isPaidOnBoard(paymentMethod: PaymentMethod): boolean {
+  return paymentMethod === "cash" || paymentMethod === "card";
+}
+
 /** The gross fare that the driver collects on board: the only price that a driver sees. */
 export function getAmountToCollect({ paymentMethod, price, vatRate }: PricedService): number | null {
-  const isPaidOnBoard = paymentMethod === "cash" || paymentMethod === "card";
-  return isPaidOnBoard && price !== null ? getGrossAmount(price, vatRate) : null;
+  return isPaidOnBoard(paymentMethod) && price !== null ? getGrossAmount(price, vatRate) : null;
 }

@@ -9,9 +9,9 @@ export type ActionWarning = "EARLY_START" | "BELOW_LAST_READING" | "OTHER_SERVIC
 
 /** Reasons to ask the driver for confirmation before `action`. The server accepts the action regardless. */
 export function listActionWarnings(
-  service: DriverService,
+  service: Pick<DriverService, "id" | "start" | "startKm" | "vehicle">,
   action: DriverAction,
-  ownServices: readonly DriverService[],
+  ownServices: readonly Pick<DriverService, "id" | "state">[],
 ): ActionWarning[] {
   const warnings: ActionWarning[] = [];
   if (action.type === "start") {

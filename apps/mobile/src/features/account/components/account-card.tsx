@@ -2,12 +2,25 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { LanguageControl } from "@/components/language-control";
 import { Button, Card, Column, joinParts, Text } from "@/components/ui";
+import { useOutboxStore } from "@/services/outbox/outbox-store";
 import { signOut } from "@/services/session/sign-out";
+import { requestConfirmation } from "@/store/feedback-store";
 import { useSessionUser } from "@/store/session-store";
 
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const user = useSessionUser();
+  const pendingCount = useOutboxStore((state) => state.entries.length);
+
+  async function confirmSignOut(): Promise<void> {
+    const warning = {
+      title: t("outbox.waiting", { count: pendingCount }),
+      message: t("outbox.signOutMessage"),
+      confirmLabel: t("account.signOut"),
+    };
+    if (pendingCount === 0 || (await requestConfirmation(warning))) signOut();
+  }
+
   return (
     <Card title={user.name} icon="person-circle-outline">
       <Column gap="none">
@@ -17,7 +30,7 @@ export function AccountCard(): ReactNode {
         </Text>
       </Column>
       <LanguageControl />
-      <Button icon="log-out-outline" label={t("account.signOut")} onPress={signOut} />
+      <Button icon="log-out-outline" label={t("account.signOut")} onPress={() => void confirmSignOut()} />
     </Card>
   );
 }

@@ -1,35 +1,62 @@
-import type { DriverService } from "@traslia/shared/contract/services";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Card, joinParts, ListRow, ServiceStateBadge } from "@/components/ui";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, Column, joinParts, ListRow, Text } from "@/components/ui";
 import { useServiceLabels } from "@/hooks/use-service-labels";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import type { OwnService } from "@/services/outbox/apply-entries";
 import { spacing } from "@/theme/tokens";
-import { ConfirmButton } from "./confirm-button";
+import { ActionButton } from "../actions/action-button";
+import { isOpenService } from "../current-service";
+import { OwnServiceBadge } from "./own-service-badge";
+import { ServiceNotices } from "./service-notices";
 
-type Props = { service: DriverService; onPress: () => void };
+type Props = { service: OwnService };
 
-export function DriverServiceRow({ service, onPress }: Props): ReactNode {
+export function DriverServiceRow({ service }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount, formatNumber } = useFormatter();
   const { describeTrip, describeParty } = useServiceLabels();
-  const { state, startKm, endKm, pickup } = service;
+  const openScreen = useOpenScreen();
+  const { id, state, startKm, endKm, pickup, passengers, expenses, notes } = service;
+
   const subtitle =
-    startKm !== null && endKm !== null ? `${endKm - startKm} km` : joinParts(pickup, describeParty(service));
+    startKm !== null && endKm !== null
+      ? joinParts(
+          service.outcome === "no_show" && t("services.outcomes.no_show"),
+          `${formatNumber(endKm - startKm)} km`,
+          ...expenses.map(
+            ({ category, amount }) => `${t(`services.expenseCategories.${category}`)} ${formatAmount(amount)}`,
+          ),
+        )
+      : joinParts(pickup, passengers[0]?.name, describeParty(service));
+  const isConfirmable = state === "assigned" && !service.isWithdrawn;
+  const hasNotes = notes !== null && isOpenService(service);
+
   return (
     <Card isFlush>
       <ListRow
         title={describeTrip(service)}
         subtitle={subtitle}
-        accessory={<ServiceStateBadge state={state} />}
-        onPress={onPress}
+        accessory={<OwnServiceBadge service={service} />}
+        onPress={() => openScreen("DriverService", { id })}
       />
-      {state === "assigned" && (
-        <View style={styles.action}>
-          <ConfirmButton service={service} />
-        </View>
+      {(isConfirmable || hasNotes || service.needsReview) && (
+        <Column gap="sm" style={styles.footer}>
+          {hasNotes && (
+            <Text variant="detail" numberOfLines={2}>
+              {notes}
+            </Text>
+          )}
+          <ServiceNotices service={service} />
+          {isConfirmable && <ActionButton service={service} type="confirm" />}
+        </Column>
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { padding: spacing.md, paddingTop: 0 },
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -1,15 +1,31 @@
-import type { UseQueryResult } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import type { DriverService } from "@traslia/shared/contract/services";
-import { addDays } from "@traslia/shared/domain/time/local-time";
-import { useToday } from "@/hooks/use-now";
-import { useApiList } from "@/services/api/queries";
+import { useMemo } from "react";
+import type { QueryState } from "@/services/api/combine-queries";
+import { useApiQuery } from "@/services/api/queries";
+import { buildOwnService, listOwnServices, type OwnService } from "@/services/outbox/apply-entries";
+import { useOutboxStore } from "@/services/outbox/outbox-store";
+import { getScheduleQueryOptions } from "@/services/outbox/schedule-query";
 
-const ownServicesEndpoint = narrowToRole(serviceEndpoints.list, "driver");
+const ownServiceEndpoint = narrowToRole(serviceEndpoints.get, "driver");
 
-/** The driver's services of today and tomorrow, and those still open from earlier days. */
-export function useOwnServices(): UseQueryResult<DriverService[]> {
-  const today = useToday();
-  return useApiList(ownServicesEndpoint, { query: { from: today, to: addDays(today, 1), includeOpen: true } });
+/** The driver's open services and all from yesterday on, by start, with the outbox applied. Works offline. */
+export function useOwnServices(): QueryState<OwnService[]> {
+  const { data: schedule, error, refetch } = useQuery(getScheduleQueryOptions());
+  const entries = useOutboxStore((state) => state.entries);
+  const data = useMemo(() => schedule && listOwnServices(schedule, entries), [schedule, entries]);
+  return { data, error, refetch, dataUpdatedAt: schedule?.fetchedAtMs ?? 0 };
+}
+
+/** Fetches a service that is older than the schedule. */
+export function useOwnService(id: string): QueryState<OwnService> {
+  const schedule = useOwnServices();
+  const entries = useOutboxStore((state) => state.entries).filter(({ serviceId }) => serviceId === id);
+  const scheduledService = schedule.data?.find((service) => service.id === id);
+  const isUnscheduled = schedule.data !== undefined && !scheduledService;
+  const query = useApiQuery(ownServiceEndpoint, { params: { id } }, { enabled: isUnscheduled });
+  return isUnscheduled
+    ? { ...query, data: query.data && buildOwnService(query.data, entries) }
+    : { ...schedule, data: scheduledService };
 }

@@ -1,15 +1,19 @@
-import type { DriverService } from "@traslia/shared/contract/services";
-import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
-import { getLocalDate, getLocalTime } from "@traslia/shared/domain/time/local-time";
-import { Fragment, useState, type ReactNode } from "react";
+import { addDays, getLocalDate, getLocalTime } from "@traslia/shared/domain/time/local-time";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryBoundary } from "@/components/feedback";
 import { Button, EmptyState, joinParts, Screen, Text } from "@/components/ui";
-import { useToday } from "@/hooks/use-now";
+import { useAction } from "@/hooks/use-action";
+import { useNowMs, useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import type { OwnService } from "@/services/outbox/apply-entries";
+import { sendOutbox } from "@/services/outbox/send-outbox";
 import { useSessionUser } from "@/store/session-store";
 import { DriverServiceCard } from "../components/driver-service-card";
 import { DriverServiceRow } from "../components/driver-service-row";
+import { OwnRecordsCard } from "../components/own-records-card";
+import { ScheduleBoundary } from "../components/schedule-boundary";
+import { UnlistedReviews } from "../components/unlisted-reviews";
+import { findCurrentService, isOpenService } from "../current-service";
 import { useOwnServices } from "../hooks/use-own-services";
 
 /** Tomorrow's services that start before this time belong to tonight's work. */
@@ -20,41 +24,58 @@ export function TodayScreen(): ReactNode {
   const { timeZone, formatDate } = useFormatter();
   const user = useSessionUser();
   const today = useToday();
-  const query = useOwnServices();
-  const [selectedId, setSelectedId] = useState<string>();
+  const nowMs = useNowMs();
+  const { refetch } = useOwnServices();
+  const refresh = useAction(() => Promise.all([sendOutbox(), refetch()]));
+  const tomorrow = addDays(today, 1);
 
-  function renderServices(ownServices: DriverService[]): ReactNode {
-    const isTomorrow = ({ start }: DriverService): boolean => getLocalDate(start, timeZone) > today;
-    const services = ownServices.filter(
-      (service) => !isTomorrow(service) || getLocalTime(service.start, timeZone) < NIGHT_END_TIME,
-    );
-    if (services.length === 0)
-      return <EmptyState icon="cafe-outline" title={t("driverDay.emptyTitle")} message={t("driverDay.emptyMessage")} />;
+  function belongsToToday(service: OwnService): boolean {
+    const date = getLocalDate(service.start, timeZone);
+    if (date === today || service.needsReview) return true;
+    if (isOpenService(service) && (date < today || service.state === "started")) return true;
+    return date === tomorrow && getLocalTime(service.start, timeZone) < NIGHT_END_TIME;
+  }
 
-    const firstOfTomorrow = services.find(isTomorrow);
-    const expandedService =
-      services.find(({ id }) => id === selectedId) ??
-      services.find(({ state }) => state === "started") ??
-      services.find(({ state }) => OPEN_STATES.includes(state));
-    return services.map((service) => (
-      <Fragment key={service.id}>
-        {service === firstOfTomorrow && <Text variant="heading">{t("common.tomorrow")}</Text>}
-        {service === expandedService ? (
-          <DriverServiceCard service={service} />
-        ) : (
-          <DriverServiceRow service={service} onPress={() => setSelectedId(service.id)} />
+  function renderServices(ownServices: OwnService[]): ReactNode {
+    const services = ownServices.filter(belongsToToday);
+    const firstOfTomorrow = services.find(({ start }) => getLocalDate(start, timeZone) === tomorrow);
+    const currentService = findCurrentService(services, nowMs);
+    return (
+      <>
+        <UnlistedReviews listedServices={services} />
+        {services.length === 0 && (
+          <EmptyState icon="cafe-outline" title={t("driverDay.emptyTitle")} message={t("driverDay.emptyMessage")} />
         )}
-      </Fragment>
-    ));
+        {services.map((service) => (
+          <Fragment key={service.id}>
+            {service === firstOfTomorrow && <Text variant="heading">{t("common.tomorrow")}</Text>}
+            {service === currentService ? (
+              <DriverServiceCard service={service} />
+            ) : (
+              <DriverServiceRow service={service} />
+            )}
+            {service === currentService && service.state === "started" && <OwnRecordsCard service={service} />}
+          </Fragment>
+        ))}
+      </>
+    );
   }
 
   return (
     <Screen
       title={t("common.today")}
       subtitle={joinParts(user.name, formatDate(today, "long"))}
-      actions={<Button isIconOnly icon="refresh" label={t("common.refresh")} onPress={() => void query.refetch()} />}
+      actions={
+        <Button
+          isIconOnly
+          icon="refresh"
+          label={t("common.refresh")}
+          isLoading={refresh.isPending}
+          onPress={refresh.run}
+        />
+      }
     >
-      <QueryBoundary query={query}>{renderServices}</QueryBoundary>
+      <ScheduleBoundary>{renderServices}</ScheduleBoundary>
     </Screen>
   );
 }

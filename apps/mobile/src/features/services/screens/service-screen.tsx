@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { Button, Screen } from "@/components/ui";
+import { ServiceReviews } from "@/features/action-reviews";
 import { TrackCard } from "@/features/fleet-map";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
@@ -11,6 +12,9 @@ import { BookingCard } from "../detail/booking-card";
 import { HistoryCard } from "../detail/history-card";
 import { ServiceActions } from "../detail/service-actions";
 import { TripCard } from "../detail/trip-card";
+import { ProgressActions } from "../progress/progress-actions";
+import { ProgressCard } from "../progress/progress-card";
+import { RecordsCard } from "../progress/records-card";
 
 type Props = { id: string };
 
@@ -32,9 +36,13 @@ export function ServiceScreen({ id }: Props): ReactNode {
       <QueryBoundary query={query}>
         {(service) => (
           <>
+            <ServiceReviews serviceId={id} />
             <TripCard service={service} />
             <AssignmentCard service={service} />
+            <ProgressCard service={service} />
+            <RecordsCard service={service} />
             <BookingCard service={service} />
+            <ProgressActions service={service} />
             <ServiceActions service={service} />
             {service.state === "closed" && <TrackCard serviceId={id} />}
             <HistoryCard serviceId={id} />

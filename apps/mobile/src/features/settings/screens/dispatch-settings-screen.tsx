@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { NumberField } from "@/components/form";
+import { CheckboxField, NumberField } from "@/components/form";
 import { Card } from "@/components/ui";
 import { createSettingsScreen, type SettingsFieldsProps } from "../create-settings-screen";
 
@@ -20,6 +20,12 @@ function DispatchFields({ control }: SettingsFieldsProps): ReactNode {
           hint={t(`settings.${name}Hint`)}
         />
       ))}
+      <CheckboxField
+        control={control}
+        name="allowOfficeClose"
+        label={t("serviceRecords.allowOfficeClose")}
+        hint={t("serviceRecords.allowOfficeCloseHint")}
+      />
     </Card>
   );
 }

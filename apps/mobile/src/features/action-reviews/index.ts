@@ -1,0 +1,2 @@
+export { ServiceReviews } from "./components/service-reviews";
+export { actionReviewScreens } from "./screen-definitions";

@@ -1,0 +1,51 @@
+import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
+import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryBoundary } from "@/components/feedback";
+import { MonthStepper } from "@/components/period";
+import { EmptyState, joinParts, Row, Screen } from "@/components/ui";
+import { useApiList } from "@/services/api/queries";
+import { useFormatter } from "@/services/i18n/use-formatter";
+import { buildOwnService } from "@/services/outbox/apply-entries";
+import { DayList } from "../components/day-list";
+import { useMonthParam } from "../hooks/use-month-param";
+
+const ownServicesEndpoint = narrowToRole(serviceEndpoints.list, "driver");
+
+type Props = { month?: string };
+
+export function PastServicesScreen({ month }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const [period, setMonth] = useMonthParam(month);
+  const query = useApiList(ownServicesEndpoint, { query: { ...period, state: "closed" } });
+  const totalKm = query.data?.reduce(
+    (sum, { startKm, endKm }) => sum + (startKm === null ? 0 : (endKm ?? startKm) - startKm),
+    0,
+  );
+
+  return (
+    <Screen
+      hasOwnScroll
+      title={t("driverDay.past")}
+      subtitle={
+        query.data &&
+        joinParts(t("services.serviceCount", { count: query.data.length }), `${formatNumber(totalKm ?? 0)} km`)
+      }
+    >
+      <Row>
+        <MonthStepper month={period.from} onChange={setMonth} />
+      </Row>
+      <QueryBoundary query={query}>
+        {(services) =>
+          services.length > 0 ? (
+            <DayList services={services.map((service) => buildOwnService(service, [])).reverse()} />
+          ) : (
+            <EmptyState icon="time-outline" title={t("driverDay.noPast")} message={t("driverDay.noPastMessage")} />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

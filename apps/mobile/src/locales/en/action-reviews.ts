@@ -1,0 +1,17 @@
+export const actionReviews = {
+  title: "Reviews",
+  subtitle: "Drivers' entries that arrived after their service had changed",
+  cardTitle: "Driver's entries to review",
+  stateChanged: "The service was in another state by the time these entries arrived.",
+  current: "The service now",
+  recorded: "What the driver recorded",
+  received: "received {{time}}",
+  applyHint: "Applying returns the service to this driver and vehicle, with what they recorded.",
+  apply: "Apply",
+  dismiss: "Dismiss",
+  open: "View service",
+  dismissTitle: "Dismiss what the driver recorded?",
+  dismissMessage: "The service stays as it is. Their expenses and incidents are kept.",
+  emptyTitle: "Nothing to review",
+  emptyMessage: "If a driver works without coverage while you change their service, what they record will appear here.",
+};

@@ -1,0 +1,17 @@
+export const outbox = {
+  title: "Changes to send",
+  waiting_one: "{{count}} saved change to send",
+  waiting_other: "{{count}} saved changes to send",
+  rejected_one: "{{count}} change needs your correction",
+  rejected_other: "{{count}} changes need your correction",
+  view: "View",
+  pending: "To send",
+  explanation: "They are saved on this device and are sent as soon as there is coverage.",
+  sendNow: "Send now",
+  resend: "Send again",
+  emptyTitle: "Everything is sent",
+  emptyMessage: "What you record without coverage will wait here.",
+  discardTitle: "Discard this change?",
+  discardMessage: "It will be deleted from this device and the office will not receive it.",
+  signOutMessage: "They stay on this device, but the office will not receive them until you sign in on it again.",
+};

@@ -1,0 +1,17 @@
+export const actionReviews = {
+  title: "Revisiones",
+  subtitle: "Cambios de conductores que llegaron cuando el servicio ya había cambiado",
+  cardTitle: "Cambios del conductor por revisar",
+  stateChanged: "El servicio ya estaba en otro estado cuando llegaron estos cambios.",
+  current: "El servicio ahora",
+  recorded: "Lo que anotó el conductor",
+  received: "recibido {{time}}",
+  applyHint: "Al aplicar, el servicio vuelve a este conductor y vehículo con lo que anotó.",
+  apply: "Aplicar",
+  dismiss: "Descartar",
+  open: "Ver servicio",
+  dismissTitle: "¿Descartar lo que anotó el conductor?",
+  dismissMessage: "El servicio se queda como está. Sus gastos e incidencias se conservan.",
+  emptyTitle: "Nada que revisar",
+  emptyMessage: "Si un conductor trabaja sin cobertura mientras cambias su servicio, lo que anote aparecerá aquí.",
+};

@@ -1,0 +1,17 @@
+export const outbox = {
+  title: "Cambios por enviar",
+  waiting_one: "{{count}} cambio guardado por enviar",
+  waiting_other: "{{count}} cambios guardados por enviar",
+  rejected_one: "{{count}} cambio necesita tu corrección",
+  rejected_other: "{{count}} cambios necesitan tu corrección",
+  view: "Ver",
+  pending: "Por enviar",
+  explanation: "Están guardados en este dispositivo y se envían solos en cuanto hay cobertura.",
+  sendNow: "Enviar ahora",
+  resend: "Volver a enviar",
+  emptyTitle: "Todo está enviado",
+  emptyMessage: "Lo que anotes sin cobertura esperará aquí.",
+  discardTitle: "¿Descartar este cambio?",
+  discardMessage: "Se borrará de este dispositivo y la oficina no lo recibirá.",
+  signOutMessage: "Se quedan en este dispositivo, pero la oficina no los recibirá hasta que vuelvas a entrar en él.",
+};
