@@ -9,8 +9,11 @@ import { errorLogScreens } from "@/features/error-logs";
 import { fleetScreens } from "@/features/fleet";
 import { fleetMapScreens, locationSettingsScreens } from "@/features/fleet-map";
 import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
+import { quoteScreens } from "@/features/quotes";
+import { reportScreens } from "@/features/reports";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
+import { officeSettlementScreens } from "@/features/settlements";
 import { userScreens } from "@/features/users";
 import { RoleNavigator } from "./shell/role-navigator";
 
@@ -21,9 +24,12 @@ const OFFICE_SCREENS = [
   ...alertScreens,
   ...serviceScreens,
   ...actionReviewScreens,
+  ...officeSettlementScreens,
   ...fleetScreens,
   ...customerScreens,
+  ...quoteScreens,
   ...invoiceScreens,
+  ...reportScreens,
   ...settingsScreens,
   ...locationSettingsScreens,
   ...userScreens,

@@ -22,11 +22,14 @@ import { live } from "./live";
 import { maintenance } from "./maintenance";
 import { outbox } from "./outbox";
 import { period } from "./period";
+import { quotes } from "./quotes";
 import { records } from "./records";
+import { reports } from "./reports";
 import { routeSheet } from "./route-sheet";
 import { serviceRecords } from "./service-records";
 import { services } from "./services";
 import { settings } from "./settings";
+import { settlements } from "./settlements";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
@@ -55,11 +58,14 @@ export const en: typeof es = {
   maintenance,
   outbox,
   period,
+  quotes,
   records,
+  reports,
   routeSheet,
   serviceRecords,
   services,
   settings,
+  settlements,
   users,
   validation,
   verifactu,

@@ -1,9 +1,9 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Row, Screen } from "@/components/ui";
 import { NewServiceButton } from "@/features/services";
 import { useToday } from "@/hooks/use-now";
+import { useSetParams } from "@/navigation/use-set-params";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { agendaParamsSchema, type AgendaParams } from "../agenda-params";
 import { DayAgenda } from "../components/day-agenda";
@@ -13,13 +13,12 @@ import { WeekStrip } from "../components/week-strip";
 
 export function AgendaScreen(params: AgendaParams): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const updateSelection = useSetParams<AgendaParams>();
   const { isWide } = useScreenFrame();
   const today = useToday();
   const { date = today, ...options } = agendaParamsSchema.parse(params);
   const selection = { ...options, date };
 
-  const updateSelection = (changes: AgendaParams): void => navigation.dispatch(CommonActions.setParams(changes));
   const periodControls = <PeriodControls selection={selection} onChange={updateSelection} />;
 
   return (

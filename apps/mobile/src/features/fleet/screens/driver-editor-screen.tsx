@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
 import { createRecordScreen, toRecordOptions, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
+import { PayTermsCard } from "../components/pay-terms-card";
 import { describeVehicle } from "../describe-vehicle";
 import { useVehicles } from "../hooks/use-fleet";
 
@@ -15,6 +16,7 @@ function DriverEditor({ record }: Props): ReactNode {
     endpoints: driverEndpoints,
     schema: driverEndpoints.create.body,
     record,
+    defaultValues: { payType: "none", payPercentage: 0, payPerService: 0 },
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
@@ -44,6 +46,7 @@ function DriverEditor({ record }: Props): ReactNode {
         />
         <TextField control={control} name="notes" kind="multiline" label={t("fields.notes")} />
       </Card>
+      <PayTermsCard form={form} />
     </FormScreen>
   );
 }

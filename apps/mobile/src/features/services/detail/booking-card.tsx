@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card, DetailRow } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { FieldRows } from "./field-rows";
+import { QuoteRow } from "./quote-row";
 
 type Props = { service: Service };
 
@@ -19,6 +20,7 @@ export function BookingCard({ service }: Props): ReactNode {
         value={service.price !== null && formatAmount(getGrossAmount(service.price, service.vatRate))}
       />
       <FieldRows service={service} fields={["paymentMethod", "cancellationFee", "durationMinutes", "officeNotes"]} />
+      {service.quoteId !== null && <QuoteRow quoteId={service.quoteId} />}
     </Card>
   );
 }

@@ -1,0 +1,1 @@
+export { quoteScreens } from "./screen-definitions";

@@ -1,0 +1,92 @@
+import { quoteEndpoints, type Quote } from "@traslia/shared/contract/quotes";
+import { SERVICE_KINDS } from "@traslia/shared/contract/services";
+import { addDays } from "@traslia/shared/domain/time/local-time";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  DateField,
+  DateTimeField,
+  FieldRow,
+  FormScreen,
+  NumberField,
+  SelectField,
+  TextField,
+  useRecordForm,
+} from "@/components/form";
+import { createRecordScreen, useCloseAfterSave } from "@/components/records";
+import { Card, Notice } from "@/components/ui";
+import { AgencySelectField, ClientSelectField } from "@/features/customers";
+import { FareFields } from "@/features/services";
+import { useToday } from "@/hooks/use-now";
+import { useOpenScreen } from "@/navigation/use-open-screen";
+
+const DEFAULT_VALIDITY_DAY_COUNT = 15;
+
+type Props = { record: Quote | undefined };
+
+function QuoteEditor({ record }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const replaceScreen = useOpenScreen("replace");
+  const closeAfterSave = useCloseAfterSave();
+  const form = useRecordForm({
+    endpoints: quoteEndpoints,
+    schema: quoteEndpoints.create.body,
+    record,
+    defaultValues: { kind: "transfer", passengerCount: 1, validUntil: addDays(today, DEFAULT_VALIDITY_DAY_COUNT) },
+    onSuccess: ({ id }) => (record ? closeAfterSave() : replaceScreen("Quote", { id })),
+  });
+  const { control } = form;
+  const kindOptions = SERVICE_KINDS.map((value) => ({ value, label: t(`services.kinds.${value}`) }));
+
+  return (
+    <FormScreen form={form} title={t(record ? "quotes.edit" : "quotes.new")} subtitle={record?.number}>
+      {record && record.state !== "draft" && (
+        <Notice
+          tone="neutral"
+          message={t(record.state === "accepted" ? "quotes.acceptedNotice" : "quotes.editNotice")}
+        />
+      )}
+      <Card>
+        <ClientSelectField control={control} name="clientId" />
+        <AgencySelectField control={control} name="agencyId" emptyLabel={t("services.noAgency")} />
+      </Card>
+      <Card title={t("services.trip")} icon="navigate-outline">
+        <SelectField
+          isSegmented
+          control={control}
+          name="kind"
+          label={t("services.fields.kind")}
+          options={kindOptions}
+        />
+        <DateTimeField control={control} name="start" label={t("fields.date")} timeLabel={t("fields.time")} />
+        <TextField control={control} name="pickup" label={t("services.fields.pickup")} />
+        <TextField control={control} name="dropoff" label={t("services.fields.dropoff")} />
+        <FieldRow>
+          <TextField
+            control={control}
+            name="passengerName"
+            kind="name"
+            label={t("quotes.passengerName")}
+            hint={t("quotes.passengerNameHint")}
+          />
+          <NumberField control={control} name="passengerCount" label={t("quotes.passengerCount")} />
+        </FieldRow>
+      </Card>
+      <Card title={t("quotes.offer")} icon="cash-outline">
+        <FareFields form={form}>
+          <DateField control={control} name="validUntil" label={t("quotes.validUntil")} />
+        </FareFields>
+        <TextField
+          control={control}
+          name="notes"
+          kind="multiline"
+          label={t("quotes.conditions")}
+          hint={t("quotes.conditionsHint")}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export const QuoteEditorScreen = createRecordScreen(quoteEndpoints.get, QuoteEditor);

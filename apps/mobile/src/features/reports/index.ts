@@ -1,0 +1,1 @@
+export { reportScreens } from "./screen-definitions";

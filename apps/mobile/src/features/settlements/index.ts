@@ -1,0 +1,1 @@
+export { officeSettlementScreens, settlementScreens } from "./screen-definitions";

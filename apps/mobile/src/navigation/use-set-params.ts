@@ -1,0 +1,7 @@
+import { CommonActions, useNavigation } from "@react-navigation/native";
+
+/** Changes the current screen's URL parameters, so that its filters survive a reload. */
+export function useSetParams<Params extends object>(): (changes: Partial<Params>) => void {
+  const navigation = useNavigation();
+  return (changes) => navigation.dispatch(CommonActions.setParams(changes));
+}
