@@ -1,12 +1,13 @@
+import { getCountryName, SPAIN_COUNTRY_CODE } from "@traslia/shared/domain/countries";
+import { getFormatter, type Formatter } from "@traslia/shared/domain/formatter";
 import { isCorrection } from "@traslia/shared/domain/invoices/invoice-status";
 import { isSimplifiedType } from "@traslia/shared/domain/invoices/invoice-types";
 import type { Content } from "pdfmake/interfaces";
 import type { CompanyRow } from "../db/schema/companies";
 import type { InvoiceRow } from "../db/schema/invoices";
-import { buildClientBlock } from "./client-block";
-import { getDocumentFormat } from "./document-format";
-import { buildLineTable, buildTotalsTable } from "./invoice-tables";
+import { buildInvoiceTotals, buildLineTable } from "./invoice-tables";
 import { INVOICE_TEXTS } from "./invoice-texts";
+import { buildLabelledValue } from "./pdf-blocks";
 import { renderPdf } from "./render-pdf";
 
 /** pdfmake rounds a module down to 2 pt, which gives every tax URL a symbol of 30 to 40 mm. */
@@ -26,9 +27,18 @@ function buildTaxQr(qrUrl: string): Content {
   };
 }
 
-function buildDates(invoice: InvoiceRow): Content {
+function buildClientBlock({ client, type, language }: InvoiceRow): Content {
+  if (!client) return "";
+  const texts = INVOICE_TEXTS[language];
+  const { name, taxId, taxIdType, address, countryCode } = client;
+  const country = countryCode !== SPAIN_COUNTRY_CODE && getCountryName(countryCode, language);
+  // With the client's tax id and address, the tax agency would count a simplified invoice as a full one.
+  const details = isSimplifiedType(type) ? [] : [`${texts.taxIdTypes[taxIdType]} ${taxId}`, address, country];
+  return buildLabelledValue(texts.client, name, ...details);
+}
+
+function buildDates(invoice: InvoiceRow, { formatDate }: Formatter): Content {
   const texts = INVOICE_TEXTS[invoice.language];
-  const { formatDate } = getDocumentFormat(invoice.language);
   const fields = (["issueDate", "operationDate", "dueDate"] as const).filter(
     (field) =>
       field === "issueDate" || (invoice[field] !== invoice.issueDate && !(field === "dueDate" && invoice.total < 0)),
@@ -40,12 +50,12 @@ function buildDates(invoice: InvoiceRow): Content {
   return { layout: "noBorders", table: { widths: ["*", "auto"], body } };
 }
 
-function buildOriginalNotice(invoice: InvoiceRow): Content {
+function buildOriginalNotice(invoice: InvoiceRow, { formatDate }: Formatter): Content {
   const { original, reason, type, language } = invoice;
   if (!original) return [];
   const texts = INVOICE_TEXTS[language];
   const replacementText = isCorrection(invoice) ? texts.withdraws : texts.replaces;
-  const reference = `${original.fullNumber} (${getDocumentFormat(language).formatDate(original.issueDate)})`;
+  const reference = `${original.fullNumber} (${formatDate(original.issueDate)})`;
   return {
     marginBottom: 12,
     stack: [
@@ -56,9 +66,8 @@ function buildOriginalNotice(invoice: InvoiceRow): Content {
 }
 
 export async function renderInvoicePdf({ invoice, company, logo, qrUrl }: InvoicePdfSource): Promise<Buffer> {
-  const { type, language, client, notes } = invoice;
-  // With the client's tax id and address, the tax agency would count a simplified invoice as a full one.
-  const printedClient = client && isSimplifiedType(type) ? { ...client, taxId: null, address: null } : client;
+  const { type, language, notes } = invoice;
+  const formatter = getFormatter(language)(company.timeZone);
   const { bytes } = await renderPdf({
     ...{ company, logo, language },
     title: INVOICE_TEXTS[language].titles[type],
@@ -66,16 +75,13 @@ export async function renderInvoicePdf({ invoice, company, logo, qrUrl }: Invoic
     preamble: qrUrl ? buildTaxQr(qrUrl) : [],
     content: [
       {
-        columns: [
-          { width: 319, stack: [printedClient ? buildClientBlock(printedClient, language) : ""] },
-          buildDates(invoice),
-        ],
+        columns: [{ width: 319, stack: [buildClientBlock(invoice)] }, buildDates(invoice, formatter)],
         columnGap: 26,
         marginBottom: 14,
       },
-      buildOriginalNotice(invoice),
-      buildLineTable(invoice),
-      buildTotalsTable(invoice),
+      buildOriginalNotice(invoice, formatter),
+      buildLineTable(invoice, formatter),
+      buildInvoiceTotals(invoice, formatter),
       notes ? { text: notes, marginTop: 16 } : [],
       company.invoiceFooter ? { text: company.invoiceFooter, style: "detail", marginTop: 16 } : [],
     ],

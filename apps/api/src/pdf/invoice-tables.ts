@@ -1,16 +1,24 @@
 import type { InvoiceContent } from "@traslia/shared/contract/invoices";
+import type { Formatter } from "@traslia/shared/domain/formatter";
 import type { Content, TableCell } from "pdfmake/interfaces";
-import { getDocumentFormat } from "./document-format";
 import { INVOICE_TEXTS } from "./invoice-texts";
-import { PDF_COLORS, PDF_TABLE_LAYOUT } from "./pdf-styles";
+import { buildTotalsTable } from "./pdf-blocks";
+import { PDF_TABLE_LAYOUT } from "./pdf-styles";
 
 function buildAmountCell(text: string): TableCell {
   return { text, style: "amount" };
 }
 
-export function buildLineTable({ lines, language, taxType }: InvoiceContent): Content {
+export function buildLineTable(
+  { lines, language, taxType }: InvoiceContent,
+  { formatAmount, formatDate, formatNumber }: Formatter,
+): Content {
   const texts = INVOICE_TEXTS[language];
-  const { formatAmount, formatDate, formatNumber } = getDocumentFormat(language);
+  const unitPriceFormat = new Intl.NumberFormat(language, {
+    style: "currency",
+    currency: "EUR",
+    maximumFractionDigits: 4,
+  });
   const taxName = texts.taxNames[taxType];
   const firstColumnIndex = lines.some((line) => line.serviceDate) ? 0 : 1;
   const headings = [
@@ -27,9 +35,12 @@ export function buildLineTable({ lines, language, taxType }: InvoiceContent): Co
       serviceDate ? formatDate(serviceDate) : "",
       // Line breaks could make a row taller than a page.
       concept.replace(/\s+/g, " "),
-      ...[formatNumber(qty), formatAmount(unitPrice), `${formatNumber(vatRate)} %`, formatAmount(amountInclVat)].map(
-        buildAmountCell,
-      ),
+      ...[
+        formatNumber(qty),
+        unitPriceFormat.format(unitPrice),
+        `${formatNumber(vatRate)} %`,
+        formatAmount(amountInclVat),
+      ].map(buildAmountCell),
     ]),
   ];
   return {
@@ -45,24 +56,16 @@ export function buildLineTable({ lines, language, taxType }: InvoiceContent): Co
   };
 }
 
-export function buildTotalsTable({ taxBreakdown, total, language, taxType }: InvoiceContent): Content {
+export function buildInvoiceTotals(
+  { taxBreakdown, total, language, taxType }: InvoiceContent,
+  { formatAmount, formatNumber }: Formatter,
+): Content {
   const texts = INVOICE_TEXTS[language];
-  const { formatAmount, formatNumber } = getDocumentFormat(language);
-  const totalStyle = { bold: true, color: PDF_COLORS.primary, fillColor: PDF_COLORS.tint };
-  const body: TableCell[][] = [
-    ...taxBreakdown.flatMap(({ vatRate, base, vat }) => [
-      [`${texts.base} (${formatNumber(vatRate)} %)`, buildAmountCell(formatAmount(base))],
-      [`${texts.taxNames[taxType]} ${formatNumber(vatRate)} %`, buildAmountCell(formatAmount(vat))],
+  return buildTotalsTable([
+    ...taxBreakdown.flatMap(({ vatRate, base, vat }): [string, string][] => [
+      [`${texts.base} (${formatNumber(vatRate)} %)`, formatAmount(base)],
+      [`${texts.taxNames[taxType]} ${formatNumber(vatRate)} %`, formatAmount(vat)],
     ]),
-    [
-      { ...totalStyle, text: texts.total },
-      { ...totalStyle, text: formatAmount(total), style: "amount" },
-    ],
-  ];
-  return {
-    unbreakable: true,
-    margin: [275, 10, 0, 0],
-    layout: PDF_TABLE_LAYOUT,
-    table: { widths: ["*", "auto"], body },
-  };
+    [texts.total, formatAmount(total)],
+  ]);
 }

@@ -62,6 +62,14 @@ export const ALERT_KINDS = {
       .pick({ vehicleId: true, kind: true, nextDueDate: true, nextDueKm: true })
       .extend({ plate: z.string() }),
   },
+  certificate_expiring: { severity: "warning", details: z.object({ expiresAt: z.string() }) },
+  rectification_due: {
+    severity: "warning",
+    isDismissible: true,
+    details: serviceSummarySchema.extend({ invoiceId: z.string() }),
+  },
+  verifactu_correction_due: { severity: "warning", isDismissible: true, details: z.object({ fullNumber: z.string() }) },
+  verifactu_submission_failed: { severity: "warning", details: z.object({ pendingCount: z.number() }) },
   service_reminder: { severity: "info", isDismissible: true, details: serviceSummarySchema },
 } as const satisfies Record<string, AlertKindDefinition>;
 

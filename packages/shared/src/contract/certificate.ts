@@ -14,7 +14,7 @@ export type Certificate = z.output<typeof certificateSchema>;
 const certificate = {
   path: "/company/certificate",
   permission: "company:manage",
-  entities: ["certificate"],
+  entities: ["certificate", "alerts"],
   response: certificateSchema.nullable(),
 } as const;
 

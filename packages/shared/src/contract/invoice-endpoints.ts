@@ -180,6 +180,7 @@ export const invoiceEndpoints = {
     ...write,
     summary: "Resubmit a rejected or faulty VERI*FACTU record with the client's current data",
     path: "/invoices/:id/correct-record",
+    entities: ["invoices", "alerts"],
     params,
     body: z.object({
       ...requestIdShape,

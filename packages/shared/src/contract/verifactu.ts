@@ -51,7 +51,7 @@ export const verifactuEndpoints = {
     method: "POST",
     path: "/verifactu/retry",
     permission: "billing:manage",
-    entities: ["invoices"],
+    entities: ["invoices", "alerts"],
     response: verifactuStatusSchema,
   }),
 };

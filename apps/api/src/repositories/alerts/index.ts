@@ -2,6 +2,7 @@ import { actionReviewAlerts } from "./action-review";
 import type { AlertSource } from "./alert-source";
 import { documentExpiredAlerts, documentExpiringAlerts } from "./document-expiry";
 import { incidentReportedAlerts } from "./incident-reported";
+import { invoicingAlerts } from "./invoicing";
 import { maintenanceDueAlerts } from "./maintenance-due";
 import { serviceBlockedAlerts } from "./service-blocked";
 import { serviceDeclinedAlerts } from "./service-declined";
@@ -24,5 +25,6 @@ export const ALERT_SOURCES: readonly AlertSource[] = [
   incidentReportedAlerts,
   documentExpiringAlerts,
   maintenanceDueAlerts,
+  ...invoicingAlerts,
   serviceReminderAlerts,
 ];

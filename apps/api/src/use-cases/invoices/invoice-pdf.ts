@@ -1,7 +1,7 @@
 import type { Invoice } from "@traslia/shared/contract/invoices";
+import { getFormatter } from "@traslia/shared/domain/formatter";
 import type { InvoiceRow } from "../../db/schema/invoices";
 import type { TenantContext, TenantSession } from "../../db/tenant-context";
-import { getDocumentFormat } from "../../pdf/document-format";
 import { renderInvoicePdf } from "../../pdf/invoice-pdf";
 import { INVOICE_TEXTS } from "../../pdf/invoice-texts";
 import type { RenderedPdf } from "../../pdf/lay-out-pdf";
@@ -46,7 +46,7 @@ export async function sendInvoice(
   if (!isSent) {
     const { titles, greeting, attachment, closing } = INVOICE_TEXTS[invoice.language];
     const title = `${titles[invoice.type]} ${invoice.fullNumber}`;
-    const total = getDocumentFormat(invoice.language).formatAmount(invoice.total);
+    const total = getFormatter(invoice.language)(company.timeZone).formatAmount(invoice.total);
     await dependencies.mail.sendMail({
       to: request.email,
       replyTo: company.email ?? undefined,

@@ -108,7 +108,7 @@ export async function submitRecords(session: TenantSession): Promise<void> {
 
   const outcome = await sendBatch(session, batch);
   await session.runInTransaction((context) => {
-    publishEntityChange(context, "office", "invoices");
+    for (const entity of ["invoices", "alerts"] as const) publishEntityChange(context, "office", entity);
     return "failure" in outcome ? storeFailure(context, batch, outcome) : storeResponse(context, batch, outcome);
   });
   if ("lines" in outcome && outcome.lines.some(({ recordId }) => recordId === batch.records[0]!.id))

@@ -124,6 +124,30 @@ const ALERT_VIEWS: { [Kind in AlertKind]: (alert: Alert<Kind>, context: AlertVie
     title: t("alerts.titles.incident"),
     note: details.text,
   }),
+  certificate_expiring: ({ details }, { formatter, openScreen }) => ({
+    icon: "ribbon-outline",
+    title: t("certificate.title"),
+    description: `${t("certificate.expiry")} ${formatter.formatDate(details.expiresAt)}`,
+    openTarget: () => openScreen("Certificate"),
+  }),
+  rectification_due: ({ details }, { describeService, openScreen }) => ({
+    icon: "receipt-outline",
+    title: t("invoices.rectificationDue"),
+    description: describeService(details),
+    openTarget: () => openScreen("Invoice", { id: details.invoiceId }),
+  }),
+  verifactu_correction_due: ({ targetId, details }, { openScreen }) => ({
+    icon: "construct-outline",
+    title: t("verifactu.correctionDue"),
+    description: details.fullNumber,
+    openTarget: () => openScreen("Invoice", { id: targetId }),
+  }),
+  verifactu_submission_failed: ({ details }, { openScreen }) => ({
+    icon: "cloud-offline-outline",
+    title: t("verifactu.submissionFailed"),
+    description: t("verifactu.pending", { count: details.pendingCount }),
+    openTarget: () => openScreen("Invoices"),
+  }),
   maintenance_due: ({ details }, { formatter, openScreen }) => ({
     icon: "build-outline",
     title: joinParts(t(`maintenance.kinds.${details.kind}`), formatPlate(details.plate)),

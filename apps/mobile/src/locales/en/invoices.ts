@@ -99,6 +99,7 @@ export const invoices = {
   replaceMessage:
     "The full invoice takes the simplified one's place, with the same amounts and payments. It adds no revenue.",
   rectify: "Rectify invoice",
+  rectificationDue: "Service cancelled: rectify its invoice",
   scope: "Scope",
   scopes: {
     total: "Total",

@@ -20,6 +20,8 @@ export const verifactu = {
     certificate: "The digital certificate is not valid: upload it again in Settings.",
     not_configured: "The server has no connection configured.",
   },
+  submissionFailed: "Submission to the tax agency failed",
+  correctionDue: "VERI*FACTU record to correct",
   correct: "Correct record",
   correctMessage:
     "A new record will be sent with the client's current name and tax ID. The invoice does not change: if its printed data is wrong, rectify it afterwards.",

@@ -99,6 +99,7 @@ export const invoices = {
   replaceMessage:
     "La factura completa sustituye a la simplificada, con sus mismos importes y cobros. No suma ingresos.",
   rectify: "Rectificar factura",
+  rectificationDue: "Servicio cancelado: rectifica su factura",
   scope: "Alcance",
   scopes: {
     total: "Total",

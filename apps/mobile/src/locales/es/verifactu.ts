@@ -20,6 +20,8 @@ export const verifactu = {
     certificate: "El certificado digital no es válido: súbelo de nuevo en Ajustes.",
     not_configured: "El servidor no tiene configurada la conexión.",
   },
+  submissionFailed: "El envío a la AEAT ha fallado",
+  correctionDue: "Registro VERI*FACTU por subsanar",
   correct: "Subsanar registro",
   correctMessage:
     "Se enviará un registro nuevo con el nombre y el NIF actuales del cliente. La factura no cambia: si sus datos impresos son erróneos, rectifícala después.",
