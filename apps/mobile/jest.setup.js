@@ -19,3 +19,4 @@ jest.mock("expo-secure-store", () => {
 // The test renderer has no layout, without which FlashList renders no item.
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `traslia:/${path}`, openURL: jest.fn() }));
+jest.mock("expo-notifications", () => require("@traslia/dev/testing/fake-expo-notifications").fakeExpoNotifications);

@@ -6,6 +6,7 @@ import { findCompanyByCode } from "@traslia/api/repositories/cross-tenant";
 import { createCompany } from "@traslia/api/use-cases/companies/create-company";
 import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { loadDemoCustomers } from "./demo-customers";
+import { loadDemoDeliveries } from "./demo-deliveries";
 import { loadDemoDriverRecords } from "./demo-driver-records";
 import { loadDemoErrorLogs } from "./demo-error-logs";
 import { loadDemoFleet } from "./demo-fleet";
@@ -58,6 +59,7 @@ export async function loadDemoCompany(
 
     const today = getLocalDate(context.now, context.company.timeZone);
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
+    await loadDemoDeliveries(context);
     await loadDemoPings(context);
     if (isFirstLoad) await loadDemoDriverRecords(context);
     await loadDemoQuotes(context);

@@ -1,4 +1,4 @@
-import { listAllCompanyIds } from "../repositories/cross-tenant-reminders";
+import { listAllCompanyIds } from "../repositories/cross-tenant";
 import { deleteExpiredPings } from "../use-cases/locations/delete-expired-pings";
 import { bindSchedule, type JobBinding } from "./core/bind-job";
 

@@ -1,9 +1,6 @@
 import type { TenantSession } from "../db/tenant-context";
-import {
-  listAllCompanyIds,
-  listCompanyIdsWithDueEmails,
-  listCompanyIdsWithDueReminders,
-} from "../repositories/cross-tenant-reminders";
+import { listAllCompanyIds } from "../repositories/cross-tenant";
+import { listCompanyIdsWithDueEmails, listCompanyIdsWithDueReminders } from "../repositories/cross-tenant-reminders";
 import { deleteObsoleteFleetRows } from "../repositories/fleet-cleanup";
 import { reminderPassJob } from "../use-cases/reminders/request-reminder-pass";
 import { runReminderPass } from "../use-cases/reminders/run-reminder-pass";

@@ -9,11 +9,6 @@ import { isExpiryEmailDue } from "./expiry-emails";
 
 // For the schedules. These run without row-level security and return only company ids.
 
-export async function listAllCompanyIds(pool: Pool): Promise<string[]> {
-  const rows = await getDatabase(pool).select({ id: companies.id }).from(companies);
-  return rows.map((row) => row.id);
-}
-
 export async function listCompanyIdsWithDueReminders(pool: Pool, now: string): Promise<string[]> {
   const rows = await getDatabase(pool)
     .selectDistinct({ id: reminders.companyId })

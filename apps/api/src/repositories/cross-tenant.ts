@@ -14,6 +14,11 @@ export async function hasCompany(pool: Pool, companyId: string): Promise<boolean
   return (await getDatabase(pool).$count(companies, eq(companies.id, companyId))) > 0;
 }
 
+export async function listAllCompanyIds(pool: Pool): Promise<string[]> {
+  const rows = await getDatabase(pool).select({ id: companies.id }).from(companies);
+  return rows.map((row) => row.id);
+}
+
 export async function isDatabaseReachable(pool: Pool): Promise<boolean> {
   return getDatabase(pool)
     .execute(sql`select 1`)

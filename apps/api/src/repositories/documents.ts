@@ -1,7 +1,7 @@
 import type { Vehicle } from "@traslia/shared/contract/vehicles";
 import { assertValidDocument, getDocumentStatus, type DocumentExpiries } from "@traslia/shared/domain/fleet/documents";
 import { hasPermission } from "@traslia/shared/domain/permissions";
-import { getWallClockDate } from "@traslia/shared/domain/time/wall-clock";
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { and, desc, eq, exists, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import { documents } from "../db/schema/documents";
@@ -64,7 +64,7 @@ export const documentRepository = createRecordRepository({
   deriveFields: ({ isSuperseded, expiry }, { now, company }) => ({
     status: isSuperseded
       ? ("superseded" as const)
-      : getDocumentStatus(expiry, getWallClockDate(Date.parse(now), company.timeZone), company.reminderDays),
+      : getDocumentStatus(expiry, getLocalDate(Date.parse(now), company.timeZone), company.reminderDays),
   }),
 });
 

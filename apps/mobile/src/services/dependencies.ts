@@ -1,5 +1,6 @@
 import type { Clock } from "@traslia/shared/domain/time/clock";
 import type { AxiosAdapter } from "axios";
+import type { PushGateway } from "./push/push-gateway";
 import type { FleetHubConnection } from "./realtime/signalr-connection";
 
 export type AppDependencies = {
@@ -10,6 +11,8 @@ export type AppDependencies = {
   httpAdapter?: AxiosAdapter;
   /** Defaults to the SignalR client, which loads after sign-in. */
   createHubConnection?: (url: string, accessToken: string) => FleetHubConnection;
+  /** Defaults to local notifications, which load after sign-in. */
+  pushGateway?: PushGateway;
 };
 
 let currentDependencies: AppDependencies | undefined;

@@ -43,7 +43,7 @@ function createFormatter(language: string, timeZone: string): Formatter {
   const getDateFormat = memoize(
     (style: DateStyle) => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: "UTC" }),
   );
-  const formatTime = memoize((instant: string) => getLocalTime(instant, timeZone));
+  const formatTime = (instant: string): string => getLocalTime(instant, timeZone);
 
   function formatDate(dateOrInstant: string, style: DateStyle = "numeric"): string {
     const date = dateOrInstant.includes("T") ? getLocalDate(dateOrInstant, timeZone) : dateOrInstant;

@@ -27,7 +27,7 @@ type Options<Details> = {
   /** Each defaults to the service's own. */
   targetId?: PgColumn;
   driverId?: PgColumn;
-  variant?: PgColumn;
+  variant?: PgColumn | SQL;
   /** Selected besides the `ServiceSummary`. */
   details?: Details;
 };

@@ -23,7 +23,7 @@ export const serviceUndeliveredAlerts = defineAlertSource(
     source: pendingDeliveries,
     serviceId,
     driverId,
-    variant: serviceVersion,
+    variant: sql`${driverId} || ':' || ${serviceVersion}`,
     details: { change },
     where: and(
       isStillRelevant,

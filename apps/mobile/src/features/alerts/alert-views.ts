@@ -44,7 +44,7 @@ function buildServiceView(
   return {
     description: joinParts(describeService(service), !isDriver && service.driverName),
     phone: isDriver ? null : service.driverPhone,
-    openTarget: () => (isDriver ? openScreen("Today") : openScreen("Service", { id: service.serviceId })),
+    openTarget: () => openScreen(isDriver ? "DriverService" : "Service", { id: service.serviceId }),
   };
 }
 

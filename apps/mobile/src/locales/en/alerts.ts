@@ -6,7 +6,7 @@ export const alerts = {
   emptyMessage: "Anything that needs your attention will appear here.",
   dismiss: "Mark as seen",
   hideBanner: "Hide alert",
-  tapToOpen: "Tap to open it",
+  newAlert: "New alert",
   titles: {
     late: "Late start",
     undelivered: {

@@ -6,7 +6,7 @@ export const alerts = {
   emptyMessage: "Aquí verás lo que necesite tu atención.",
   dismiss: "Marcar como visto",
   hideBanner: "Ocultar aviso",
-  tapToOpen: "Toca para abrirlo",
+  newAlert: "Nuevo aviso",
   titles: {
     late: "Servicio sin iniciar a su hora",
     undelivered: {

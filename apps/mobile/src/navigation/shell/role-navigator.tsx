@@ -3,6 +3,7 @@ import { hasPermission } from "@traslia/shared/domain/permissions";
 import { useMemo, type ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { accountScreens } from "@/features/account";
+import { AlertHost } from "@/features/alerts";
 import { linkScreens } from "@/features/auth";
 import { useSessionUser } from "@/store/session-store";
 import { DESKTOP_MIN_WIDTH } from "@/theme/screen-frame";
@@ -64,6 +65,7 @@ export function RoleNavigator({ screens: roleScreens, children }: Props): ReactN
             ))}
         </Stack.Navigator>
         <LiveUpdates />
+        <AlertHost />
         {children}
       </NavigationRoot>
     </ShellContext>

@@ -38,6 +38,7 @@ export function startLiveInvalidation(): () => void {
 
   const stopFunctions = [
     subscribeToHubEvent("entityChanged", ({ entity }) => addChanges([entity])),
+    subscribeToHubEvent("reminderDue", () => addChanges(["reminders"])),
     subscribeToHubEvent("resyncRequired", () => addChanges(ENTITY_NAMES)),
     () => clearTimeout(flushTimer),
   ];

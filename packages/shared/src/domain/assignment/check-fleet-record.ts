@@ -4,7 +4,7 @@ import type { Service } from "../../contract/services";
 import type { Vehicle } from "../../contract/vehicles";
 import { findUnavailabilityCause } from "../fleet/availability";
 import { findExpiredDocument, type AuthorizationKind } from "../fleet/documents";
-import { getWallClockDate } from "../time/wall-clock";
+import { getLocalDate } from "../time/local-time";
 import type { Interval } from "./travel";
 
 const SERVICE_KINDS_BY_AUTHORIZATION: Record<AuthorizationKind, readonly Service["kind"][]> = {
@@ -24,7 +24,7 @@ export function checkFleetRecord(
   interval: Interval,
   { timeZone, today }: { timeZone: string; today: string },
 ): AssignmentIssue[] {
-  const document = findExpiredDocument(resource.documentExpiries, getWallClockDate(interval.startMs, timeZone), today);
+  const document = findExpiredDocument(resource.documentExpiries, getLocalDate(interval.startMs, timeZone), today);
   const cause = findUnavailabilityCause(resource, interval, timeZone);
 
   const issues: AssignmentIssue[] = [];

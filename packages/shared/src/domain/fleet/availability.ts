@@ -2,7 +2,7 @@ import type { Driver } from "../../contract/drivers";
 import type { Vehicle } from "../../contract/vehicles";
 import type { Interval } from "../assignment/travel";
 import { createValidationError } from "../errors";
-import { getWallClockDate } from "../time/wall-clock";
+import { getLocalDate } from "../time/local-time";
 import { isWithinShifts } from "./shifts";
 
 export const UNAVAILABILITY_CAUSES = ["absence", "off_shift", "maintenance"] as const;
@@ -25,7 +25,7 @@ export function findUnavailabilityCause(
   }
   const isAbsent = resource.absences.some(
     ({ startDate, endDate }) =>
-      endDate >= getWallClockDate(startMs, timeZone) && startDate <= getWallClockDate(endMs - 1, timeZone),
+      endDate >= getLocalDate(startMs, timeZone) && startDate <= getLocalDate(endMs - 1, timeZone),
   );
   if (isAbsent) return "absence";
   return isWithinShifts(resource.shifts, interval, timeZone) ? undefined : "off_shift";

@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { toWallClockMs } from "./wall-clock";
 
 export const DEFAULT_TIME_ZONE = "Europe/Madrid";
 
@@ -6,15 +7,20 @@ export function toZonedDateTime(instant: string | Date, timeZone: string): DateT
   return DateTime.fromJSDate(new Date(instant), { zone: timeZone });
 }
 
+type Instant = string | number | Date;
+
+function toWallClockText(instant: Instant, timeZone: string): string {
+  return new Date(toWallClockMs(new Date(instant).getTime(), timeZone)).toISOString();
+}
+
 /** Calendar date (`YYYY-MM-DD`) of `instant` in `timeZone`. */
-export function getLocalDate(instant: string | Date, timeZone: string): string {
-  return toZonedDateTime(instant, timeZone).toISODate()!;
+export function getLocalDate(instant: Instant, timeZone: string): string {
+  return toWallClockText(instant, timeZone).slice(0, 10);
 }
 
 /** Wall-clock time (`HH:mm`) of `instant` in `timeZone`. */
-export function getLocalTime(instant: string | Date, timeZone: string): string {
-  const { hour, minute } = toZonedDateTime(instant, timeZone);
-  return formatClockTime(hour, minute);
+export function getLocalTime(instant: Instant, timeZone: string): string {
+  return toWallClockText(instant, timeZone).slice(11, 16);
 }
 
 export function formatClockTime(hour: number, minute: number): string {

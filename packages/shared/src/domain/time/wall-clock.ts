@@ -20,7 +20,3 @@ function getOffsetMinutes(instantMs: number, timeZone: string): number {
 export function toWallClockMs(instantMs: number, timeZone: string): number {
   return instantMs + getOffsetMinutes(instantMs, timeZone) * MINUTE_MS;
 }
-
-export function getWallClockDate(instantMs: number, timeZone: string): string {
-  return new Date(toWallClockMs(instantMs, timeZone)).toISOString().slice(0, 10);
-}

@@ -1,6 +1,6 @@
 import type { Alert } from "@traslia/shared/contract/alerts";
 import { capitalizeText } from "@traslia/shared/domain/formatter";
-import { getWallClockDate } from "@traslia/shared/domain/time/wall-clock";
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { useTranslation } from "react-i18next";
 import { useToday } from "@/hooks/use-now";
 import { useServiceLabels } from "@/hooks/use-service-labels";
@@ -20,7 +20,7 @@ export function useAlertViewBuilder(): (alert: Alert) => AlertView {
     isDriver: useSessionUser().role === "driver",
     openScreen: useOpenScreen(),
     describeService(service) {
-      const date = getWallClockDate(Date.parse(service.start), formatter.timeZone);
+      const date = getLocalDate(Date.parse(service.start), formatter.timeZone);
       return `${date === today ? t("common.today") : capitalizeText(formatter.formatDate(date, "short"))} ${describeTrip(service)}`;
     },
   };

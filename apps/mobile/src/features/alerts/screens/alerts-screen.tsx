@@ -2,11 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { Card, CardList, EmptyState, Screen } from "@/components/ui";
+import { useSessionUser } from "@/store/session-store";
 import { AlertRow } from "../components/alert-row";
+import { NotificationPrompt } from "../components/notification-prompt";
 import { useAlerts } from "../hooks/use-alerts";
 
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
+  const receivesReminders = useSessionUser().role !== "partner";
   const query = useAlerts();
   const count = query.data?.length;
   return (
@@ -16,6 +19,7 @@ export function AlertsScreen(): ReactNode {
       title={t("alerts.title")}
       subtitle={count ? t("alerts.pendingCount", { count }) : undefined}
     >
+      {receivesReminders && <NotificationPrompt explainsRefusal />}
       <QueryBoundary query={query}>
         {(alerts) =>
           alerts.length === 0 ? (

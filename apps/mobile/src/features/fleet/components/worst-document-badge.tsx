@@ -22,12 +22,12 @@ export function WorstDocumentBadge({ expiries }: Props): ReactNode {
   if (!company) return null;
 
   return (
-    <Row style={styles.content}>
+    <Row style={isWide && styles.cell}>
       <DocumentStatusBadge
         status={document ? getDocumentStatus(document.expiry, today, company.reminderDays) : "none"}
       />
       {isWide && document && (
-        <Text variant="detail" numberOfLines={1} style={styles.content}>
+        <Text variant="detail" numberOfLines={2} style={styles.document}>
           {joinParts(t(`documents.types.${document.type}`), formatDate(document.expiry))}
         </Text>
       )}
@@ -36,5 +36,6 @@ export function WorstDocumentBadge({ expiries }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexShrink: 1, maxWidth: "100%" },
+  cell: { width: "100%" },
+  document: { flex: 1 },
 });

@@ -1,0 +1,63 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Reminder } from "@traslia/shared/contract/reminders";
+import { useSessionStore } from "@/store/session-store";
+import { getDependencies } from "../dependencies";
+import { buildNotifications, getNotifyAtMs } from "./build-notifications";
+import { systemNotifications } from "./system-notifications";
+
+/** iOS keeps only an app's 64 earliest pending notifications. */
+const MAX_PENDING_COUNT = 60;
+
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+function runSerially(operation: () => Promise<void>): Promise<void> {
+  const result = lastOperation.then(operation);
+  lastOperation = result.catch(() => undefined);
+  return result;
+}
+
+function getReminderKey({ id, dueAt }: Reminder): string {
+  return `${id} ${dueAt}`;
+}
+
+async function reconcileNotifications(userId: string, allReminders: readonly Reminder[]): Promise<void> {
+  const { user } = useSessionStore.getState();
+  if (user?.id !== userId) return;
+  const storageKey = `traslia:scheduled-reminders:${userId}`;
+  const storedKeys = await AsyncStorage.getItem(storageKey);
+  const knownKeys = new Set<string>(JSON.parse(storedKeys ?? "[]"));
+  const pendingIds = await systemNotifications.listPendingIds();
+  const nowMs = getDependencies().clock.now().getTime();
+
+  const reminders = allReminders.filter(({ service }) => !service || Date.parse(service.start) > nowMs);
+  const notifications = buildNotifications(reminders, user);
+  const upcoming = notifications.filter(({ notifyAtMs }) => notifyAtMs > nowMs).slice(0, MAX_PENDING_COUNT);
+  // On a device's first sync, what is already due shows in the alerts without ringing.
+  const missedReminders = reminders.filter(
+    (reminder) =>
+      storedKeys !== null && !knownKeys.has(getReminderKey(reminder)) && getNotifyAtMs(reminder, user) <= nowMs,
+  );
+
+  // A pending notification whose time has passed stays, because the system may be delivering it late.
+  const validIds = new Set(
+    [...notifications.filter(({ notifyAtMs }) => notifyAtMs <= nowMs), ...upcoming].map(({ id }) => id),
+  );
+  for (const id of pendingIds) if (!validIds.has(id)) await systemNotifications.cancelNotification(id);
+  for (const notification of [...buildNotifications(missedReminders, user, nowMs), ...upcoming]) {
+    if (!pendingIds.includes(notification.id))
+      await systemNotifications.scheduleNotification(notification, notification.notifyAtMs - nowMs);
+  }
+
+  const horizonMs = upcoming.at(-1)?.notifyAtMs ?? nowMs;
+  const scheduledKeys = reminders.filter((reminder) => getNotifyAtMs(reminder, user) <= horizonMs).map(getReminderKey);
+  await AsyncStorage.setItem(storageKey, JSON.stringify(scheduledKeys));
+}
+
+/** Makes the pending notifications match `reminders`. One that fell due before this device knew of it rings at once. */
+export function syncNotifications(userId: string, reminders: readonly Reminder[]): Promise<void> {
+  return runSerially(() => reconcileNotifications(userId, reminders));
+}
+
+export function clearNotifications(): Promise<void> {
+  return runSerially(systemNotifications.clearNotifications);
+}
