@@ -1,5 +1,5 @@
-import englishNames from "i18n-iso-countries/langs/en.json";
-import spanishNames from "i18n-iso-countries/langs/es.json";
+import englishNames from "i18n-iso-countries/langs/en.json" with { type: "json" };
+import spanishNames from "i18n-iso-countries/langs/es.json" with { type: "json" };
 import type { Language } from "./languages";
 
 const NAMES_BY_LANGUAGE: Record<Language, Record<string, string | string[]>> = {
