@@ -27,6 +27,12 @@ export const alerts = {
   notifications: {
     channelName: "Reminders",
     serviceTitle: "Service at {{time}}",
+    changes: {
+      assignment: "You have a new service",
+      update: "One of your services has changed",
+      removal: "You no longer have this service",
+    },
+    changesTitle: "{{total}} updates to your services",
     documentsTitle: "{{total}} documents to renew",
     allow: "Turn on",
     undetermined: "Turn on notifications so that reminders ring on this device.",

@@ -27,6 +27,12 @@ export const alerts = {
   notifications: {
     channelName: "Recordatorios",
     serviceTitle: "Servicio a las {{time}}",
+    changes: {
+      assignment: "Tienes un servicio nuevo",
+      update: "Ha cambiado uno de tus servicios",
+      removal: "Ya no tienes este servicio",
+    },
+    changesTitle: "{{total}} novedades en tus servicios",
     documentsTitle: "{{total}} documentos por renovar",
     allow: "Activar",
     undetermined: "Activa las notificaciones para que los recordatorios suenen en este dispositivo.",

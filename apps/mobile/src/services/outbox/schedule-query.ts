@@ -2,6 +2,7 @@ import type { UseQueryOptions } from "@tanstack/react-query";
 import { driverDayEndpoints } from "@traslia/shared/contract/driver-day";
 import { callApi } from "../api/call-api";
 import { getDependencies } from "../dependencies";
+import { acknowledgeSchedule } from "../push/acknowledge-schedule";
 import { getSessionUserId } from "../session/session-state";
 import { mergeServices, type LocalSchedule } from "./local-schedule";
 import { loadEntries } from "./outbox-storage";
@@ -15,14 +16,17 @@ async function fetchSchedule(signal: AbortSignal): Promise<LocalSchedule> {
     await restoreSchedule(userId);
   }
   const response = await callApi(driverDayEndpoints.getSchedule, {});
-  const { services = [], revision = 0 } = getCachedSchedule() ?? {};
+  const { services, revision = 0 } = getCachedSchedule() ?? {};
   const schedule = {
-    services: mergeServices(services, response, useOutboxStore.getState().entries),
+    services: mergeServices(services ?? [], response, useOutboxStore.getState().entries),
     reviews: response.reviews,
     revision: revision + 1,
     fetchedAtMs: getDependencies().clock.now().getTime(),
   };
-  if (!signal.aborted) await storeSchedule(userId, schedule);
+  if (signal.aborted) return schedule;
+  await storeSchedule(userId, schedule);
+  // The next fetch repeats a failed report.
+  acknowledgeSchedule(services, response.services).catch(() => undefined);
   return schedule;
 }
 

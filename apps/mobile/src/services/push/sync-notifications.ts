@@ -2,19 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Reminder } from "@traslia/shared/contract/reminders";
 import { useSessionStore } from "@/store/session-store";
 import { getDependencies } from "../dependencies";
+import { runExclusively } from "../run-exclusively";
 import { buildNotifications, getNotifyAtMs } from "./build-notifications";
 import { systemNotifications } from "./system-notifications";
 
 /** iOS keeps only an app's 64 earliest pending notifications. */
 const MAX_PENDING_COUNT = 60;
-
-let lastOperation: Promise<unknown> = Promise.resolve();
-
-function runSerially(operation: () => Promise<void>): Promise<void> {
-  const result = lastOperation.then(operation);
-  lastOperation = result.catch(() => undefined);
-  return result;
-}
 
 function getReminderKey({ id, dueAt }: Reminder): string {
   return `${id} ${dueAt}`;
@@ -55,9 +48,9 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
 
 /** Makes the pending notifications match `reminders`. One that fell due before this device knew of it rings at once. */
 export function syncNotifications(userId: string, reminders: readonly Reminder[]): Promise<void> {
-  return runSerially(() => reconcileNotifications(userId, reminders));
+  return runExclusively("notifications", () => reconcileNotifications(userId, reminders));
 }
 
 export function clearNotifications(): Promise<void> {
-  return runSerially(systemNotifications.clearNotifications);
+  return runExclusively("notifications", systemNotifications.clearNotifications);
 }

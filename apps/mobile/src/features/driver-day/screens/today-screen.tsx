@@ -2,6 +2,7 @@ import { addDays, getLocalDate, getLocalTime } from "@traslia/shared/domain/time
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, joinParts, Screen, Text } from "@/components/ui";
+import { NotificationPrompt } from "@/features/alerts";
 import { useAction } from "@/hooks/use-action";
 import { useNowMs, useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
@@ -76,6 +77,7 @@ export function TodayScreen(): ReactNode {
       }
     >
       <ScheduleBoundary>{renderServices}</ScheduleBoundary>
+      <NotificationPrompt />
     </Screen>
   );
 }
