@@ -20,3 +20,5 @@ jest.mock("expo-secure-store", () => {
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("react-native").FlatList }));
 jest.mock("expo-linking", () => ({ createURL: (path) => `traslia:/${path}`, openURL: jest.fn() }));
 jest.mock("expo-notifications", () => require("@traslia/dev/testing/fake-expo-notifications").fakeExpoNotifications);
+jest.mock("expo-location", () => require("@traslia/dev/testing/fake-expo-location").fakeExpoLocation);
+jest.mock("react-native-webview", () => ({ WebView: jest.fn(() => null) }));

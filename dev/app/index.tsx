@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { App } from "@/app";
 import { createAppDependencies } from "@/create-app-dependencies";
+import { defineLocationTask } from "@/services/location/location-task";
 import { FakePushGateway } from "./fake-push-gateway";
 
 // The API runs on the machine that serves this bundle.
@@ -11,4 +12,5 @@ const dependencies = {
   pushGateway: new FakePushGateway(),
 };
 
+defineLocationTask(dependencies);
 registerRootComponent(() => <App dependencies={dependencies} />);

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { alertScreens } from "@/features/alerts";
 import { ownDocumentScreens } from "@/features/documents";
-import { driverDayScreens, OutboxSender } from "@/features/driver-day";
+import { driverDayScreens, LocationTracker, OutboxSender } from "@/features/driver-day";
 import { settlementScreens } from "@/features/settlements";
 import { RoleNavigator } from "./shell/role-navigator";
 
@@ -11,6 +11,7 @@ export default function DriverNavigator(): ReactNode {
   return (
     <RoleNavigator screens={DRIVER_SCREENS}>
       <OutboxSender />
+      <LocationTracker />
     </RoleNavigator>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui";
+import { SharingNotice } from "@/features/location-sharing";
 import type { OwnService } from "@/services/outbox/apply-entries";
 import { DriverServiceCard } from "../components/driver-service-card";
 import { OwnRecordsCard } from "../components/own-records-card";
@@ -15,6 +16,7 @@ function DriverServiceDetail({ service }: Props): ReactNode {
   const scheduleQuery = useOwnServices();
   return (
     <Screen title={t("services.service")} subtitle={service.contractNumber}>
+      <SharingNotice />
       <OutboxBanner query={scheduleQuery} />
       <DriverServiceCard service={service} />
       <OwnRecordsCard service={service} />

@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, joinParts, Screen, Text } from "@/components/ui";
 import { NotificationPrompt } from "@/features/alerts";
+import { SharingNotice } from "@/features/location-sharing";
 import { useAction } from "@/hooks/use-action";
 import { useNowMs, useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
@@ -76,6 +77,7 @@ export function TodayScreen(): ReactNode {
         />
       }
     >
+      <SharingNotice />
       <ScheduleBoundary>{renderServices}</ScheduleBoundary>
       <NotificationPrompt />
     </Screen>

@@ -1,0 +1,2 @@
+export { SharingNotice } from "./sharing-notice";
+export { useLocationSharing } from "./use-location-sharing";

@@ -1,0 +1,2 @@
+/** Browsers provide no location in the background. */
+export function defineLocationTask(): void {}
