@@ -1,6 +1,9 @@
+import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
 export default defineConfig({
+  // The outbox's fault test loads the app's modules.
+  resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
   test: {
     include: ["{packages,apps/api,dev,scripts}/**/*.test.ts"],
     // Test files share no state, so a worker loads the modules once.

@@ -6,7 +6,11 @@ jest.mock("@react-native-community/netinfo", () => require("@react-native-commun
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+  CryptoDigestAlgorithm: { SHA256: "sha256" },
+  digestStringAsync: async (algorithm, text) => require("node:crypto").createHash(algorithm).update(text).digest("hex"),
+}));
 jest.mock("expo-secure-store", () => {
   const values = new Map();
   return {

@@ -1,7 +1,12 @@
+import { createHash } from "node:crypto";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@traslia/dev/app/render-app";
 import { createFakeApi } from "@traslia/dev/fake-api/create-fake-api";
 import { FAKE_COMPANY, FAKE_SESSIONS } from "@traslia/dev/fake-api/fake-sessions";
+import { buildSampleValue, toJsonSchema } from "@traslia/dev/testing/sample-value";
+import { routeSheetSchema } from "@traslia/shared/contract/route-sheets";
+import { serializeRouteSheet } from "@traslia/shared/domain/route-sheets/route-sheet";
+import { AxiosError } from "axios";
 import * as SecureStore from "expo-secure-store";
 
 const SERVICE = {
@@ -34,6 +39,29 @@ it("signs a driver in, stores the refresh token in the keychain and confirms the
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("traslia.refreshToken", FAKE_SESSIONS.driver.refreshToken, {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
   });
+});
+
+it("opens a stored route sheet after a restart without a network", async () => {
+  const { store, httpAdapter } = createFakeApi();
+  const content = { ...buildSampleValue(toJsonSchema(routeSheetSchema)), ...SERVICE, timeZone: "Europe/Madrid" };
+  const routeSheetHash = createHash("sha256").update(serializeRouteSheet(content)).digest("hex");
+  const { driverId } = FAKE_SESSIONS.driver.user;
+  store.saveRecord("services", {
+    ...SERVICE,
+    state: "assigned",
+    driverId,
+    routeSheetHash,
+    routeSheet: { ...content, routeSheetHash },
+  });
+  await renderApp({ httpAdapter }, "driver");
+  await screen.findByText("Confirm");
+  screen.unmount();
+
+  await renderApp({ httpAdapter: () => Promise.reject(new AxiosError("Network Error")) }, "driver");
+  fireEvent.press(await screen.findByText("Route sheet"));
+  await screen.findByText("Stored on this phone");
+  expect(screen.getByLabelText("QR code of the route sheet")).toBeVisible();
+  expect(screen.getByText("07/08/2027 12:00")).toBeVisible();
 });
 
 it("assigns a driver and their default vehicle with one tap", async () => {

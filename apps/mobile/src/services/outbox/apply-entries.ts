@@ -25,7 +25,7 @@ export function addRecords(records: Records, entries: readonly OutboxEntry[], is
   return { expenses: [...expensesById.values()], incidents: [...incidentsById.values()] };
 }
 
-function applyEntry(service: LocalService, { action, rejection }: OutboxEntry): LocalService {
+export function applyEntry(service: LocalService, { action, rejection }: OutboxEntry): LocalService {
   try {
     return rejection ? service : { ...service, ...resolveDriverAction(service, action) };
   } catch (error) {

@@ -23,7 +23,9 @@ export function getCachedSchedule(): LocalSchedule | undefined {
 }
 
 function setCachedSchedule(schedule: LocalSchedule): void {
-  queryClient.setQueryData(SCHEDULE_QUERY_KEY, schedule, { updatedAt: schedule.fetchedAtMs });
+  // Only a fetch makes the query fresh.
+  const updatedAt = queryClient.getQueryState(SCHEDULE_QUERY_KEY)?.dataUpdatedAt ?? 0;
+  queryClient.setQueryData(SCHEDULE_QUERY_KEY, schedule, { updatedAt });
 }
 
 export function updateCachedSchedule(update: (schedule: LocalSchedule) => Partial<LocalSchedule>): void {

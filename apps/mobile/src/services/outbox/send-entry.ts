@@ -4,10 +4,10 @@ import { ApiError } from "../api/api-error";
 import { callApi } from "../api/call-api";
 import { queryClient } from "../api/query-client";
 import { assertSessionUser } from "../session/access-token";
-import { addRecords } from "./apply-entries";
+import { addRecords, applyEntry } from "./apply-entries";
 import { findPhoto, getPhotoReference } from "./outbox-photos";
 import type { OutboxEntry } from "./outbox-store";
-import { getCachedSchedule, SCHEDULE_QUERY_KEY, updateCachedSchedule, updateCachedService } from "./schedule-cache";
+import { SCHEDULE_QUERY_KEY, updateCachedSchedule, updateCachedService } from "./schedule-cache";
 
 /** Saves a second upload when only the action has to be sent again. */
 const uploadedPhotoIds = new Set<string>();
@@ -24,7 +24,7 @@ async function uploadPhoto({ userId, action }: OutboxEntry): Promise<void> {
 
 /** A response that is already on its way may predate the action. */
 function cancelScheduleFetch(): void {
-  if (getCachedSchedule()) void queryClient.cancelQueries({ queryKey: SCHEDULE_QUERY_KEY });
+  void queryClient.cancelQueries({ queryKey: SCHEDULE_QUERY_KEY });
 }
 
 function addPendingReview(serviceId: string): void {
@@ -44,7 +44,9 @@ export async function sendEntry(entry: OutboxEntry): Promise<void> {
     assertSessionUser(userId);
     cancelScheduleFetch();
     updateCachedService(serviceId, (service) =>
-      "state" in response ? response : { ...service, ...addRecords(service, [entry], false), isWithdrawn: true },
+      "state" in response
+        ? response
+        : { ...applyEntry(service, entry), ...addRecords(service, [entry], false), isWithdrawn: true },
     );
   } catch (error) {
     const reviewState = error instanceof ApiError && error.details.params?.reviewState;

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "@/components/form";
 import type { OwnService } from "@/services/outbox/apply-entries";
+import { useScreenFrame } from "@/theme/screen-frame";
 import { ActionFields } from "./action-fields";
 import { ActionWarnings } from "./action-warnings";
 import { useActionForm } from "./use-action-form";
@@ -18,7 +19,12 @@ type Props = {
 
 export function ActionDialog({ service, type, onDismiss, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { form, warnings, submitLabel } = useActionForm(service, type, onDismiss);
+  const { goBack } = useScreenFrame();
+  const { form, warnings, submitLabel } = useActionForm(service, type, () => {
+    onDismiss();
+    // A declined service is no longer the driver's, so its screen closes too.
+    if (type === "decline") goBack?.();
+  });
   return (
     <FormDialog
       form={form}
