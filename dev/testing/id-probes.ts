@@ -16,6 +16,7 @@ const TABLE_BY_NAME: Record<string, string> = { partyId: "drivers", ownerId: "ve
 
 /** Selects the row whose id a request uses, where the row's state matters. */
 const ROW_FILTER_BY_TABLE: Record<string, (row: Fields) => boolean> = {
+  quotes: (row) => row.state === "draft",
   services: (row) => row.state === "draft",
   users: (row) => row.role === "dispatcher",
 };

@@ -25,7 +25,7 @@ export function ServiceAmountRow({ description, rate, baseAmount, ...item }: Pro
         title={joinParts(formatDate(item.start, "dayMonth"), describeRoute(item))}
         subtitle={joinParts(
           description,
-          rate === null ? null : `${formatNumber(rate)} % × ${formatAmount(baseAmount)}`,
+          rate === null ? null : `${formatNumber(rate)}\u00a0%\u00a0×\u00a0${formatAmount(baseAmount)}`,
         )}
         accessory={
           <>
