@@ -51,12 +51,13 @@ export class FakeAeatRegistry {
   readonly unknownTaxIds = new Set<string>();
   private readonly statesByInvoice = new Map<string, string>();
 
-  private findRejection(record: FakeAeatRecord, isHeld: boolean): RecordError | undefined {
+  private findRejection(record: FakeAeatRecord, heldState: string | undefined): RecordError | undefined {
+    const isHeld = heldState !== undefined;
     const { TipoFactura: type, Subsanacion, RechazoPrevio, SinRegistroPrevio, Destinatarios } = record;
     const isExpectedToBeHeld = type ? Subsanacion === "S" && RechazoPrevio !== "X" : SinRegistroPrevio !== "S";
     if (isHeld && !isExpectedToBeHeld) return { code: 3000, description: "Registro de facturación duplicado." };
     if (!isHeld && isExpectedToBeHeld) return { code: 3002, description: "No existe el registro de facturación." };
-    if (!type) return;
+    if (!type) return heldState === "Anulada" ? { code: 3001, description: "El registro ya está anulado." } : undefined;
 
     const isSimplified = type === "F2" || type === "R5";
     if (!isSimplified && !Destinatarios) return { code: 1189, description: "Falta el bloque Destinatarios." };
@@ -72,7 +73,7 @@ export class FakeAeatRegistry {
     // Unlike the real key, this one includes the installation, because test companies share one tax id.
     const key = [record.SistemaInformatico.NumeroInstalacion, ...Object.values(record.IDFactura)].join();
     const heldState = this.statesByInvoice.get(key);
-    const rejection = this.findRejection(record, heldState !== undefined);
+    const rejection = this.findRejection(record, heldState);
     if (rejection)
       return { state: "Incorrecto", error: rejection, duplicateState: rejection.code === 3000 ? heldState : undefined };
 

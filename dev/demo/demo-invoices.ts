@@ -46,7 +46,7 @@ function createAdminSession(currentDependencies: Dependencies, companyId: string
   };
 }
 
-/** Invoices the past week, collects the first two invoices, grants one discount and gives a passenger a receipt. */
+/** Invoices the past week, collects most invoices, grants one discount and gives a passenger a receipt. */
 async function invoiceWeek(session: UserSession): Promise<void> {
   const date = getLocalDate(session.dependencies.clock.now(), DEFAULT_TIME_ZONE);
   const period = { from: addDays(date, -7), to: addDays(date, -1) };
@@ -57,7 +57,7 @@ async function invoiceWeek(session: UserSession): Promise<void> {
 
   await runInChainTransaction(session, async (context) => {
     await updateRunningOperation(context, operation.id, { state: "succeeded", progress: 1, result });
-    for (const id of result.invoiceIds.slice(0, 2)) {
+    for (const id of result.invoiceIds.filter((_, index) => index % 3 !== 2)) {
       await addPayment(context, id, { date, amount: (await getInvoice(context, id)).total, method: "transfer" });
     }
     for (const id of result.invoiceIds.slice(2, 3)) {

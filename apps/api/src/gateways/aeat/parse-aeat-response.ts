@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { AeatFailure, AeatResponse, RecordAnswer } from "./aeat-gateway";
 
 const SUSPENSION_PATTERN = /\b4141\b/;
+const ALREADY_ANNULLED_CODE = "3001";
 
 /** `EstadoRegistro` is masculine and `EstadoRegistroDuplicado` feminine. */
 const STATUS_BY_STATE = {
@@ -50,6 +51,14 @@ function toAnswer(state: z.output<typeof stateField>, error: z.output<typeof err
   };
 }
 
+function findDuplicate({
+  RegistroDuplicado: duplicate,
+  CodigoErrorRegistro,
+}: z.output<typeof lineSchema>): RecordAnswer | null {
+  if (duplicate) return toAnswer(duplicate.EstadoRegistroDuplicado, duplicate);
+  return CodigoErrorRegistro === ALREADY_ANNULLED_CODE ? toAnswer("Anulada", {}) : null;
+}
+
 /** A fault can arrive with any HTTP status, so only the body decides. */
 export function parseAeatResponse(xml: string, statusCode: number | undefined): AeatResponse | AeatFailure {
   const body = documentSchema.safeParse(parser.parse(xml)).data?.Envelope.Body;
@@ -65,10 +74,10 @@ export function parseAeatResponse(xml: string, statusCode: number | undefined): 
   return {
     receiptCode: CSV ?? null,
     waitSeconds: TiempoEsperaEnvio ? Number(TiempoEsperaEnvio) : null,
-    lines: RespuestaLinea.map(({ RegistroDuplicado: duplicate, ...line }) => ({
+    lines: RespuestaLinea.map((line) => ({
       ...toAnswer(line.EstadoRegistro, line),
       recordId: line.RefExterna,
-      duplicate: duplicate ? toAnswer(duplicate.EstadoRegistroDuplicado, duplicate) : null,
+      duplicate: findDuplicate(line),
     })),
   };
 }

@@ -1,12 +1,12 @@
 import { certificateEndpoints } from "@traslia/shared/contract/certificate";
 import { findCertificate } from "../../repositories/certificates";
 import { removeCertificate, uploadCertificate } from "../../use-cases/certificates/install-certificate";
-import { bindEndpoint, type Route } from "../bind-endpoint";
+import { bindEndpoint, bindMultiTransactionEndpoint, type Route } from "../bind-endpoint";
 
 export const certificateRoutes: Route[] = [
   bindEndpoint(certificateEndpoints.get, findCertificate),
-  bindEndpoint(certificateEndpoints.upload, (context, { body }) =>
-    uploadCertificate(context, body.file.bytes, body.password),
+  bindMultiTransactionEndpoint(certificateEndpoints.upload, (session, { body }) =>
+    uploadCertificate(session, body.file.bytes, body.password),
   ),
   bindEndpoint(certificateEndpoints.remove, removeCertificate),
 ];

@@ -105,11 +105,17 @@ it("hides the cause of a fault, and runs a failed operation again when its reque
   expect(await admin.call(invoiceRunEndpoints.issue, { body })).toEqual({ invoiceIds: [], total: 0, failures: [] });
 });
 
-it("fails an operation whose job is delivered again after an instance stopped", async () => {
+it("answers 202 after 10 s, and fails an operation whose job is delivered again after an instance stopped", async () => {
   const run = vi
     .spyOn(invoiceRunOperation, "run")
     .mockImplementation(({ signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject)));
-  const params = await startAsyncRun();
+  const getTimeMs = performance.now.bind(performance);
+  const acceleratedTimer = vi.spyOn(performance, "now").mockImplementation(() => getTimeMs() * 50);
+  const { status, data } = await admin.send(invoiceRunEndpoints.issue, { body: period });
+  acceleratedTimer.mockRestore();
+  expect(status).toBe(202);
+
+  const params = { id: data.operationId };
   await vi.waitFor(() => expect(run).toHaveBeenCalled(), { timeout: 30_000 });
   await operationJobs[0].handlePayload(server.dependencies, {
     companyId: company.id,

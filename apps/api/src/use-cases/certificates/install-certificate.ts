@@ -1,7 +1,7 @@
 import { X509Certificate } from "node:crypto";
 import type { Certificate } from "@traslia/shared/contract/certificate";
 import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
-import type { TenantContext } from "../../db/tenant-context";
+import type { TenantContext, TenantSession } from "../../db/tenant-context";
 import { deleteCertificate, saveCertificate } from "../../repositories/certificates";
 import { encryptSecret } from "../../security/encryption";
 import type { CertificateCredentials, default as readPkcs12 } from "../../security/pkcs12";
@@ -35,13 +35,13 @@ export async function installCertificate(
 
 /** Neither the file nor its password is stored. */
 export async function uploadCertificate(
-  context: TenantContext,
+  session: TenantSession,
   bytes: Uint8Array,
   password: string,
 ): Promise<Certificate> {
   const moduleUrl = new URL("../../security/pkcs12.ts", import.meta.url);
   const result = await runInWorker<typeof readPkcs12>(moduleUrl, { bytes, password });
-  if (!("errorCode" in result)) return installCertificate(context, result);
+  if (!("errorCode" in result)) return session.runInTransaction((context) => installCertificate(context, result));
   throw createValidationError(
     result.errorCode === "INVALID_CERTIFICATE"
       ? {

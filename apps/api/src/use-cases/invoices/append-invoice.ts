@@ -5,6 +5,7 @@ import { formatFullNumber, getSeriesKind, SERIES_FIELDS } from "@traslia/shared/
 import { buildTaxQrUrl } from "@traslia/shared/domain/verifactu/tax-qr";
 import { getColumnDefaults } from "../../db/column-defaults";
 import { invoices, type InvoiceRow } from "../../db/schema/invoices";
+import { publishEntityChange } from "../../realtime/publish-events";
 import { findLastInSeries, insertInvoice } from "../../repositories/invoices";
 import { computeInvoiceHash } from "../../security/invoice-hashes";
 import { appendRecord } from "../verifactu/append-record";
@@ -50,4 +51,5 @@ export async function appendInvoice(context: ChainContext, id: string, content: 
 
   const { sequenceNumber, fullNumber, hash } = invoice;
   context.chain.lastInvoice = { id, sequenceNumber, fullNumber, hash };
+  publishEntityChange(context, { agencyId: invoice.agencyId }, "invoices");
 }

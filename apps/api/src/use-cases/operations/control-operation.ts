@@ -44,17 +44,13 @@ export async function startOperation(
   return id;
 }
 
-/** The operation once it has ended, or as it is after `timeoutMs`. Any instance may be running it. */
-export async function waitForOperation(
-  { dependencies, companyId }: TenantSession,
-  id: string,
-  timeoutMs = RESULT_TIMEOUT_MS,
-): Promise<OperationRow> {
+/** The operation once it has ended, or as it is after `RESULT_TIMEOUT_MS`. Any instance may be running it. */
+export async function waitForOperation({ dependencies, companyId }: TenantSession, id: string): Promise<OperationRow> {
   const startMs = performance.now();
   for (;;) {
     const operation = await runInTenantTransaction(dependencies, { companyId }, (context) => getOperation(context, id));
     const elapsedMs = performance.now() - startMs;
-    if (operation.state !== "running" || elapsedMs >= timeoutMs) return operation;
+    if (operation.state !== "running" || elapsedMs >= RESULT_TIMEOUT_MS) return operation;
     await setTimeout(MIN_POLL_INTERVAL_MS + elapsedMs / 50);
   }
 }

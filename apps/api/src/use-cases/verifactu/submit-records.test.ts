@@ -91,6 +91,14 @@ it("adopts the state of a duplicate after a lost response", async () => {
   await submitAfter(60);
   expect(aeat.listExchanges(company.id)[1].responseXml).toContain(">3000<");
   expect(await listRecords(invoice)).toMatchObject([{ status: "accepted", errorCode: null }]);
+
+  aeat.mode = "drop_response";
+  await company.admin.call(invoiceEndpoints.annul, { params: invoice, body: { reason: "Prueba" } });
+  await submitAfter(120);
+  aeat.mode = "accept";
+  await submitAfter(120);
+  expect(aeat.listExchanges(company.id)[3].responseXml).toContain(">3001<");
+  expect((await listRecords(invoice))[1].status).toBe("accepted");
 });
 
 it("reports a duplicate at the first attempt as a numbering conflict", async () => {

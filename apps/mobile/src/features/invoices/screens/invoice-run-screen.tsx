@@ -28,8 +28,10 @@ export function InvoiceRunScreen(): ReactNode {
   const [period, setPeriod] = useState(getMonthPeriod(addDays(useToday(), -INVOICING_DEADLINE_DAY)));
   const [clientId, setClientId] = useState<string>();
   const [result, setResult] = useState<InvoiceRunResult | null>();
-  const query = useApiQuery(invoiceRunEndpoints.preview, { query: { ...period, clientId } });
   const operation = useOperation(invoiceRunEndpoints.issue);
+  // Otherwise each issued invoice would refetch the whole preview.
+  const queryOptions = { enabled: operation.progress === null };
+  const query = useApiQuery(invoiceRunEndpoints.preview, { query: { ...period, clientId } }, queryOptions);
   const count = query.data?.invoices.length ?? 0;
   const issueLabel = t("invoices.run.issue", { count });
   const clientOptions = [

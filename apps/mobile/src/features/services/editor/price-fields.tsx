@@ -3,7 +3,7 @@ import { isFieldEditable } from "@traslia/shared/domain/services/office-edit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/form";
-import { Card } from "@/components/ui";
+import { Card, Notice } from "@/components/ui";
 import { FareFields } from "./fare-fields";
 import type { SectionProps } from "./service-form";
 
@@ -14,7 +14,10 @@ export function PriceFields({ form, service }: SectionProps): ReactNode {
   if (service && !isFieldEditable(service.state, "price")) return null;
   return (
     <Card title={t("services.priceAndPayment")} icon="cash-outline">
-      <FareFields form={form}>
+      {service?.invoiceId && (
+        <Notice tone="neutral" message={t("errors.SERVICE_INVOICED", { contractNumber: service.contractNumber })} />
+      )}
+      <FareFields form={form} isDisabled={Boolean(service?.invoiceId)}>
         <SelectField
           control={form.control}
           name="paymentMethod"
