@@ -57,7 +57,7 @@ export function buildLineTable(
 }
 
 export function buildInvoiceTotals(
-  { taxBreakdown, total, language, taxType }: InvoiceContent,
+  { taxBreakdown, total, language, taxType }: Pick<InvoiceContent, "taxBreakdown" | "total" | "language" | "taxType">,
   { formatAmount, formatNumber }: Formatter,
 ): Content {
   const texts = INVOICE_TEXTS[language];

@@ -2,12 +2,13 @@ import type { Client } from "@traslia/shared/contract/clients";
 import type { Quote } from "@traslia/shared/contract/quotes";
 import { getCountryName, SPAIN_COUNTRY_CODE } from "@traslia/shared/domain/countries";
 import { getFormatter } from "@traslia/shared/domain/formatter";
-import { sumAmounts } from "@traslia/shared/domain/money/amounts";
+import { calculateTotals } from "@traslia/shared/domain/invoices/invoice-totals";
 import { getGrossAmount } from "@traslia/shared/domain/money/vat";
 import type { CompanyRow } from "../db/schema/companies";
 import { COMMON_TEXTS, QUOTE_TEXTS } from "../texts/finance-texts";
+import { buildInvoiceTotals } from "./invoice-tables";
 import type { RenderedPdf } from "./lay-out-pdf";
-import { buildLabelledValue, buildTotalsTable } from "./pdf-blocks";
+import { buildLabelledValue } from "./pdf-blocks";
 import { PDF_TABLE_LAYOUT } from "./pdf-styles";
 import { renderPdf } from "./render-pdf";
 
@@ -15,9 +16,10 @@ export type QuoteDocument = { quote: Quote; client: Client; company: CompanyRow;
 
 export function renderQuotePdf({ quote, client, company, logo }: QuoteDocument): Promise<RenderedPdf> {
   const { language, countryCode } = client;
-  const { formatAmount, formatDate, formatDateTime, formatNumber } = getFormatter(language)(company.timeZone);
-  const total = getGrossAmount(quote.price, quote.vatRate);
-  const base = sumAmounts([quote.price]);
+  const formatter = getFormatter(language)(company.timeZone);
+  const { formatDate, formatDateTime } = formatter;
+  const { price, vatRate } = quote;
+  const totals = calculateTotals([{ vatRate, amountInclVat: getGrossAmount(price, vatRate) }]);
   const country = countryCode !== SPAIN_COUNTRY_CODE && getCountryName(countryCode, language);
   const tripRows = [
     [COMMON_TEXTS.start, formatDateTime(quote.start)],
@@ -49,16 +51,12 @@ export function renderQuotePdf({ quote, client, company, logo }: QuoteDocument):
       { text: COMMON_TEXTS.service[language], style: "heading" },
       {
         table: {
-          widths: [90, "*"],
+          widths: [90, 409],
           body: tripRows.map(([label, value]) => [{ text: label[language], style: "label", marginTop: 1 }, value]),
         },
         layout: PDF_TABLE_LAYOUT,
       },
-      buildTotalsTable([
-        [COMMON_TEXTS.netPrice[language], formatAmount(base)],
-        [`${QUOTE_TEXTS.vat[language]} ${formatNumber(quote.vatRate)} %`, formatAmount(sumAmounts([total, -base]))],
-        [COMMON_TEXTS.total[language], formatAmount(total)],
-      ]),
+      buildInvoiceTotals({ ...totals, language, taxType: company.taxType }, formatter),
       quote.notes ? [{ text: QUOTE_TEXTS.conditions[language], style: "heading" }, quote.notes] : [],
       { text: QUOTE_TEXTS.howToAccept[language], style: "detail", marginTop: 20 },
     ],

@@ -26,7 +26,7 @@ function buildItemSection(title: string, items: SettlementItem[], language: Lang
   );
   const rows = items.map((item) => [
     `${formatDate(item.start)} · ${item.kind === "commission" ? (item.externalReference ?? item.contractNumber) : item.contractNumber}`,
-    `${item.pickup} – ${item.dropoff}`,
+    `${item.pickup} – ${item.dropoff}`.replace(/\s+/g, " "),
     item.rate === null
       ? getItemConcept(item, language)
       : `${formatNumber(item.rate)} % × ${formatAmount(item.baseAmount)}`,

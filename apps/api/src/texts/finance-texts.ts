@@ -25,7 +25,6 @@ export const COMMON_TEXTS = {
 export const QUOTE_TEXTS = {
   title: { es: "Presupuesto", en: "Quote" },
   validUntil: { es: "Válido hasta", en: "Valid until" },
-  vat: { es: "IVA", en: "VAT" },
   conditions: { es: "Condiciones", en: "Conditions" },
   greeting: {
     es: "Le enviamos adjunto el presupuesto que nos ha pedido.",
