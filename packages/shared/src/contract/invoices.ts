@@ -175,7 +175,6 @@ export type LineCorrection = z.output<typeof lineCorrectionSchema>;
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type TaxBreakdownEntry = z.output<typeof taxBreakdownEntrySchema>;
 export type InvoiceClient = z.output<typeof invoiceClientSchema>;
-export type InvoiceReference = z.output<typeof invoiceReferenceSchema>;
 export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 export type InvoiceTotals = Pick<InvoiceContent, "taxBreakdown" | "base" | "vat" | "total">;
 export type InvoiceSummary = z.output<typeof invoiceSummarySchema>;

@@ -33,7 +33,6 @@ const verifactuStatusSchema = z.object({
   failureMessage: z.string().nullable(),
 });
 
-export type VerifactuRecord = z.output<typeof verifactuRecordSchema>;
 export type Producer = z.output<typeof producerSchema>;
 export type VerifactuStatus = z.output<typeof verifactuStatusSchema>;
 

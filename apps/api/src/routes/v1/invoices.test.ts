@@ -99,6 +99,23 @@ it("issues what it previewed, and keeps that content and PDF when client and com
   expect((await admin.call(invoiceEndpoints.verify)).isValid).toBe(true);
 });
 
+it.each([
+  ["2027-08-07T10:00:00Z", "prepaid", "2027-08-07"],
+  ["2027-08-20T10:00:00Z", "prepaid", "2027-08-01"],
+  ["2027-08-20T10:00:00Z", "account", "2027-08-10"],
+])("dates the supply of a service at %s with payment %s on %s", async (start, paymentMethod, expected) => {
+  const company = await createCompany();
+  const { id } = await addTestService(company, {
+    price: 10,
+    start,
+    paymentMethod,
+    contractedAt: "2027-08-01T10:00:00Z",
+  });
+  expect((await company.admin.call(invoiceEndpoints.preview, { body: { serviceIds: [id] } })).operationDate).toBe(
+    expected,
+  );
+});
+
 it("locks an invoiced service, reprices it by partial rectification and frees it by a total one", async () => {
   const company = await createCompany();
   const { admin } = company;

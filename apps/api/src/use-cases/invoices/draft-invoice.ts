@@ -1,9 +1,4 @@
-import {
-  invoiceClientSchema,
-  type InvoiceContent,
-  type InvoiceLine,
-  type NewInvoice,
-} from "@traslia/shared/contract/invoices";
+import { invoiceClientSchema, type InvoiceContent, type NewInvoice } from "@traslia/shared/contract/invoices";
 import { indexById } from "@traslia/shared/domain/collections";
 import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
 import { assertIssuable } from "@traslia/shared/domain/invoices/check-invoice";
@@ -30,20 +25,27 @@ async function findPayerId(context: TenantContext, services: readonly ServiceRow
   return payerId;
 }
 
-/** The tax agency refuses a future operation date, so an invoice in advance takes its issue date. */
+/** The tax agency refuses a future operation date. A trip invoiced in advance takes that of its prepayment, or today. */
+function getAccrualInstant({ start, paymentMethod, contractedAt }: ServiceRow, now: string): string {
+  if (start <= now) return start;
+  return paymentMethod === "prepaid" && contractedAt < now ? contractedAt : now;
+}
+
 function resolveDates(
-  context: TenantContext,
+  { now, company: { timeZone } }: TenantContext,
   request: NewInvoice,
-  lines: InvoiceLine[],
+  services: readonly ServiceRow[],
   termDays: number,
 ): InvoiceDates {
-  const issueDate = getLocalDate(context.now, context.company.timeZone);
-  const serviceDates = lines.flatMap((line) => line.serviceDate ?? []);
-  const lastServiceDate = serviceDates.at(-1) ?? issueDate;
-  const operationDate = request.operationDate ?? (lastServiceDate < issueDate ? lastServiceDate : issueDate);
+  const issueDate = getLocalDate(now, timeZone);
+  const lastAccrualInstant = services
+    .map((service) => getAccrualInstant(service, now))
+    .sort()
+    .at(-1);
+  const operationDate = request.operationDate ?? getLocalDate(lastAccrualInstant ?? now, timeZone);
   const dueDate = request.dueDate ?? addDays(issueDate, termDays);
 
-  if (new Set(serviceDates.map((date) => date.slice(0, 7))).size > 1) {
+  if (new Set(services.map(({ start }) => getLocalDate(start, timeZone).slice(0, 7))).size > 1) {
     throw new DomainError("SERVICES_SPAN_MONTHS", "serviceIds must all start in one calendar month");
   }
   if (operationDate > issueDate) rejectField("operationDate", `Must not be after ${issueDate}`);
@@ -77,7 +79,7 @@ export async function draftInvoice(
   const agencyId = services[0]?.agencyId ?? null;
   const content: InvoiceContent = {
     ...calculateTotals(lines),
-    ...resolveDates(context, request, lines, isSimplified ? 0 : company.paymentTermDays),
+    ...resolveDates(context, request, services, isSimplified ? 0 : company.paymentTermDays),
     ...{ language, clientId, notes, lines },
     type: isSimplified ? "F2" : "F1",
     taxType: company.taxType,

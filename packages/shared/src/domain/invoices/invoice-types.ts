@@ -1,7 +1,6 @@
 export const INVOICING_REGIMES = ["verifactu", "exempt"] as const;
 
 export const TAX_TYPES = ["iva", "igic"] as const;
-export type TaxType = (typeof TAX_TYPES)[number];
 
 /** The tax agency's `TipoFactura` codes. */
 export const INVOICE_TYPES = ["F1", "F2", "F3", "R1", "R4", "R5"] as const;
