@@ -1,7 +1,14 @@
 import type { JobBinding } from "./core/bind-job";
+import { fileJobs } from "./files";
 import { locationJobs } from "./locations";
 import { operationJobs } from "./operations";
 import { reminderJobs } from "./reminders";
 import { verifactuJobs } from "./verifactu";
 
-export const JOB_BINDINGS: JobBinding[] = [...locationJobs, ...operationJobs, ...reminderJobs, ...verifactuJobs];
+export const JOB_BINDINGS: JobBinding[] = [
+  ...fileJobs,
+  ...locationJobs,
+  ...operationJobs,
+  ...reminderJobs,
+  ...verifactuJobs,
+];

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import type { TenantContext } from "../db/tenant-context";
 
-/** Deletes the rows that no alert can read any more, and document files that no document refers to. */
+/** Deletes the rows that no alert can read any more. */
 export async function deleteObsoleteFleetRows({ tx, companyId, now }: TenantContext): Promise<void> {
   const oneDayAgo = sql`${now}::timestamptz - interval '1 day'`;
   await tx.execute(sql`
@@ -9,11 +9,7 @@ export async function deleteObsoleteFleetRows({ tx, companyId, now }: TenantCont
       delete from pending_deliveries as pending using services
       where pending.company_id = ${companyId} and services.company_id = ${companyId} and services.id = service_id
         and greatest(known_start, start) < ${oneDayAgo}
-    ), deleted_dismissals as (
-      delete from alert_dismissals
-      where company_id = ${companyId} and dismissed_at < ${oneDayAgo} - interval '1 year'
     )
-    delete from files
-    where company_id = ${companyId} and purpose = 'document' and uploaded_at < ${oneDayAgo}
-      and not exists (select from documents where company_id = ${companyId} and file_id = files.id)`);
+    delete from alert_dismissals
+    where company_id = ${companyId} and dismissed_at < ${oneDayAgo} - interval '1 year'`);
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
 import { createTestImage, createTestPhoto } from "@traslia/dev/testing/test-images";
 import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { companyEndpoints } from "@traslia/shared/contract/company";
 import { expenseEndpoints } from "@traslia/shared/contract/expenses";
 import { fileEndpoints } from "@traslia/shared/contract/files";
+import { DAY_MS } from "@traslia/shared/domain/time/clock";
 import sharp from "sharp";
 import { expect, it } from "vitest";
 
@@ -81,4 +84,23 @@ it("serves a receipt only to the office and to the driver of its expense", async
   const otherService = await addTestService(company, otherDriver.assignment);
   expect((await sendDriverAction(otherDriver, otherService.id, { type: "add_expense", ...expense })).status).toBe(404);
   expect((await downloadFile(otherDriver, receiptFileId)).status).toBe(404);
+});
+
+it("deletes a file that has been unattached for a day, and keeps attached and recent ones", async () => {
+  const uploadPhoto = async (user, purpose) => (await uploadFile(user, photo, { purpose })).data.id;
+  const { id: serviceId } = await addTestService(company, driver.assignment);
+  const unattachedId = await uploadPhoto(admin, "document");
+  const [receiptFileId, photoFileId] = [await uploadPhoto(driver, "receipt"), await uploadPhoto(driver, "incident")];
+  const logoFileId = await uploadPhoto(admin, "logo");
+  await sendDriverAction(driver, serviceId, { type: "add_expense", category: "toll", amount: 4.1, receiptFileId });
+  await sendDriverAction(driver, serviceId, { type: "add_incident", text: "Atasco", photoFileId });
+  await admin.call(companyEndpoints.update, { body: { logoFileId } });
+  server.clock.advanceTime(2 * DAY_MS);
+  const recentId = await uploadPhoto(admin, "document");
+
+  await runScheduledJobs(server, ["delete-unattached-files"]);
+  const results = await Promise.all(
+    [unattachedId, receiptFileId, photoFileId, logoFileId, recentId].map((id) => downloadFile(admin, id)),
+  );
+  expect(results.map(({ status }) => status)).toEqual([404, 200, 200, 200, 200]);
 });

@@ -27,6 +27,10 @@ async function getFirstOfGroup(context: UserContext, ids: readonly string[]): Pr
 }
 
 async function applyReviews(context: UserContext, service: ServiceRow, reviews: ActionReviewRow[]): Promise<Service> {
+  if (service.invoiceId && service.cancellationFee && !service.needsRectification) {
+    const details = { params: { contractNumber: service.contractNumber } };
+    throw new DomainError("SERVICE_INVOICED", `cancellationFee of service ${service.id} is invoiced`, details);
+  }
   const assignment = reviews[0]!;
   const isRestored = !hasAssignment(service, assignment);
   const handovers = isRestored ? await listServiceHandovers(context, service.id) : [];

@@ -33,7 +33,7 @@ export function deriveInvoicingState(_context: TenantContext, changes: readonly 
     });
   }
   for (const { next, action } of changes) {
-    if (action === "cancel" || action === "rectify")
+    if (action === "cancel" || action === "rectify" || action === "apply_review")
       next.needsRectification = action === "cancel" && next.invoiceId !== null;
   }
 }

@@ -1,10 +1,12 @@
+import { onlineManager } from "@tanstack/react-query";
 import { isRecordAction } from "@traslia/shared/domain/services/driver-action";
 import { ApiError, hasErrorCode, isTransientError } from "../api/api-error";
 import { invalidateEntities } from "../api/query-client";
 import { reportStorageFailure } from "../offline/storage-failure";
 import { runExclusively } from "../run-exclusively";
 import { getSessionUserId } from "../session/session-state";
-import { deleteEntries, loadEntries, removeEntriesFromState, runWithEntryLock, writeEntry } from "./outbox-storage";
+import { applyDeliveries, type Delivery } from "./apply-deliveries";
+import { deleteEntries, loadEntries, runWithEntryLock, writeEntry } from "./outbox-storage";
 import { updateOutboxState, type OutboxEntry } from "./outbox-store";
 import { restoreSchedule, storeSchedule } from "./schedule-cache";
 import { sendEntry } from "./send-entry";
@@ -12,8 +14,11 @@ import { sendEntry } from "./send-entry";
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
+/** Rendering after each entry would take longer than sending it. */
+const SCREEN_UPDATE_INTERVAL_MS = 500;
+
 /** `deferred` is sent again later; `halted` also ends the pass, because every other entry would fail too. */
-type Outcome = "delivered" | "rejected" | "deferred" | "halted";
+type Outcome = Delivery | "rejected" | "deferred" | "halted";
 
 let queuedPass: Promise<void> | undefined;
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -22,11 +27,11 @@ let retryCount = 0;
 async function attemptEntry(entry: OutboxEntry): Promise<Outcome> {
   if (entry.rejection) return "rejected";
   try {
-    await sendEntry(entry);
-    return "delivered";
+    return await sendEntry(entry);
   } catch (error) {
     if (hasErrorCode(error, "UNAUTHENTICATED") || hasErrorCode(error, "RATE_LIMITED")) return "halted";
-    if (!(error instanceof ApiError) || isTransientError(error)) return "deferred";
+    if (!(error instanceof ApiError) || isTransientError(error))
+      return onlineManager.isOnline() ? "deferred" : "halted";
     await runWithEntryLock(() => writeEntry({ ...entry, rejection: { code: error.code, details: error.details } }));
     return "rejected";
   }
@@ -38,14 +43,20 @@ async function runPass(userId: string): Promise<boolean> {
   await restoreSchedule(userId);
 
   const deliveredEntries: OutboxEntry[] = [];
+  const unappliedDeliveries: Delivery[] = [];
   const blockedServiceIds = new Set<string>();
+  let lastUpdateMs = performance.now();
   let needsRetry = false;
   for (const entry of entries) {
     if (blockedServiceIds.has(entry.serviceId)) continue;
     const outcome = await attemptEntry(entry);
-    if (outcome === "delivered") {
+    if (typeof outcome === "object") {
       deliveredEntries.push(entry);
-      removeEntriesFromState(userId, [entry]);
+      unappliedDeliveries.push(outcome);
+      if (performance.now() - lastUpdateMs >= SCREEN_UPDATE_INTERVAL_MS) {
+        applyDeliveries(userId, unappliedDeliveries.splice(0));
+        lastUpdateMs = performance.now();
+      }
       continue;
     }
     needsRetry ||= outcome !== "rejected";
@@ -55,6 +66,7 @@ async function runPass(userId: string): Promise<boolean> {
   }
 
   if (deliveredEntries.length > 0) {
+    applyDeliveries(userId, unappliedDeliveries);
     // In this order, a restart finds each action in the stored schedule, the outbox, or both. A repeat is harmless.
     await storeSchedule(userId);
     await deleteEntries(userId, deliveredEntries);
