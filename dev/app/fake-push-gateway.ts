@@ -5,7 +5,7 @@ import { observeReminders } from "@/services/push/observe-reminders";
 import type { PushGateway, PushMessageHandler } from "@/services/push/push-gateway";
 import { useSessionStore } from "@/store/session-store";
 
-const POLL_INTERVAL_MS = 1000;
+const POLL_INTERVAL_MS = 250;
 
 /** Fires each of the server's reminders inside the app once the injected clock reaches it. Needs no permission. */
 export class FakePushGateway implements PushGateway {

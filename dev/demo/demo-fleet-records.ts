@@ -22,8 +22,8 @@ function buildDocuments(
   index: number,
   getDate: GetDate,
 ): (typeof documents.$inferInsert)[] {
-  const driver = { companyId, ownerType: "driver", ownerId: id } as const;
-  const vehicle = { companyId, ownerType: "vehicle", ownerId: defaultVehicleId! } as const;
+  const driver = { companyId, ownerType: "driver", ownerId: id, isSuperseded: false } as const;
+  const vehicle = { companyId, ownerType: "vehicle", ownerId: defaultVehicleId!, isSuperseded: false } as const;
   const dayOffsets = {
     licence: 400 + index * 97,
     cap: 210 + index * 83,
@@ -37,7 +37,13 @@ function buildDocuments(
     { ...driver, type: "cap", number: `CAP-29-${18_400 + index * 211}`, expiry: getDate(dayOffsets.cap) },
     { ...vehicle, type: "inspection", number: `2941-${73_100 + index * 59}`, expiry: getDate(dayOffsets.inspection) },
     { ...vehicle, type: "insurance", number: policyNumber, expiry: getDate(dayOffsets.insurance) },
-    { ...vehicle, type: "insurance", number: policyNumber, expiry: getDate(dayOffsets.insurance - 365) },
+    {
+      ...vehicle,
+      type: "insurance",
+      number: policyNumber,
+      expiry: getDate(dayOffsets.insurance - 365),
+      isSuperseded: true,
+    },
     {
       ...vehicle,
       type: "authorization",

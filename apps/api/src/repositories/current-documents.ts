@@ -1,10 +1,24 @@
-import { not, sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { documents } from "../db/schema/documents";
 import { drivers } from "../db/schema/drivers";
 import { vehicles } from "../db/schema/vehicles";
 import { subqueryBuilder } from "../db/subquery-builder";
 import { COMPANY_PLACEHOLDER, joinByReference, whereInCompany } from "./core/tenant-filter";
-import { isDocumentSuperseded } from "./documents";
+import { isCurrentDocument } from "./documents";
+
+/** Subqueries instead of joins, which the generic plan of a prepared query runs as one table scan per document. */
+function selectFromOwner<Value>(driverColumn: PgColumn, vehicleColumn: PgColumn): SQL<Value> {
+  const ofVehicle = subqueryBuilder
+    .select({ vehicleColumn })
+    .from(vehicles)
+    .where(joinByReference(documents, documents.vehicleId, vehicles));
+  const ofDriver = subqueryBuilder
+    .select({ driverColumn })
+    .from(drivers)
+    .where(joinByReference(documents, documents.driverId, drivers));
+  return sql`coalesce(${ofVehicle}, ${ofDriver})`;
+}
 
 /** The latest document of each type of every active driver and vehicle. Takes the placeholder `companyId`. */
 export const currentDocuments = subqueryBuilder
@@ -14,18 +28,11 @@ export const currentDocuments = subqueryBuilder
     expiry: documents.expiry,
     ownerType: documents.ownerType,
     ownerId: documents.ownerId,
-    ownerName: sql<string>`coalesce(${drivers.name}, ${vehicles.plate})`.as("owner_name"),
+    ownerName: selectFromOwner<string>(drivers.name, vehicles.plate).as("owner_name"),
   })
   .from(documents)
-  .leftJoin(drivers, joinByReference(documents, documents.driverId, drivers))
-  .leftJoin(vehicles, joinByReference(documents, documents.vehicleId, vehicles))
   .where(
-    whereInCompany(
-      COMPANY_PLACEHOLDER,
-      documents,
-      not(isDocumentSuperseded),
-      sql`coalesce(${drivers.active}, ${vehicles.active})`,
-    ),
+    whereInCompany(COMPANY_PLACEHOLDER, documents, isCurrentDocument, selectFromOwner(drivers.active, vehicles.active)),
   )
   .as("current_documents");
 

@@ -2,8 +2,7 @@ import type { Vehicle } from "@traslia/shared/contract/vehicles";
 import { assertValidDocument, getDocumentStatus, type DocumentExpiries } from "@traslia/shared/domain/fleet/documents";
 import { hasPermission } from "@traslia/shared/domain/permissions";
 import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import { and, desc, eq, exists, getTableColumns, sql, type SQL } from "drizzle-orm";
-import { alias } from "drizzle-orm/pg-core";
+import { and, eq, getTableColumns, not, sql, type SQL } from "drizzle-orm";
 import { documents } from "../db/schema/documents";
 import { vehicles } from "../db/schema/vehicles";
 import { subqueryBuilder } from "../db/subquery-builder";
@@ -13,31 +12,15 @@ import { createRecordRepository } from "./core/record-repository";
 import { joinByReference, whereInCompany } from "./core/tenant-filter";
 import { selectFileUrl } from "./files";
 
-const renewals = alias(documents, "renewals");
-
-/** Whether the `documents` row of the enclosing query has a renewal. The id decides between equal expiries. */
-export const isDocumentSuperseded = exists(
-  subqueryBuilder
-    .select({ id: renewals.id })
-    .from(renewals)
-    .where(
-      and(
-        eq(renewals.companyId, documents.companyId),
-        eq(renewals.ownerId, documents.ownerId),
-        eq(renewals.type, documents.type),
-        sql`(${renewals.expiry}, ${renewals.id}) > (${documents.expiry}, ${documents.id})`,
-      ),
-    ),
-) as SQL<boolean>;
+export const isCurrentDocument = not(documents.isSuperseded);
 
 export function selectDocumentExpiries(ownerTable: TenantTable): SQL<DocumentExpiries> {
-  // Of duplicate keys, `jsonb_object_agg` keeps the last.
   return sql`${subqueryBuilder
     .select({
-      expiries: sql`coalesce(jsonb_object_agg(${documents.type}, ${documents.expiry} order by ${documents.expiry}), '{}')`,
+      expiries: sql`coalesce(jsonb_object_agg(${documents.type}, ${documents.expiry}), '{}')`,
     })
     .from(documents)
-    .where(joinByReference(documents, documents.ownerId, ownerTable))}`;
+    .where(and(joinByReference(documents, documents.ownerId, ownerTable), isCurrentDocument))}`;
 }
 
 /** The latest transport authorisation of the `vehicles` row in the enclosing query. */
@@ -46,8 +29,13 @@ export const vehicleAuthorization = sql<Vehicle["authorization"]>`${subqueryBuil
     authorization: sql`json_build_object('kind', ${documents.authorizationKind}, 'number', ${documents.number})`,
   })
   .from(documents)
-  .where(and(joinByReference(documents, documents.ownerId, vehicles), eq(documents.type, "authorization")))
-  .orderBy(desc(documents.expiry), desc(documents.id))
+  .where(
+    and(
+      joinByReference(documents, documents.ownerId, vehicles),
+      eq(documents.type, "authorization"),
+      isCurrentDocument,
+    ),
+  )
   .limit(1)}`;
 
 export const documentRepository = createRecordRepository({
@@ -55,7 +43,6 @@ export const documentRepository = createRecordRepository({
   selection: {
     ...getTableColumns(documents),
     fileUrl: selectFileUrl(documents.fileId),
-    isSuperseded: isDocumentSuperseded,
   },
   sortColumn: documents.expiry,
   isDescending: true,
@@ -67,6 +54,17 @@ export const documentRepository = createRecordRepository({
       : getDocumentStatus(expiry, getLocalDate(Date.parse(now), company.timeZone), company.reminderDays),
   }),
 });
+
+/** Leaves one current document per type of `ownerId`. The id decides between equal expiries. */
+export async function markSupersededDocuments({ tx, companyId }: TenantContext, ownerId: string): Promise<void> {
+  await tx.execute(sql`
+    update documents set is_superseded = rank > 1
+    from (
+      select id, row_number() over (partition by type order by expiry desc, id desc) as rank
+      from documents where company_id = ${companyId} and owner_id = ${ownerId}
+    ) as ranked
+    where company_id = ${companyId} and documents.id = ranked.id and is_superseded <> (rank > 1)`);
+}
 
 /** Confines a caller outside the office to the documents of their own driver record, if any. */
 export function whereReadableDocument({ actor }: TenantContext): SQL | undefined {

@@ -16,14 +16,18 @@ const expectedServiceReminders = sql`
 
 // A row exists a month before it is due, so that a device can schedule it ahead.
 const expectedDocumentReminders = sql`
-  select users.id, current_documents.id, stage,
+  with office_users as materialized (
+    select id from users where company_id = ${companyId} and active and role in ('admin', 'dispatcher')
+  )
+  select recipients.id, current_documents.id, stage,
     (expiry - lead_days)::timestamp at time zone time_zone, expiry::timestamp at time zone time_zone
   from companies
   join ${currentDocuments} on expiry <= (${NOW_PLACEHOLDER} + interval '1 month')::date + reminder_days
   join lateral (values (1, reminder_days), (2, final_reminder_days)) as stages (stage, lead_days)
     on stage = 1 or lead_days < reminder_days
-  join users on users.company_id = companies.id and users.active
-    and (role in ('admin', 'dispatcher') or users.driver_id = owner_id)
+  cross join lateral (
+    table office_users union all select id from users where company_id = ${companyId} and active and driver_id = owner_id
+  ) as recipients
   where companies.id = ${companyId}`;
 
 /** Resolves to the ids of the users whose reminders changed. Without `targetIds`, it covers the whole company. */

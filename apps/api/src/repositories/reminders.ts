@@ -27,11 +27,6 @@ export function markDueRemindersSent({ tx, companyId, now }: TenantContext): Pro
   return getMarkSentQuery(tx).execute({ companyId, now });
 }
 
-/** Serialises a company's reminder passes until the transaction ends, so that an older snapshot cannot win. */
-export async function lockReminders({ tx, companyId }: TenantContext): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('traslia:reminders'), hashtext(${companyId}))`);
-}
-
 export function listOwnReminders(context: UserContext, query: PageQuery): Promise<Page<Reminder>> {
   const { tx, actor, companyId } = context;
   const isOwnService = sql`${services.driverId} = ${actor.driverId}`;

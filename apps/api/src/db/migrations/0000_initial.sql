@@ -168,6 +168,7 @@ CREATE TABLE "documents" (
 	"expiry" date NOT NULL,
 	"authorization_kind" text,
 	"file_id" uuid,
+	"is_superseded" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "documents__pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "documents__owner_type__check" CHECK ("documents"."owner_type" in ('vehicle', 'driver')),
 	CONSTRAINT "documents__type__check" CHECK ("documents"."type" in ('inspection', 'insurance', 'authorization', 'maintenance', 'licence', 'cap')),
@@ -781,8 +782,9 @@ CREATE UNIQUE INDEX "alert_dismissals__audience_id_alert_id__unique" ON "alert_d
 CREATE INDEX "audit_entries__entity_id_sequence_number__index" ON "audit_entries" USING btree ("company_id","entity_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "counters__name__unique" ON "counters" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
-CREATE INDEX "documents__owner_id_type_expiry__index" ON "documents" USING btree ("company_id","owner_id","type","expiry");--> statement-breakpoint
-CREATE INDEX "documents__expiry__index" ON "documents" USING btree ("company_id","expiry");--> statement-breakpoint
+CREATE INDEX "documents__owner_id__index" ON "documents" USING btree ("company_id","owner_id");--> statement-breakpoint
+CREATE INDEX "documents__owner_id_type_expiry__current" ON "documents" USING btree ("company_id","owner_id","type","expiry") WHERE not "documents"."is_superseded";--> statement-breakpoint
+CREATE INDEX "documents__expiry__current" ON "documents" USING btree ("company_id","expiry") WHERE not "documents"."is_superseded";--> statement-breakpoint
 CREATE INDEX "documents__file_id__set" ON "documents" USING btree ("company_id","file_id") WHERE "documents"."file_id" is not null;--> statement-breakpoint
 CREATE INDEX "error_logs__at_id__index" ON "error_logs" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "expenses__service_id__index" ON "expenses" USING btree ("company_id","service_id");--> statement-breakpoint

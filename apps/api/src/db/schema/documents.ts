@@ -1,6 +1,6 @@
 import { AUTHORIZATION_KINDS, DOCUMENT_OWNER_TYPES, DOCUMENT_TYPES } from "@traslia/shared/domain/fleet/documents";
 import { isNotNull, sql } from "drizzle-orm";
-import { date, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, text, uuid } from "drizzle-orm/pg-core";
 import { recordVersion } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 import { drivers } from "./drivers";
@@ -21,6 +21,8 @@ export const documents = defineTenantTable(
     expiry: date().notNull(),
     authorizationKind: text({ enum: AUTHORIZATION_KINDS }),
     fileId: uuid(),
+    /** Whether the owner has a document of this type that expires later. Set by `markSupersededDocuments`. */
+    isSuperseded: boolean().notNull().default(false),
   },
   (table, { createEnumCheck, createIndex, createPartialIndex, createReference }) => [
     createEnumCheck(table.ownerType, DOCUMENT_OWNER_TYPES),
@@ -29,8 +31,9 @@ export const documents = defineTenantTable(
     createReference(table.driverId, drivers).onDelete("cascade"),
     createReference(table.vehicleId, vehicles).onDelete("cascade"),
     createReference(table.fileId, files),
-    createIndex(table.ownerId, table.type, table.expiry),
-    createIndex(table.expiry),
+    createIndex(table.ownerId),
+    createPartialIndex("current", sql`not ${table.isSuperseded}`, table.ownerId, table.type, table.expiry),
+    createPartialIndex("current", sql`not ${table.isSuperseded}`, table.expiry),
     createPartialIndex("set", isNotNull(table.fileId), table.fileId),
   ],
 );

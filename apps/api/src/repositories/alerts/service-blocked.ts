@@ -11,10 +11,10 @@ const { companyId } = COMPANY_PLACEHOLDER;
 
 /** Per owner, the current document that lapses first. */
 const earliestExpiries = sql`
-  select distinct on (owner_id) owner_id, type, max(expiry) as expiry,
-    (max(expiry) + 1)::timestamp at time zone ${sql.placeholder("timeZone")} as lapses_at
-  from documents where company_id = ${companyId}
-  group by owner_id, type order by owner_id, max(expiry)`;
+  select distinct on (owner_id) owner_id, type, expiry,
+    (expiry + 1)::timestamp at time zone ${sql.placeholder("timeZone")} as lapses_at
+  from documents where company_id = ${companyId} and not is_superseded
+  order by owner_id, expiry`;
 
 /** `offset 0` keeps the subquery lateral: one index probe per driver or vehicle, whatever the number of services. */
 function selectBlockedServices(ownerType: DocumentOwnerType, nameColumn: string): SQL {

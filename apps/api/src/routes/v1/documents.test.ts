@@ -81,6 +81,21 @@ it("counts a renewal entered before the old document lapses, and keeps the old o
   expect((await assignService("2027-08-22T10:00:00Z")).status).toBe(409);
 });
 
+it("leaves one current document after concurrent renewals and after a corrected expiry", async () => {
+  const listStatuses = async () => (await admin.call(documentEndpoints.list)).items.map(({ status }) => status);
+  const [params] = await Promise.all(
+    ["2030-01-01", "2029-01-01", "2029-01-01"].map((expiry) =>
+      addTestDocument(company, vehicleId, "insurance", expiry),
+    ),
+  );
+  expect(await listStatuses()).toEqual(["valid", "superseded", "superseded"]);
+
+  expect((await admin.call(documentEndpoints.update, { params, body: { expiry: "2020-01-01" } })).status).toBe(
+    "superseded",
+  );
+  expect(await listStatuses()).toEqual(["valid", "superseded", "superseded"]);
+});
+
 it("stores a new driver's expiries as documents, once, and deletes them with the driver", async () => {
   const body = { id: crypto.randomUUID(), name: "Omar Benali", taxId: "12345678-z", capExpiry: "2029-01-31" };
   await admin.call(driverEndpoints.create, { body });

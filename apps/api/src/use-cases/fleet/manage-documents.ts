@@ -1,16 +1,20 @@
+import type { FleetDocument } from "@traslia/shared/contract/documents";
 import type { TenantContext } from "../../db/tenant-context";
-import { documentRepository, whereReadableDocument } from "../../repositories/documents";
+import { acquireCompanyLock } from "../../repositories/core/company-lock";
+import { documentRepository, markSupersededDocuments, whereReadableDocument } from "../../repositories/documents";
 import { assertAttachableFile } from "../files/file-access";
 import { requestReminderPass } from "../reminders/request-reminder-pass";
 import { refreshRouteSheets } from "../route-sheets/refresh-route-sheets";
 
-/** A vehicle's route sheets show the number of its authorisation. Returns `document`. */
-async function refreshOwnerSheets<Item extends { ownerType: string; ownerId: string }>(
-  context: TenantContext,
-  document: Item,
-): Promise<Item> {
-  if (document.ownerType === "vehicle") await refreshRouteSheets(context, { field: "vehicleId", id: document.ownerId });
-  return document;
+/** Runs `write`, then updates what follows from the documents of the written one's owner. */
+async function writeDocument(context: TenantContext, write: () => Promise<FleetDocument>): Promise<{ id: string }> {
+  await acquireCompanyLock(context, "documents");
+  const { id, ownerType, ownerId } = await write();
+  await markSupersededDocuments(context, ownerId);
+  // A vehicle's route sheets show the number of its authorisation.
+  if (ownerType === "vehicle") await refreshRouteSheets(context, { field: "vehicleId", id: ownerId });
+  await requestReminderPass(context);
+  return { id };
 }
 
 export const documentUseCases: typeof documentRepository = {
@@ -18,18 +22,18 @@ export const documentUseCases: typeof documentRepository = {
   list: (context, query) => documentRepository.list(context, query, whereReadableDocument(context)),
   async create(context, values) {
     await assertAttachableFile(context, values.fileId, "document");
-    await requestReminderPass(context);
-    return refreshOwnerSheets(context, await documentRepository.create(context, values));
+    const { id } = await writeDocument(context, () => documentRepository.create(context, values));
+    return documentRepository.get(context, id);
   },
   async update(context, id, changes) {
     await assertAttachableFile(context, changes.fileId, "document");
-    await requestReminderPass(context);
-    return refreshOwnerSheets(context, await documentRepository.update(context, id, changes));
+    await writeDocument(context, () => documentRepository.update(context, id, changes));
+    return documentRepository.get(context, id);
   },
-  async remove(context, id) {
-    await requestReminderPass(context);
-    const document = await documentRepository.get(context, id);
-    await documentRepository.remove(context, id);
-    return refreshOwnerSheets(context, document);
-  },
+  remove: (context, id) =>
+    writeDocument(context, async () => {
+      const document = await documentRepository.get(context, id);
+      await documentRepository.remove(context, id);
+      return document;
+    }),
 };

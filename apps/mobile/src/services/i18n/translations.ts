@@ -21,6 +21,7 @@ function getDeviceLanguage(): Language {
 }
 
 export async function initializeTranslations(): Promise<void> {
+  if (i18next.isInitialized) return;
   // Screen readers on the web choose their voice from this attribute.
   i18next.on("languageChanged", (language) => globalThis.document?.documentElement.setAttribute("lang", language));
   await i18next.use(initReactI18next).init({

@@ -1,7 +1,7 @@
 import type { LocationObject } from "expo-location";
 import { defineTask } from "expo-task-manager";
-import { useSessionStore } from "@/store/session-store";
-import { setDependencies, type AppDependencies } from "../dependencies";
+import type { AppDependencies } from "../dependencies";
+import { restoreAppState } from "../restore-app-state";
 import { LOCATION_TASK_NAME, stopLocationUpdates } from "./location-updates";
 import { recordFixes } from "./ping-backlog";
 import { useTrackingStore } from "./tracking-store";
@@ -10,8 +10,7 @@ import { useTrackingStore } from "./tracking-store";
 export function defineLocationTask(dependencies: AppDependencies): void {
   defineTask<{ locations: LocationObject[] }>(LOCATION_TASK_NAME, async ({ data, error }) => {
     if (error) return;
-    setDependencies(dependencies);
-    if (!useSessionStore.persist.hasHydrated()) await useSessionStore.persist.rehydrate();
+    await restoreAppState(dependencies);
 
     await recordFixes(
       data.locations.map(({ coords, timestamp }) => ({

@@ -8,8 +8,11 @@ import { callApi } from "../api/call-api";
 import { getDependencies } from "../dependencies";
 import type { LocalService } from "../outbox/local-schedule";
 import { useOutboxStore } from "../outbox/outbox-store";
+import { runExclusively } from "../run-exclusively";
 import type { PushContent } from "./push-gateway";
 import { systemNotifications } from "./system-notifications";
+
+const LOCK_NAME = "schedule-acknowledgement";
 
 function describeChanges(
   previousServices: readonly LocalService[],
@@ -36,11 +39,7 @@ function describeChanges(
   );
 }
 
-/**
- * Notifies the driver of what a fetch changed, then reports the held versions, which clears the office's alert.
- * `previousServices` is undefined on a device's first fetch.
- */
-export async function acknowledgeSchedule(
+async function notifyAndReport(
   previousServices: readonly LocalService[] | undefined,
   services: readonly LocalService[],
 ): Promise<void> {
@@ -67,4 +66,15 @@ export async function acknowledgeSchedule(
   await callApi(reminderEndpoints.reportDelivery, {
     body: { services: services.map(({ id, version }) => ({ id, version })) },
   });
+}
+
+/**
+ * Notifies the driver of what a fetch changed, then reports the held versions, which clears the office's alert.
+ * `previousServices` is undefined on a device's first fetch.
+ */
+export const acknowledgeSchedule: typeof notifyAndReport = (previousServices, services) =>
+  runExclusively(LOCK_NAME, () => notifyAndReport(previousServices, services));
+
+export function waitForAcknowledgements(): Promise<void> {
+  return runExclusively(LOCK_NAME, async () => undefined);
 }

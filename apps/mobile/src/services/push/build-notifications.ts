@@ -2,21 +2,23 @@ import type { SessionUser } from "@traslia/shared/contract/auth";
 import type { Reminder } from "@traslia/shared/contract/reminders";
 import { groupBy } from "@traslia/shared/domain/collections";
 import { getFormatter } from "@traslia/shared/domain/formatter";
-import { getLocalDate, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
+import { HOUR_MS } from "@traslia/shared/domain/time/clock";
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { toWallClockMs } from "@traslia/shared/domain/time/wall-clock";
 import i18next, { t } from "i18next";
 import { describeDocument, describeExpiry } from "../i18n/describe-fleet";
 import type { LocalNotification, PushContent } from "./push-gateway";
 
 /** A document's reminder is due from midnight, but must not ring then. */
-const DOCUMENT_NOTIFICATION_TIME = "09:00";
+const DOCUMENT_DELAY_MS = 9 * HOUR_MS;
 const MAX_LISTED_DOCUMENT_COUNT = 3;
 
 export function getNotifyAtMs({ kind, dueAt }: Reminder, { company: { timeZone } }: SessionUser): number {
-  return Date.parse(
-    kind === "service"
-      ? dueAt
-      : resolveLocalTime(getLocalDate(dueAt, timeZone), DOCUMENT_NOTIFICATION_TIME, timeZone)[0]!,
-  );
+  const dueAtMs = Date.parse(dueAt);
+  if (kind === "service") return dueAtMs;
+  const delayedMs = dueAtMs + DOCUMENT_DELAY_MS;
+  const clockChangeMs = toWallClockMs(delayedMs, timeZone) - toWallClockMs(dueAtMs, timeZone) - DOCUMENT_DELAY_MS;
+  return delayedMs - clockChangeMs;
 }
 
 function describeReminders(

@@ -22,6 +22,8 @@ export type NotificationPermission = "granted" | "inexact" | "undetermined" | "d
 export type SystemNotifications = {
   getPermission: () => Promise<NotificationPermission>;
   requestPermission: () => Promise<unknown>;
+  /** How many notifications the system can hold for later. */
+  maxPendingCount: number;
   listPendingIds: () => Promise<string[]>;
   /** Shows `notification` after `delayMs`, or at once if that is not positive. */
   scheduleNotification: (notification: LocalNotification, delayMs: number) => Promise<void>;

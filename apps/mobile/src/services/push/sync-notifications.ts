@@ -6,9 +6,6 @@ import { runExclusively } from "../run-exclusively";
 import { buildNotifications, getNotifyAtMs } from "./build-notifications";
 import { systemNotifications } from "./system-notifications";
 
-/** iOS keeps only an app's 64 earliest pending notifications. */
-const MAX_PENDING_COUNT = 60;
-
 function getReminderKey({ id, dueAt }: Reminder): string {
   return `${id} ${dueAt}`;
 }
@@ -24,7 +21,9 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
 
   const reminders = allReminders.filter(({ service }) => !service || Date.parse(service.start) > nowMs);
   const notifications = buildNotifications(reminders, user);
-  const upcoming = notifications.filter(({ notifyAtMs }) => notifyAtMs > nowMs).slice(0, MAX_PENDING_COUNT);
+  const upcoming = notifications
+    .filter(({ notifyAtMs }) => notifyAtMs > nowMs)
+    .slice(0, systemNotifications.maxPendingCount);
   // On a device's first sync, what is already due shows in the alerts without ringing.
   const missedReminders = reminders.filter(
     (reminder) =>
@@ -46,7 +45,7 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
   await AsyncStorage.setItem(storageKey, JSON.stringify(scheduledKeys));
 }
 
-/** Makes the pending notifications match `reminders`. One that fell due before this device knew of it rings at once. */
+/** Makes the pending notifications match `reminders`. One that fell due without being scheduled rings at once. */
 export function syncNotifications(userId: string, reminders: readonly Reminder[]): Promise<void> {
   return runExclusively("notifications", () => reconcileNotifications(userId, reminders));
 }

@@ -23,6 +23,8 @@ function createChannel(): Promise<unknown> {
 }
 
 export const systemNotifications: SystemNotifications = {
+  // iOS keeps only an app's 64 earliest pending notifications.
+  maxPendingCount: 60,
   async getPermission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (!granted) return canAskAgain ? "undetermined" : "denied";

@@ -1,9 +1,5 @@
 import type { LocalNotification, PushMessageHandler, SystemNotifications } from "./push-gateway";
 
-/** A longer `setTimeout` delay overflows and fires at once. */
-const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
-
-const timersById = new Map<string, ReturnType<typeof setTimeout>>();
 const handlers = new Set<PushMessageHandler>();
 
 /** Safari on iOS has `Notification` only in a web app on the home screen. */
@@ -20,16 +16,10 @@ async function getActiveRegistration(): Promise<ServiceWorkerRegistration> {
 }
 
 async function showNotification({ id, title, body, path }: LocalNotification): Promise<void> {
-  timersById.delete(id);
   for (const handler of handlers) handler({ type: "received", title, body, path });
   if (getBrowserPermission() !== "granted") return;
   // The tag merges the copies of several tabs.
   await (await getActiveRegistration()).showNotification(title, { body, tag: id, data: { path } });
-}
-
-async function cancelNotification(id: string): Promise<void> {
-  clearTimeout(timersById.get(id));
-  timersById.delete(id);
 }
 
 /** A browser cannot schedule a notification, so these appear only while a tab is open. */
@@ -39,18 +29,12 @@ export const systemNotifications: SystemNotifications = {
     return permission === "default" ? "undetermined" : permission;
   },
   requestPermission: () => Notification.requestPermission(),
-  listPendingIds: async () => [...timersById.keys()],
-  async scheduleNotification(notification, delayMs) {
-    if (delayMs > MAX_TIMER_DELAY_MS) return;
-    // If the browser refuses, the banner and the alerts still show the reminder.
-    timersById.set(
-      notification.id,
-      setTimeout(() => showNotification(notification).catch(() => undefined), Math.max(delayMs, 0)),
-    );
-  },
-  cancelNotification,
+  maxPendingCount: 0,
+  listPendingIds: async () => [],
+  cancelNotification: async () => undefined,
+  // If the browser refuses, the banner and the alerts still show the reminder.
+  scheduleNotification: (notification) => showNotification(notification).catch(() => undefined),
   async clearNotifications() {
-    await Promise.all([...timersById.keys()].map(cancelNotification));
     if (getBrowserPermission() !== "granted") return;
     for (const notification of await (await getActiveRegistration()).getNotifications()) notification.close();
   },

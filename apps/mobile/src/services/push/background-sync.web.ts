@@ -1,0 +1,2 @@
+/** A browser runs no code of a closed page. */
+export function registerBackgroundSync(): void {}
