@@ -54,7 +54,7 @@ test("the office's map shows a driver's Start and position, and greys it after t
   await startService(phone);
   await expect(office.getByText("No location")).toBeVisible();
 
-  await pressButton(phone, "Turn on");
+  await pressButton(phone, "Share it");
   await expect(phone.getByText(/only while you have a service in progress/)).toBeVisible();
   await grantLocation(phone);
   await pressButton(phone, "Continue");

@@ -34,7 +34,7 @@ export const live = {
   sharing: {
     active: "Sharing your location with the office until you close the service",
     inactive: "The office cannot see your location. You can keep working as usual.",
-    enable: "Turn on",
+    enable: "Share it",
     explanationTitle: "Share your location during the service",
     explanation:
       "Traslia sends your location to the office once a minute, only while you have a service in progress. That lets them update passengers without calling you. It stops when you close the service or sign out.",

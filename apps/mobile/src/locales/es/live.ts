@@ -34,7 +34,7 @@ export const live = {
   sharing: {
     active: "Compartiendo tu ubicación con la oficina hasta que cierres el servicio",
     inactive: "La oficina no ve tu ubicación. Puedes seguir trabajando con normalidad.",
-    enable: "Activar",
+    enable: "Compartirla",
     explanationTitle: "Comparte tu ubicación durante el servicio",
     explanation:
       "Traslia envía tu ubicación a la oficina una vez por minuto, solo mientras tienes un servicio en curso. Así pueden avisar a los pasajeros sin llamarte. Deja de enviarse al cerrar el servicio o la sesión.",

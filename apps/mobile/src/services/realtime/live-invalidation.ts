@@ -1,5 +1,6 @@
 import { ENTITY_NAMES, type EntityName } from "@traslia/shared/contract/core/entities";
-import { getEntityFilter, invalidateEntities, queryClient } from "../api/query-client";
+import { isFault } from "../api/api-error";
+import { getEntityFilter, queryClient } from "../api/query-client";
 import { subscribeToHubEvent } from "./hub-events";
 
 /** Collects the events of one write. */
@@ -12,6 +13,17 @@ let optimisticWriteCount = 0;
 export function deferLiveUpdates<Result>(request: Promise<Result>): Promise<Result> {
   optimisticWriteCount += 1;
   return request.finally(() => (optimisticWriteCount -= 1));
+}
+
+/** Skips a query whose error panel is showing, because a refetch would replace the panel with a spinner. */
+function refetchEntities(entities: readonly EntityName[]): void {
+  const { predicate } = getEntityFilter(entities);
+  void queryClient.invalidateQueries({
+    predicate(query) {
+      const { data, error } = query.state;
+      return predicate!(query) && !(data === undefined && error && isFault(error));
+    },
+  });
 }
 
 /** Refetches what hub events name, at most once per `FLUSH_INTERVAL_MS`. Returns a function that stops it. */
@@ -28,7 +40,7 @@ export function startLiveInvalidation(): () => void {
     const delayMs = entities.length > 0 ? FLUSH_INTERVAL_MS : FIRST_FLUSH_DELAY_MS;
     flushTimer = changedEntities.size > 0 ? setTimeout(flushChanges, delayMs) : undefined;
     for (const entity of entities) changedEntities.delete(entity);
-    invalidateEntities(entities);
+    refetchEntities(entities);
   }
 
   function addChanges(entities: readonly EntityName[]): void {
