@@ -11,7 +11,8 @@ export function VerificationScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const openScreen = useOpenScreen();
-  const query = useApiQuery(invoiceEndpoints.verify, {}, { gcTime: 0 });
+  // Reads every invoice, so it runs on opening and on request, not on each change event.
+  const query = useApiQuery(invoiceEndpoints.verify, {}, { gcTime: 0, staleTime: "static" });
   return (
     <Screen title={t("invoices.verification.title")}>
       <QueryBoundary query={query}>
