@@ -1,3 +1,4 @@
+import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
@@ -162,6 +163,17 @@ describe("delivery tracking", () => {
     await reportServices(driver, [movedService]);
     await updateService(service, { pickup: "Puerto de Málaga" });
     expect(await listUndelivered()).toEqual([]);
+  });
+
+  it("deletes the delivery records of past services only", async () => {
+    await addTestService(company, { ...driver.assignment, start: "2027-08-05T10:00:00Z" });
+    const service = await addTestService(company, driver.assignment);
+    await runScheduledJobs(server, ["fleet-cleanup"]);
+    const { rows } = await server.dependencies.pool.query(
+      "select service_id from pending_deliveries where company_id = $1",
+      [company.id],
+    );
+    expect(rows).toEqual([{ service_id: service.id }]);
   });
 
   it("tracks both drivers of a reassignment, and a cancellation", async () => {

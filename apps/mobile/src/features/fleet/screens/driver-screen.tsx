@@ -4,7 +4,7 @@ import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { createRecordScreen, NEW_RECORD_ID, RecordRemoval } from "@/components/records";
-import { Button, Card, ContactButtons, DetailRow, ListRow, Screen } from "@/components/ui";
+import { Button, Card, ContactButtons, DetailRow, ListRow, Row, Screen } from "@/components/ui";
 import { DriverAccountCard } from "@/features/users";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { AbsencesCard } from "../components/absences-card";
@@ -42,7 +42,17 @@ function DriverRecord({ record: driver }: Props): ReactNode {
           subtitle={vehicle?.model}
           accessory={<ResourceStatusBadge resource={driver} />}
         />
-        <DetailRow label={t("fields.phone")} value={formatPhone(phone)} accessory={<ContactButtons phone={phone} />} />
+        {phone && (
+          <ListRow
+            icon="phone-portrait-outline"
+            title={formatPhone(phone)}
+            accessory={
+              <Row>
+                <ContactButtons phone={phone} />
+              </Row>
+            }
+          />
+        )}
         <DetailRow label={t("fields.taxId")} value={driver.taxId} />
         <DetailRow label={t("fleet.account")} value={t(`fleet.accountStatuses.${driver.accountStatus}`)} />
         <DetailRow label={t("fields.notes")} value={driver.notes} />
