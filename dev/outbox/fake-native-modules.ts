@@ -26,6 +26,7 @@ export function createFakeNativeModules(appProcess: FakeProcess): Record<string,
       getItemAsync: (key: string) => run(() => keychain.get(key)),
       setItemAsync: (key: string, value: string) => run(() => keychain.set(key, value)),
     },
+    "@/services/push/system-notifications": { systemNotifications: { scheduleNotification: async () => undefined } },
     "@/services/files/device-files": {
       createFormPart: ({ uri, name }: LocalFile) => run(() => new File([files.get(uri)!], name)),
     },

@@ -2,6 +2,7 @@ import { fileEndpoints } from "@traslia/shared/contract/files";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { ApiError, hasErrorCode } from "../api/api-error";
 import { callApi } from "../api/call-api";
+import { deferLiveUpdates } from "../realtime/live-invalidation";
 import { assertSessionUser } from "../session/access-token";
 import type { Delivery } from "./apply-deliveries";
 import { findPhoto, getPhotoReference } from "./outbox-photos";
@@ -38,10 +39,9 @@ export async function sendEntry(entry: OutboxEntry): Promise<Delivery> {
   await uploadPhoto(entry);
   assertSessionUser(userId);
   try {
-    return {
-      entry,
-      response: await callApi(serviceEndpoints.performAction, { params: { id: serviceId }, body: action }),
-    };
+    const request = callApi(serviceEndpoints.performAction, { params: { id: serviceId }, body: action });
+    // Each action causes a hub event. One refetch after the last action is enough.
+    return { entry, response: await deferLiveUpdates(request) };
   } catch (error) {
     const reviewState = error instanceof ApiError && error.details.params?.reviewState;
     if (!reviewState) throw error;
