@@ -37,6 +37,8 @@ export class FleetLayer {
     onMarkerPress: (id: string) => void,
   ) {
     this.group = L.markerClusterGroup({
+      // During its animation the group ignores map movement, which can leave markers undrawn.
+      animate: false,
       maxClusterRadius: CLUSTER_RADIUS_PX,
       showCoverageOnHover: false,
       spiderfyDistanceMultiplier: 2,

@@ -1,5 +1,4 @@
 @import "leaflet/dist/leaflet.css";
-@import "leaflet.markercluster/dist/MarkerCluster.css";
 
 /* The app sets the colour variables from its theme. */
 
@@ -47,7 +46,7 @@
 }
 .marker-stale {
   background: var(--stale);
-  opacity: 0.8;
+  border-style: dashed;
 }
 .marker-endpoint {
   inset: 12px;

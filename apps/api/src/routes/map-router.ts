@@ -16,13 +16,13 @@ const MAP_PAGE_DIRECTIVES = {
   sandbox: "allow-scripts",
 };
 
-export function createMapRouter({ mapTilesFile }: Config): Router {
+export function createMapRouter(config: Config): Router {
   const router = Router();
   router.get(MAP_PAGE_PATTERN, contentSecurityPolicy({ useDefaults: false, directives: MAP_PAGE_DIRECTIVES }));
-  if (mapTilesFile) {
-    // The page has an opaque origin, so its range requests are cross-origin.
-    router.use(STREET_TILES_PATH, cors({ exposedHeaders: ["ETag"] }));
-    router.get(STREET_TILES_PATH, (_request, response) => response.sendFile(mapTilesFile, { dotfiles: "allow" }));
-  }
+  // The page has an opaque origin, so its range requests are cross-origin.
+  router.use(STREET_TILES_PATH, cors({ exposedHeaders: ["ETag"] }));
+  router.get(STREET_TILES_PATH, (_request, response, next) =>
+    config.mapTilesFile ? response.sendFile(config.mapTilesFile, { dotfiles: "allow" }) : next(),
+  );
   return router;
 }
