@@ -19,6 +19,7 @@ import { invoiceEndpoints } from "./invoice-endpoints";
 import { invoiceRunEndpoints } from "./invoice-runs";
 import { locationEndpoints } from "./locations";
 import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndpoints } from "./maintenance";
+import { municipalityEndpoints } from "./municipalities";
 import { operationEndpoints } from "./operations";
 import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
@@ -54,6 +55,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   routeSheetEndpoints,
   maintenanceEntryEndpoints,
   maintenanceWindowEndpoints,
+  municipalityEndpoints,
   reminderEndpoints,
   quoteEndpoints,
   reportEndpoints,

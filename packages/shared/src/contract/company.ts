@@ -15,6 +15,7 @@ import {
 } from "./core/fields";
 import { expectedVersionShape } from "./core/resource";
 import { invoicingSettingsShape } from "./invoicing-settings";
+import { municipalityCodeField } from "./municipalities";
 import { reminderSettingsShape } from "./reminder-settings";
 
 const timeZoneField = createTextField(60).refine(
@@ -36,6 +37,8 @@ const companySchema = z.object({
   name: z.string(),
   taxId: z.string(),
   address: z.string().nullable(),
+  /** Null means the municipality of `address`. */
+  municipalityCode: z.string().nullable(),
   phone: z.string().nullable(),
   email: z.string().nullable(),
   logoFileId: z.string().nullable(),
@@ -53,6 +56,7 @@ const companyFieldsSchema = z.object({
   name: nameField,
   taxId: spanishTaxIdField,
   address: allowBlank(addressField),
+  municipalityCode: municipalityCodeField.nullable(),
   phone: allowBlank(phoneField),
   email: allowBlank(emailField),
   logoFileId: idField.nullable(),

@@ -20,6 +20,7 @@ import { recordShape } from "./core/resource";
 import { expenseSchema } from "./expenses";
 import { handoverSchema } from "./handovers";
 import { incidentSchema } from "./incidents";
+import { municipalityCodeField } from "./municipalities";
 import { routeSheetSchema } from "./route-sheets";
 import { SERVICE_OUTCOMES } from "./service-results";
 
@@ -36,9 +37,11 @@ export const serviceFieldsSchema = z.object({
   pickup: addressField,
   pickupLat: latitudeField,
   pickupLng: longitudeField,
+  pickupMunicipalityCode: municipalityCodeField.nullable(),
   dropoff: addressField,
   dropoffLat: latitudeField,
   dropoffLng: longitudeField,
+  dropoffMunicipalityCode: municipalityCodeField.nullable(),
   durationMinutes: z.int().min(1).max(MAX_DURATION_MINUTES).nullable(),
   passengers: z
     .array(
@@ -107,6 +110,8 @@ const commonServiceShape = {
 
 export const serviceSchema = z.object({
   ...commonServiceShape,
+  pickupMunicipalityCode: z.string().nullable(),
+  dropoffMunicipalityCode: z.string().nullable(),
   officeNotes: z.string().nullable(),
   price: z.number().nullable(),
   vatRate: z.number(),

@@ -14,6 +14,7 @@ export const companies = pgTable(
     name: text().notNull(),
     taxId: text().notNull(),
     address: text(),
+    municipalityCode: text(),
     phone: text(),
     email: text(),
     logoFileId: uuid(),

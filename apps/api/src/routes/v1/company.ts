@@ -1,4 +1,5 @@
 import { companyEndpoints } from "@traslia/shared/contract/company";
+import { assertKnownMunicipality } from "../../gazetteer/assert-known-municipality";
 import { updateCompany } from "../../repositories/companies";
 import { assertAttachableFile } from "../../use-cases/files/file-access";
 import { assertInvoicingSettingsChange } from "../../use-cases/invoices/check-invoicing-settings";
@@ -9,6 +10,7 @@ import { bindEndpoint, type Route } from "../bind-endpoint";
 export const companyRoutes: Route[] = [
   bindEndpoint(companyEndpoints.get, (context) => context.company),
   bindEndpoint(companyEndpoints.update, async (context, { body }) => {
+    assertKnownMunicipality("municipalityCode", body.municipalityCode);
     await assertInvoicingSettingsChange(context, body);
     await requestReminderPass(context);
     await assertAttachableFile(context, body.logoFileId, "logo");

@@ -12,6 +12,7 @@ import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
 import { invoiceRoutes } from "./invoices";
 import { locationRoutes } from "./locations";
+import { municipalityRoutes } from "./municipalities";
 import { operationRoutes } from "./operations";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
@@ -33,6 +34,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...fileRoutes,
     ...fleetRoutes,
     ...locationRoutes,
+    ...municipalityRoutes,
     ...quoteRoutes,
     ...reportRoutes,
     ...invoiceRoutes,

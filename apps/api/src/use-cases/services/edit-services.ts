@@ -7,6 +7,7 @@ import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { applyServiceChanges } from "./apply-service-changes";
 import { loadAssignmentContext } from "./load-assignment-context";
+import { locateAddresses } from "./locate-addresses";
 import type { ServiceChange } from "./service-change";
 
 type ServiceEdit = Omit<ServiceChange, "changes"> & { changes: Partial<ServiceFields> };
@@ -17,7 +18,9 @@ export type CheckedService = ServiceRow & { warnings: AssignmentIssue[] };
 export async function editServices(context: TenantContext, edits: readonly ServiceEdit[]): Promise<CheckedService[]> {
   const resolvedEdits = edits.map((edit) => {
     const changes = resolveOfficeEdit(edit.service, edit.changes, edit.reason);
-    return { ...edit, changes, editedService: { ...edit.service, ...changes } };
+    const service = { ...edit.service, ...changes };
+    const locations = locateAddresses(context.company, service, edit.action === "create" ? service : changes);
+    return { ...edit, changes: { ...changes, ...locations }, editedService: { ...service, ...locations } };
   });
   const assignmentContext = await loadAssignmentContext(
     context,

@@ -1,10 +1,7 @@
 import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { colors } from "@/theme/tokens";
-import { Icon, Text, Touchable, type Option } from "../ui";
-import { inputStyles } from "../ui/text-input";
+import type { Option } from "../ui";
 import { OptionDialog } from "./option-dialog";
+import { SelectButton } from "./select-button";
 
 type Props<Value> = {
   label: string;
@@ -16,9 +13,8 @@ type Props<Value> = {
 };
 
 export function Select<Value>({ label, options, value, onChange, isDisabled, isInvalid }: Props<Value>): ReactNode {
-  const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === value)?.label ?? t("common.select");
+  const valueLabel = options.find((option) => option.value === value)?.label;
 
   function selectValue(nextValue: Value): void {
     setOpen(false);
@@ -27,17 +23,14 @@ export function Select<Value>({ label, options, value, onChange, isDisabled, isI
 
   return (
     <>
-      <Touchable
-        aria-label={`${label}: ${valueLabel}`}
-        disabled={isDisabled}
+      <SelectButton
+        label={label}
+        valueLabel={valueLabel}
+        isEmpty={value === null}
+        isDisabled={isDisabled}
+        isInvalid={isInvalid}
         onPress={() => setOpen(true)}
-        style={[inputStyles.frame, isInvalid && inputStyles.invalid]}
-      >
-        <Text color={value === null ? colors.muted : colors.text} numberOfLines={1} style={styles.value}>
-          {valueLabel}
-        </Text>
-        <Icon name="chevron-down" size={16} />
-      </Touchable>
+      />
       {isOpen && (
         <OptionDialog
           title={label}
@@ -50,7 +43,3 @@ export function Select<Value>({ label, options, value, onChange, isDisabled, isI
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  value: { flexGrow: 1, flexShrink: 1 },
-});

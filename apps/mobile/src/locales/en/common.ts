@@ -26,6 +26,7 @@ export const common = {
   noResults: "No results",
   noResultsMessage: "Try other words or change the filter.",
   refineSearch: "There are more results. Type to narrow the list.",
+  municipalitySearchHint: "Type a municipality, town or airport.",
   offline: "Offline",
   offlineWithoutData: "This data is not stored on this device. It will appear when the connection returns.",
   offlineDataAge: "Offline · data from {{time}}",

@@ -26,6 +26,7 @@ export const common = {
   noResults: "Sin resultados",
   noResultsMessage: "Prueba con otras palabras o cambia el filtro.",
   refineSearch: "Hay más resultados. Escribe para acotar la lista.",
+  municipalitySearchHint: "Escribe un municipio, una localidad o un aeropuerto.",
   offline: "Sin conexión",
   offlineWithoutData: "Estos datos no están guardados en este dispositivo. Aparecerán al volver la conexión.",
   offlineDataAge: "Sin conexión · datos del {{time}}",

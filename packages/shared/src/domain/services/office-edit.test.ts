@@ -47,5 +47,6 @@ it("clears the coordinates of a changed address", () => {
     pickup: "Nerja",
     pickupLat: null,
     pickupLng: null,
+    pickupMunicipalityCode: null,
   });
 });

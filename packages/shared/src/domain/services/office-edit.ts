@@ -30,12 +30,12 @@ function getStateAfterEdit(service: EditedService, changes: Partial<ServiceField
   return service.state === "confirmed" && needsConfirmation ? "assigned" : service.state;
 }
 
-/** Coordinates describe an address, so a new address that brings none of its own clears them. */
+/** Coordinates and municipality describe an address, so a new address that brings none of its own clears them. */
 function clearStaleCoordinates(service: EditedService, changes: Partial<ServiceFields>): Partial<ServiceFields> {
   const { pickup = service.pickup, dropoff = service.dropoff } = changes;
   return {
-    ...(pickup !== service.pickup && { pickupLat: null, pickupLng: null }),
-    ...(dropoff !== service.dropoff && { dropoffLat: null, dropoffLng: null }),
+    ...(pickup !== service.pickup && { pickupLat: null, pickupLng: null, pickupMunicipalityCode: null }),
+    ...(dropoff !== service.dropoff && { dropoffLat: null, dropoffLng: null, dropoffMunicipalityCode: null }),
     ...changes,
   };
 }

@@ -1,0 +1,20 @@
+import type { Municipality } from "@traslia/shared/contract/municipalities";
+import { polygonContains } from "d3-polygon";
+import type { MunicipalityRecord, Point } from "./load-municipalities";
+
+/** Null at sea and abroad. The borders are simplified, so a point within some hundred metres of one can be misplaced. */
+export function findContainingMunicipality(
+  records: readonly MunicipalityRecord[],
+  { lat, lng }: Point,
+): Municipality | null {
+  const record = records.find(
+    ({ bounds, rings }) =>
+      lng >= bounds.west &&
+      lng <= bounds.east &&
+      lat >= bounds.south &&
+      lat <= bounds.north &&
+      // Even-odd rule: a point in a hole is inside two rings.
+      rings.filter((ring) => polygonContains(ring, [lng, lat])).length % 2 === 1,
+  );
+  return record?.municipality ?? null;
+}

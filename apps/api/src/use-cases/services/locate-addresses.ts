@@ -1,0 +1,43 @@
+import type { ServiceFields } from "@traslia/shared/contract/services";
+import { pickChangedFields } from "@traslia/shared/domain/changed-fields";
+import type { CompanyRow } from "../../db/schema/companies";
+import { assertKnownMunicipality } from "../../gazetteer/assert-known-municipality";
+import { findMunicipality, findMunicipalityAt } from "../../gazetteer/gazetteer";
+import { findCompanyMunicipality, resolveAddress } from "../../gazetteer/resolve-address";
+
+const ADDRESS_FIELDS = ["pickup", "dropoff"] as const;
+
+type AddressField = (typeof ADDRESS_FIELDS)[number];
+type Route = Pick<ServiceFields, `${AddressField}${"" | "Lat" | "Lng" | "MunicipalityCode"}`>;
+
+function locateAddress(
+  company: CompanyRow,
+  route: Route,
+  changes: Partial<Route>,
+  field: AddressField,
+): Partial<Route> {
+  const [codeField, latField, lngField] = [`${field}MunicipalityCode`, `${field}Lat`, `${field}Lng`] as const;
+  const hasNewPosition = [field, latField, lngField].some((name) => name in changes);
+  if (!hasNewPosition && !(codeField in changes)) return {};
+
+  const givenCode = field in changes || codeField in changes ? route[codeField] : null;
+  assertKnownMunicipality(codeField, givenCode);
+  const { [latField]: lat, [lngField]: lng } = route;
+  const point = lat === null || lng === null ? null : { lat, lng };
+  const pointMunicipality = point && findMunicipalityAt(point);
+  const match = resolveAddress(route[field], point ?? findCompanyMunicipality(company));
+  const municipality = findMunicipality(givenCode) ?? pointMunicipality ?? match?.municipality ?? null;
+
+  const isPointCurrent = hasNewPosition || pointMunicipality === municipality;
+  const position = (isPointCurrent ? point : null) ?? (match?.municipality === municipality ? match : municipality);
+  return { [codeField]: municipality?.code ?? null, [latField]: position?.lat, [lngField]: position?.lng };
+}
+
+/**
+ * The municipality and coordinates that follow from `changes`, which `route` already includes.
+ * Values in `changes` are kept; the others come from the coordinates, else from the address.
+ */
+export function locateAddresses(company: CompanyRow, route: Route, changes: Partial<Route>): Partial<Route> {
+  const locations = ADDRESS_FIELDS.map((field) => locateAddress(company, route, changes, field));
+  return pickChangedFields(route, Object.assign({}, ...locations));
+}

@@ -1,0 +1,2 @@
+export { MunicipalityField } from "./municipality-field";
+export { useMunicipality } from "./use-municipalities";
