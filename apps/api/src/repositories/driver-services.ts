@@ -16,6 +16,7 @@ import { COMPANY_PLACEHOLDER, joinByReference, whereInCompany } from "./core/ten
 import { listServiceExpenses } from "./expenses";
 import { listServiceIncidents } from "./incidents";
 import { buildServiceFilter, SERVICE_SORT_COLUMNS } from "./service-lists";
+import { buildSearchCondition } from "./service-search";
 import { vehicleOdometerKm } from "./vehicles";
 
 type DriverServiceRow = ServiceRow & Pick<DriverService, "vehicle">;
@@ -62,7 +63,11 @@ async function toDriverServices(context: UserContext, rows: DriverServiceRow[]):
 
 /** The calling driver's services, in the driver's view. */
 export async function listDriverServices(context: UserContext, query: ServiceQuery): Promise<Page<DriverService>> {
-  const where = and(buildServiceFilter(context, query), sql`${services.driverId} = ${context.actor.driverId}`);
+  const where = and(
+    buildServiceFilter(context, query),
+    await buildSearchCondition(context, query.search),
+    sql`${services.driverId} = ${context.actor.driverId}`,
+  );
   const pageOptions = { ...query, where, sortColumns: SERVICE_SORT_COLUMNS };
   const page = await selectPage(selectDriverServices(context.tx), pageOptions);
   return { ...page, items: await toDriverServices(context, page.items) };

@@ -5,12 +5,12 @@ import { and, eq, gte, lt, sql } from "drizzle-orm";
 import { agencies, clients } from "../db/schema/customers";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
-import { joinByReference, whereInCompany } from "./core/tenant-filter";
+import { isAnyId, joinByReference, whereInCompany } from "./core/tenant-filter";
 
 /** The services that start in the period, each with its payer: its client, else its agency's billing client. */
 export function listPeriodServices(
   context: TenantContext,
-  { from, to, clientId }: InvoicePeriod,
+  { from, to, clientId, serviceIds }: InvoicePeriod,
 ): Promise<(PeriodService & Pick<ServiceRow, "start" | "pickup" | "dropoff">)[]> {
   const { timeZone } = context.company;
   const { id, state, start, pickup, dropoff, price, cancellationFee, vatRate, paymentMethod, invoiceId, agencyId } =
@@ -33,6 +33,7 @@ export function listPeriodServices(
         gte(start, getStartOfDay(from, timeZone)),
         lt(start, getEndOfDay(to, timeZone)),
         clientId ? eq(payerId, clientId) : undefined,
+        serviceIds && isAnyId(id, serviceIds),
       ),
     )
     .orderBy(start, id);

@@ -1,19 +1,19 @@
 import type { Page } from "@traslia/shared/contract/core/page";
 import type { ServiceQuery } from "@traslia/shared/contract/service-endpoints";
-import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import { getEndOfDay, getStartOfDay } from "@traslia/shared/domain/time/local-time";
-import { eq, gte, lt, or, sql, type SQL } from "drizzle-orm";
+import { and, eq, gte, lt, or, type SQL } from "drizzle-orm";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
 import { selectPage } from "./core/select-page";
 import { whereInCompany } from "./core/tenant-filter";
+import { buildSearchCondition } from "./service-search";
 
 export const SERVICE_SORT_COLUMNS = [services.start, services.id];
 
 export function buildServiceFilter(context: TenantContext, query: Partial<ServiceQuery>): SQL | undefined {
-  const { from, to, includeOpen, state, driverId, vehicleId, search } = query;
+  const { from, to, includeOpen, state, driverId, vehicleId } = query;
   const { timeZone } = context.company;
   const isOpen = includeOpen ? isOneOf(services.state, OPEN_STATES) : undefined;
   return whereInCompany(
@@ -24,14 +24,13 @@ export function buildServiceFilter(context: TenantContext, query: Partial<Servic
     state ? eq(services.state, state) : undefined,
     driverId ? eq(services.driverId, driverId) : undefined,
     vehicleId ? eq(services.vehicleId, vehicleId) : undefined,
-    search ? sql`strpos(${services.searchText}, ${normalizeSearchText(search)}) > 0` : undefined,
   );
 }
 
-export function listServices(context: TenantContext, query: ServiceQuery): Promise<Page<ServiceRow>> {
+export async function listServices(context: TenantContext, query: ServiceQuery): Promise<Page<ServiceRow>> {
   return selectPage(context.tx.select().from(services), {
     ...query,
-    where: buildServiceFilter(context, query),
+    where: and(buildServiceFilter(context, query), await buildSearchCondition(context, query.search)),
     sortColumns: SERVICE_SORT_COLUMNS,
   });
 }

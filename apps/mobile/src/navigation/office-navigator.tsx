@@ -11,6 +11,7 @@ import { fleetMapScreens, locationSettingsScreens } from "@/features/fleet-map";
 import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
 import { quoteScreens } from "@/features/quotes";
 import { reportScreens } from "@/features/reports";
+import { serviceToolScreens } from "@/features/service-tools";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { officeSettlementScreens } from "@/features/settlements";
@@ -23,6 +24,7 @@ const OFFICE_SCREENS = [
   ...fleetMapScreens,
   ...alertScreens,
   ...serviceScreens,
+  ...serviceToolScreens,
   ...actionReviewScreens,
   ...quoteScreens,
   ...invoiceScreens,

@@ -25,6 +25,7 @@ import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
 import { quoteEndpoints } from "./quotes";
 import { reportEndpoints } from "./reports";
+import { serviceBatchEndpoints } from "./service-batches";
 import { serviceEndpoints } from "./service-endpoints";
 import { settlementEndpoints } from "./settlement-endpoints";
 import { systemEndpoints } from "./system";
@@ -60,6 +61,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   quoteEndpoints,
   reportEndpoints,
   operationEndpoints,
+  serviceBatchEndpoints,
   serviceEndpoints,
   settlementEndpoints,
   systemEndpoints,

@@ -7,6 +7,7 @@ import { idField } from "./core/fields";
 import { periodSchema } from "./core/period";
 import { requestIdShape } from "./core/resource";
 import { operationErrorSchema } from "./operations";
+import { serviceIdsField } from "./service-batches";
 
 const MAX_PERIOD_DAY_COUNT = 366;
 
@@ -19,6 +20,9 @@ const invoicePeriodSchema = periodSchema
     path: ["to"],
     ...describeIssue("INVALID", `Must be within ${MAX_PERIOD_DAY_COUNT} days of from`),
   });
+
+/** `serviceIds` narrows the period to a selection. */
+const invoiceScopeSchema = invoicePeriodSchema.safeExtend({ serviceIds: serviceIdsField.optional() });
 
 const invoiceRunPreviewSchema = z.object({
   invoices: z.array(
@@ -48,7 +52,7 @@ const invoiceRunResultSchema = z.object({
   failures: z.array(z.object({ clientName: z.string(), error: operationErrorSchema })),
 });
 
-export type InvoicePeriod = z.output<typeof invoicePeriodSchema>;
+export type InvoicePeriod = z.output<typeof invoiceScopeSchema>;
 export type InvoiceRunPreview = z.output<typeof invoiceRunPreviewSchema>;
 export type InvoiceRunResult = z.output<typeof invoiceRunResultSchema>;
 
@@ -62,6 +66,15 @@ export const invoiceRunEndpoints = {
     query: invoicePeriodSchema,
     response: invoiceRunPreviewSchema,
   }),
+  previewSelection: defineEndpoint({
+    summary: "Like the preview, for a selection of services that is too long for a query string",
+    method: "POST",
+    path: "/invoice-runs/preview",
+    permission: "billing:manage",
+    entities: [],
+    body: invoiceScopeSchema,
+    response: invoiceRunPreviewSchema,
+  }),
   issue: defineEndpoint({
     summary: "Invoice a period's closed account services and cancellation fees",
     method: "POST",
@@ -69,7 +82,7 @@ export const invoiceRunEndpoints = {
     permission: "billing:manage",
     entities: ["invoices", "services"],
     isLongRunning: true,
-    body: invoicePeriodSchema.safeExtend(requestIdShape),
+    body: invoiceScopeSchema.safeExtend(requestIdShape),
     response: invoiceRunResultSchema,
   }),
 };

@@ -34,10 +34,15 @@ const serviceQuerySchema = pageQuerySchema.extend({
   driverId: idField.optional(),
   vehicleId: idField.optional(),
   search: createOptionalTextField(100).optional(),
+  isDescending: booleanQueryField.optional(),
 });
+
+/** Extends a change to the later services of the same series that have not started. */
+const seriesScopeShape = { appliesToFollowing: z.boolean().optional() };
 
 const serviceChangesSchema = serviceFieldsSchema.partial().extend({
   ...expectedVersionShape,
+  ...seriesScopeShape,
   /** Required to change the driver or vehicle of a started service. */
   reason: allowBlank(reasonField).optional(),
   /** With `reason`: the odometer reading of the vehicle that was in use. */
@@ -46,6 +51,7 @@ const serviceChangesSchema = serviceFieldsSchema.partial().extend({
 });
 
 const cancellationSchema = z.object({
+  ...seriesScopeShape,
   ...requestIdShape,
   reason: reasonField,
   cancellationFee: netPriceField.nullish(),

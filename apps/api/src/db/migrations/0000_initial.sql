@@ -534,6 +534,7 @@ CREATE TABLE "services" (
 	"former_assignments" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"route_sheet_parties" jsonb,
 	"route_sheet_hash" text,
+	"series_id" uuid,
 	"decline_reason" text,
 	"cancel_reason" text,
 	"cancellation_fee" numeric(14, 4),
@@ -830,6 +831,7 @@ CREATE INDEX "services__agency_id_start__set" ON "services" USING btree ("compan
 CREATE INDEX "services__start__declined" ON "services" USING btree ("company_id","start") WHERE "services"."decline_reason" is not null;--> statement-breakpoint
 CREATE INDEX "services__invoice_id__set" ON "services" USING btree ("company_id","invoice_id") WHERE "services"."invoice_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__start__rectification" ON "services" USING btree ("company_id","start") WHERE "services"."needs_rectification";--> statement-breakpoint
+CREATE INDEX "services__series_id_start__set" ON "services" USING btree ("company_id","series_id","start") WHERE "services"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__driver_id_start__open" ON "services" USING btree ("company_id","driver_id","start") WHERE "services"."state" in ('assigned', 'confirmed', 'started');--> statement-breakpoint
 CREATE INDEX "services__driver_id_vehicle_id__started" ON "services" USING btree ("company_id","driver_id","vehicle_id") WHERE "services"."state" in ('started');--> statement-breakpoint
 CREATE INDEX "services__vehicle_id_start__closed" ON "services" USING btree ("company_id","vehicle_id","start") WHERE "services"."state" in ('closed');--> statement-breakpoint

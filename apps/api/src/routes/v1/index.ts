@@ -16,6 +16,7 @@ import { municipalityRoutes } from "./municipalities";
 import { operationRoutes } from "./operations";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
+import { serviceBatchRoutes } from "./service-batches";
 import { serviceRoutes } from "./services";
 import { settlementRoutes } from "./settlements";
 import { systemRoutes } from "./system";
@@ -39,6 +40,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...reportRoutes,
     ...invoiceRoutes,
     ...operationRoutes,
+    ...serviceBatchRoutes,
     ...serviceRoutes,
     ...settlementRoutes,
     ...systemRoutes,

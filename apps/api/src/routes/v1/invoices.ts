@@ -34,6 +34,7 @@ export const invoiceRoutes: Route[] = [
     ),
   ),
 
+  bindEndpoint(invoiceRunEndpoints.previewSelection, (context, { body }) => previewInvoiceRun(context, body)),
   bindEndpoint(invoiceRunEndpoints.preview, (context, { query }) => previewInvoiceRun(context, query)),
   bindEndpoint(endpoints.preview, (context, { body }) => previewInvoice(context, body)),
   bindEndpoint(endpoints.previewRectification, async (context, { params, body }) =>

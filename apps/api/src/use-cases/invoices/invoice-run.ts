@@ -11,13 +11,20 @@ import { sumAmounts } from "@traslia/shared/domain/money/amounts";
 import type { TenantContext } from "../../db/tenant-context";
 import { clientRepository } from "../../repositories/customers";
 import { listPeriodServices } from "../../repositories/invoice-services";
+import { getServices } from "../../repositories/services";
 import { defineOperation, toOperationError, type OperationSession } from "../operations/define-operation";
 import { issueInvoice } from "./issue-invoice";
 import { runInChainTransaction } from "./run-in-chain-transaction";
 
 const MAX_LISTED_SERVICE_COUNT = 200;
 
+async function assertScopeExists(context: TenantContext, { clientId, serviceIds }: InvoicePeriod): Promise<void> {
+  if (clientId) await clientRepository.get(context, clientId);
+  if (serviceIds) await getServices(context, serviceIds);
+}
+
 export async function previewInvoiceRun(context: TenantContext, period: InvoicePeriod): Promise<InvoiceRunPreview> {
+  await assertScopeExists(context, period);
   const { invoices, exclusions } = planInvoiceRun(await listPeriodServices(context, period));
   return {
     invoices,
@@ -52,7 +59,7 @@ async function issuePeriodInvoices(session: OperationSession, period: InvoicePer
 
 export const invoiceRunOperation = defineOperation(invoiceRunEndpoints.issue, {
   async checkRequest(context, { body }) {
-    if (body.clientId) await clientRepository.get(context, body.clientId);
+    await assertScopeExists(context, body);
     assertInvoicingConfigured(context.company);
   },
   run: (session, { body }) => issuePeriodInvoices(session, body),

@@ -15,11 +15,11 @@ import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./s
 
 /** Steps that derive columns by assigning to `next`, before it is written. */
 const DERIVATION_STEPS: readonly ServiceChangeStep[] = [
-  deriveSearchText,
   deriveFormerAssignments,
   deriveRouteSheets,
   copyCommissionRates,
   deriveInvoicingState,
+  deriveSearchText,
 ];
 
 /** Steps that follow from the written rows, in the same transaction. */
@@ -33,7 +33,7 @@ const EFFECT_STEPS: readonly ServiceChangeStep[] = [
 ];
 
 function deriveSearchText(_context: TenantContext, changes: readonly AppliedServiceChange[]): void {
-  for (const { next } of changes) next.searchText = buildServiceSearchText(next);
+  for (const { next } of changes) next.searchText = buildServiceSearchText(next, next.routeSheetParties?.plate);
 }
 
 /** The one path by which services are written. Every step handles the whole batch in a fixed number of queries. */

@@ -5,12 +5,23 @@ import { resolveCorrection } from "@traslia/shared/domain/services/service-resul
 import type { TenantContext } from "../../db/tenant-context";
 import { lockService } from "../../repositories/services";
 import { applyServiceChanges } from "./apply-service-changes";
+import { editFollowingServices } from "./edit-following-services";
 import { editServices } from "./edit-services";
 
 export async function updateService(
   context: TenantContext,
   serviceId: string,
-  { version, reason, handoverKm, startKm, endKm, outcome, collectedAmount, ...changes }: ServiceChanges,
+  {
+    version,
+    reason,
+    appliesToFollowing,
+    handoverKm,
+    startKm,
+    endKm,
+    outcome,
+    collectedAmount,
+    ...changes
+  }: ServiceChanges,
 ): Promise<ServiceDetail> {
   const service = await lockService(context, serviceId);
   assertCurrentVersion(service, version);
@@ -23,5 +34,6 @@ export async function updateService(
   const [updatedService] = await editServices(context, [
     { service: correctedService, changes, action: "update", reason, handoverKm },
   ]);
+  if (appliesToFollowing) await editFollowingServices(context, service, changes);
   return updatedService!;
 }

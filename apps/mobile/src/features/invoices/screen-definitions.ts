@@ -16,7 +16,8 @@ declare module "@/navigation/screen-definition" {
     NewInvoice: { serviceId?: string } | undefined;
     RectifyInvoice: { id: string };
     ReplaceInvoice: { id: string };
-    InvoiceRun: undefined;
+    /** `serviceIds`, separated by commas, are a selection of the services of `date`. */
+    InvoiceRun: { date?: string; serviceIds?: string } | undefined;
     InvoiceVerification: undefined;
     InvoicingDeclaration: undefined;
     InvoicingSettings: undefined;

@@ -27,6 +27,7 @@ import { records } from "./records";
 import { reports } from "./reports";
 import { routeSheet } from "./route-sheet";
 import { serviceRecords } from "./service-records";
+import { serviceTools } from "./service-tools";
 import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
@@ -64,6 +65,7 @@ export const en: typeof es = {
   routeSheet,
   serviceRecords,
   services,
+  serviceTools,
   settings,
   settlements,
   users,

@@ -1,3 +1,5 @@
+import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names";
+
 export const services = {
   service: "Service",
   new: "New service",
@@ -8,14 +10,7 @@ export const services = {
   luggageCount_other: "{{count}} suitcases",
   childSeatCount_one: "{{count}} child seat",
   childSeatCount_other: "{{count}} child seats",
-  states: {
-    draft: "Unassigned",
-    assigned: "Assigned",
-    confirmed: "Confirmed",
-    started: "In progress",
-    closed: "Closed",
-    cancelled: "Cancelled",
-  },
+  states: SERVICE_STATE_NAMES.en,
   kinds: {
     transfer: "Transfer",
     vtc: "VTC",

@@ -25,6 +25,7 @@ export const validation = {
   INVALID_CERTIFICATE: "The file is not a .p12 or .pfx certificate with its private key.",
   WRONG_CERTIFICATE_PASSWORD: "The password does not open this file.",
   UNKNOWN_REFERENCE: "It no longer exists. Choose another.",
+  INVALID_SERIES_END: "Choose a date after the service, at most a year later.",
   DUPLICATE: "It is already in use.",
   UNSUPPORTED_FILE: "The file is damaged, or its type is not accepted here.",
   UPLOAD_PENDING: "Wait for the upload to finish.",

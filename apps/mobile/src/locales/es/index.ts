@@ -26,6 +26,7 @@ import { records } from "./records";
 import { reports } from "./reports";
 import { routeSheet } from "./route-sheet";
 import { serviceRecords } from "./service-records";
+import { serviceTools } from "./service-tools";
 import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
@@ -63,6 +64,7 @@ export const es = {
   routeSheet,
   serviceRecords,
   services,
+  serviceTools,
   settings,
   settlements,
   users,

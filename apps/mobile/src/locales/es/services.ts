@@ -1,3 +1,5 @@
+import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names";
+
 export const services = {
   service: "Servicio",
   new: "Nuevo servicio",
@@ -8,14 +10,7 @@ export const services = {
   luggageCount_other: "{{count}} maletas",
   childSeatCount_one: "{{count}} silla infantil",
   childSeatCount_other: "{{count}} sillas infantiles",
-  states: {
-    draft: "Sin asignar",
-    assigned: "Sin confirmar",
-    confirmed: "Confirmado",
-    started: "En curso",
-    closed: "Finalizado",
-    cancelled: "Cancelado",
-  },
+  states: SERVICE_STATE_NAMES.es,
   kinds: {
     transfer: "Transfer",
     vtc: "VTC",

@@ -25,6 +25,7 @@ export const validation = {
   INVALID_CERTIFICATE: "El archivo no es un certificado .p12 o .pfx con su clave privada.",
   WRONG_CERTIFICATE_PASSWORD: "La contraseña no abre este archivo.",
   UNKNOWN_REFERENCE: "Ya no existe. Elige otro.",
+  INVALID_SERIES_END: "Elige una fecha posterior al servicio, como mucho un año después.",
   DUPLICATE: "Ya está en uso.",
   UNSUPPORTED_FILE: "El archivo está dañado o es de un tipo que no se admite aquí.",
   UPLOAD_PENDING: "Espera a que termine de subirse.",

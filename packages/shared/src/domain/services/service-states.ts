@@ -19,6 +19,11 @@ export function isFinishedState(state: ServiceState): boolean {
   return NEXT_STATES[state].length === 0;
 }
 
+/** The service has neither started nor been cancelled. */
+export function isPlannedState(state: ServiceState): boolean {
+  return state !== "started" && !isFinishedState(state);
+}
+
 export function assertTransition(currentState: ServiceState, nextState: ServiceState): void {
   if (!NEXT_STATES[currentState].includes(nextState)) {
     throw new DomainError("INVALID_TRANSITION", `Service state cannot change from ${currentState} to ${nextState}`);

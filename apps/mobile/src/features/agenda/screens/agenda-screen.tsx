@@ -8,6 +8,7 @@ import { useScreenFrame } from "@/theme/screen-frame";
 import { agendaParamsSchema, type AgendaParams } from "../agenda-params";
 import { DayAgenda } from "../components/day-agenda";
 import { PeriodControls } from "../components/period-controls";
+import { ToolButtons } from "../components/tool-buttons";
 import { WeekAgenda } from "../components/week-agenda";
 import { WeekStrip } from "../components/week-strip";
 
@@ -29,7 +30,8 @@ export function AgendaScreen(params: AgendaParams): ReactNode {
         <>
           {date !== today && <Button label={t("common.today")} onPress={() => updateSelection({ date: undefined })} />}
           {isWide && periodControls}
-          <NewServiceButton date={date} />
+          <ToolButtons date={date} />
+          <NewServiceButton date={date} isIconOnly={!isWide} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import type { Service } from "@traslia/shared/contract/services";
 import type { ResourceReference } from "@traslia/shared/domain/assignment/rank-candidates";
+import { isPlannedState } from "@traslia/shared/domain/services/service-states";
 import { create } from "zustand";
 
 /** A service or a resource. A drop pairs one of each; the resource null stands for "unassigned". */
@@ -17,7 +18,7 @@ export const useDragStore = create<DragState>(() => ({ pressedItem: null, dragge
 
 /** A started service needs a reason to change hands, which only the editor asks for. */
 export function isMovableItem({ service }: DragItem): boolean {
-  return !service || ["draft", "assigned", "confirmed"].includes(service.state);
+  return !service || isPlannedState(service.state);
 }
 
 export function pairDragItems(

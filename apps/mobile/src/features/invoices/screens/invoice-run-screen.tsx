@@ -23,7 +23,9 @@ import { RunResult } from "../run/run-result";
 /** A month must be invoiced by this day of the next one, and is the default period until then. */
 const INVOICING_DEADLINE_DAY = 15;
 
-export function InvoiceRunScreen(): ReactNode {
+type Props = { date?: string; serviceIds?: string };
+
+export function InvoiceRunScreen({ date, serviceIds }: Props): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState(getMonthPeriod(addDays(useToday(), -INVOICING_DEADLINE_DAY)));
   const [clientId, setClientId] = useState<string>();
@@ -31,7 +33,13 @@ export function InvoiceRunScreen(): ReactNode {
   const operation = useOperation(invoiceRunEndpoints.issue);
   // Otherwise each issued invoice would refetch the whole preview.
   const queryOptions = { enabled: operation.progress === null };
-  const query = useApiQuery(invoiceRunEndpoints.preview, { query: { ...period, clientId } }, queryOptions);
+  const selection = date && serviceIds ? { from: date, to: date, serviceIds: serviceIds.split(",") } : undefined;
+  const scope = selection ?? { ...period, clientId };
+  const { preview, previewSelection } = invoiceRunEndpoints;
+  const query = useApiQuery(selection ? previewSelection : preview, selection ? { body: scope } : { query: scope }, {
+    ...queryOptions,
+    staleTime: 0,
+  });
   const count = query.data?.invoices.length ?? 0;
   const issueLabel = t("invoices.run.issue", { count });
   const clientOptions = [
@@ -46,7 +54,7 @@ export function InvoiceRunScreen(): ReactNode {
         confirmLabel: t("invoices.run.confirm"),
       })
     ) {
-      setResult(await operation.run({ body: { ...period, clientId, id: randomUUID() } }));
+      setResult(await operation.run({ body: { ...scope, id: randomUUID() } }));
     }
   });
 
@@ -63,8 +71,12 @@ export function InvoiceRunScreen(): ReactNode {
     >
       <InvoicingSetupNotice />
       {result !== undefined && <RunResult result={result} />}
-      <PeriodControl period={period} onChange={setPeriod} />
-      <Select label={t("fields.client")} options={clientOptions} value={clientId} onChange={setClientId} />
+      {!selection && (
+        <>
+          <PeriodControl period={period} onChange={setPeriod} />
+          <Select label={t("fields.client")} options={clientOptions} value={clientId} onChange={setClientId} />
+        </>
+      )}
       <QueryBoundary query={query}>
         {({ invoices, exclusions }) => (
           <>

@@ -2,7 +2,7 @@ import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { Service } from "@traslia/shared/contract/services";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormDialog, PriceField, TextField, useApiForm } from "@/components/form";
+import { CheckboxField, FormDialog, PriceField, TextField, useApiForm } from "@/components/form";
 import { mutateApi } from "@/services/api/call-api";
 
 type Props = { service: Service; onDismiss: () => void };
@@ -31,6 +31,14 @@ export function CancelServiceDialog({ service, onDismiss }: Props): ReactNode {
         label={t("services.fee")}
         hint={t("services.feeHint")}
       />
+      {service.seriesId !== null && (
+        <CheckboxField
+          control={form.control}
+          name="appliesToFollowing"
+          label={t("serviceTools.appliesToFollowing")}
+          hint={t("serviceTools.appliesToFollowingHint")}
+        />
+      )}
     </FormDialog>
   );
 }

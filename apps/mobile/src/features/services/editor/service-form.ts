@@ -6,6 +6,7 @@ import type { ApiForm } from "@/components/form";
 
 export const serviceFormSchema = serviceEndpoints.create.body.extend({
   reason: serviceEndpoints.update.body.shape.reason,
+  appliesToFollowing: serviceEndpoints.update.body.shape.appliesToFollowing,
 });
 
 type ServiceFormValues = z.input<typeof serviceFormSchema>;

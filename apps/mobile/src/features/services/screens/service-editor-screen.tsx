@@ -5,7 +5,7 @@ import { isFinishedState } from "@traslia/shared/domain/services/service-states"
 import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormScreen, useRecordForm } from "@/components/form";
+import { CheckboxField, FormScreen, useRecordForm } from "@/components/form";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Notice } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
@@ -19,9 +19,9 @@ import { PriceFields } from "../editor/price-fields";
 import { NEW_SERVICE_VALUES, serviceFormSchema } from "../editor/service-form";
 import { TripFields } from "../editor/trip-fields";
 
-type Props = { record: ServiceWithRecords | undefined; date?: string };
+type Props = { record: ServiceWithRecords | undefined; date?: string; initialValues?: typeof NEW_SERVICE_VALUES };
 
-function ServiceEditor({ record, date }: Props): ReactNode {
+export function ServiceEditor({ record, date, initialValues = NEW_SERVICE_VALUES }: Props): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useFormatter();
   const defaultDate = dateField.catch(useToday()).parse(date);
@@ -31,7 +31,7 @@ function ServiceEditor({ record, date }: Props): ReactNode {
     endpoints: serviceEndpoints,
     schema: serviceFormSchema,
     record,
-    defaultValues: NEW_SERVICE_VALUES,
+    defaultValues: initialValues,
     onSuccess: ({ start }) =>
       record ? closeAfterSave() : openScreen("Agenda", { date: getLocalDate(start, timeZone) }),
   });
@@ -40,6 +40,14 @@ function ServiceEditor({ record, date }: Props): ReactNode {
 
   return (
     <FormScreen form={form} title={t(record ? "services.edit" : "services.new")} subtitle={record?.contractNumber}>
+      {record?.seriesId && (
+        <CheckboxField
+          control={form.control}
+          name="appliesToFollowing"
+          label={t("serviceTools.appliesToFollowing")}
+          hint={t("serviceTools.appliesToFollowingHint")}
+        />
+      )}
       {isFinished ? (
         <Notice tone="neutral" message={t("errors.SERVICE_FINISHED")} />
       ) : (

@@ -9,6 +9,7 @@ import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
 import { AssignmentCard } from "../detail/assignment-card";
 import { BookingCard } from "../detail/booking-card";
+import { CopyActions } from "../detail/copy-actions";
 import { HistoryCard } from "../detail/history-card";
 import { ServiceActions } from "../detail/service-actions";
 import { TripCard } from "../detail/trip-card";
@@ -43,6 +44,7 @@ export function ServiceScreen({ id }: Props): ReactNode {
             <RecordsCard service={service} />
             <BookingCard service={service} />
             <ProgressActions service={service} />
+            <CopyActions service={service} />
             <ServiceActions service={service} />
             {service.state === "closed" && <TrackCard serviceId={id} />}
             <HistoryCard serviceId={id} />

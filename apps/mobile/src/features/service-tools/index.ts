@@ -1,0 +1,1 @@
+export { serviceToolScreens } from "./screen-definitions";
