@@ -10,7 +10,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 10_000_000,
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   navigateFallback: "/index.html",
-  navigateFallbackDenylist: [/^\/(api|hubs)\//, /^[^?]*\./],
+  navigateFallbackDenylist: [/^\/trip\b/, /^\/(api|hubs)\//, /^[^?]*\./],
   inlineWorkboxRuntime: true,
   skipWaiting: true,
   clientsClaim: true,

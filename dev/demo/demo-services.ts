@@ -64,8 +64,16 @@ async function assignServices(context: TenantContext, services: ServiceRow[], dr
   await editServices(context, edits);
 }
 
+function isDueForAssignment({ now }: TenantContext, service: ServiceRow, index: number): boolean {
+  return service.start < now || index % UNASSIGNED_SERVICE_INTERVAL !== 3;
+}
+
 /** Books `date` if it is empty, then assigns and drives its services as far as the current time implies. */
-export async function loadDemoDay(context: TenantContext, date: string): Promise<void> {
+export async function loadDemoDay(
+  context: TenantContext,
+  date: string,
+  shouldAssign = isDueForAssignment,
+): Promise<void> {
   const listDay = async (): Promise<ServiceRow[]> =>
     (await listServices(context, { from: date, to: date, limit: MAX_PAGE_SIZE })).items;
   const storedServices = await listDay();
@@ -76,10 +84,7 @@ export async function loadDemoDay(context: TenantContext, date: string): Promise
   if (date >= addDays(getLocalDate(context.now, context.company.timeZone), PLANNED_DAY_COUNT)) return;
 
   const drafts = services.filter(
-    (service, index) =>
-      service.state === "draft" &&
-      service.version === 1 &&
-      (service.start < context.now || index % UNASSIGNED_SERVICE_INTERVAL !== 3),
+    (service, index) => service.state === "draft" && service.version === 1 && shouldAssign(context, service, index),
   );
   await assignServices(backdateContext(context, addDays(date, -1), 18), services, drafts);
   await advanceDemoServices(context, await listDay());

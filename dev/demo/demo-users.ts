@@ -1,9 +1,16 @@
 import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { agencyRepository } from "@traslia/api/repositories/customers";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { userRepository } from "@traslia/api/repositories/users";
 import { hashPassword } from "@traslia/api/security/passwords";
 import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
-import { DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
+import { DEMO_EMAILS, DEMO_PASSWORD, SECOND_PARTNER_EMAIL } from "./demo-logins";
+
+/** Each signs in with the address of their agency. */
+const PARTNERS = [
+  { name: "Elena Prieto", email: DEMO_EMAILS.partner },
+  { name: "Vicent Soler", email: SECOND_PARTNER_EMAIL },
+];
 
 /** Each driver signs in as `<first name>@costa.example`. */
 export async function loadDemoUsers(context: TenantContext): Promise<void> {
@@ -14,6 +21,12 @@ export async function loadDemoUsers(context: TenantContext): Promise<void> {
     name: "Raúl Ortiz",
     email: DEMO_EMAILS.dispatcher,
   });
+
+  for (const agency of await agencyRepository.listAll(context)) {
+    const partner = PARTNERS.find(({ email }) => email === agency.email);
+    if (partner)
+      await userRepository.create(context, { ...credentials, ...partner, role: "partner", agencyId: agency.id });
+  }
 
   for (const { id: driverId, name, phone } of await driverRepository.listAll(context)) {
     const email = `${normalizeSearchText(name).split(" ")[0]}@costa.example`;

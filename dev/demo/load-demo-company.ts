@@ -15,6 +15,7 @@ import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoPings } from "./demo-pings";
 import { addDemoLogo } from "./demo-logo";
 import { loadDemoQuotes } from "./demo-quotes";
+import { loadDemoRequests } from "./demo-requests";
 import { loadDemoDay } from "./demo-services";
 import { loadDemoPayTerms, loadDemoSettlements } from "./demo-settlements";
 import { loadDemoUsers } from "./demo-users";
@@ -59,6 +60,7 @@ export async function loadDemoCompany(
 
     const today = getLocalDate(context.now, context.company.timeZone);
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
+    await loadDemoRequests(context);
     await loadDemoDeliveries(context);
     await loadDemoPings(context);
     if (isFirstLoad) await loadDemoDriverRecords(context);

@@ -9,6 +9,7 @@ import { createRequestLogger } from "./middlewares/request-logger";
 import { createApiRouter } from "./routes/api-router";
 import { createHubRouter } from "./routes/hub-router";
 import { createMapRouter } from "./routes/map-router";
+import { createStatusPageRouter } from "./routes/status-page-router";
 import { createWebAppRouter } from "./routes/web-app-router";
 
 /** The web app holds picked and downloaded files as `blob:` URLs. */
@@ -33,6 +34,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(API_BASE_PATH, createApiRouter(dependencies));
   app.use(createHubRouter(dependencies));
+  app.use(createStatusPageRouter(dependencies));
   app.use(createWebAppRouter(config.webBuildDirectory));
   app.use(rejectUnknownRoute);
   app.use(handleError);

@@ -3,6 +3,7 @@ import { fileJobs } from "./files";
 import { locationJobs } from "./locations";
 import { operationJobs } from "./operations";
 import { reminderJobs } from "./reminders";
+import { transferRequestJobs } from "./transfer-requests";
 import { verifactuJobs } from "./verifactu";
 
 export const JOB_BINDINGS: JobBinding[] = [
@@ -10,5 +11,6 @@ export const JOB_BINDINGS: JobBinding[] = [
   ...locationJobs,
   ...operationJobs,
   ...reminderJobs,
+  ...transferRequestJobs,
   ...verifactuJobs,
 ];

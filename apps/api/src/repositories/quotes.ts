@@ -1,6 +1,5 @@
 import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import type { Quote, QuoteFilter, QuoteSummary } from "@traslia/shared/contract/quotes";
-import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
 import { getQuoteState, OPEN_QUOTE_STATES } from "@traslia/shared/domain/quotes/quote-states";
 import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { and, count, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
@@ -12,6 +11,7 @@ import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
 import { createRecordRepository } from "./core/record-repository";
 import { joinByReference, whereInCompany } from "./core/tenant-filter";
+import { buildSearchFilter } from "./core/text-search";
 
 const clientName = sql<string>`${subqueryBuilder
   .select({ name: clients.name })
@@ -23,8 +23,6 @@ const serviceId = sql<string | null>`${subqueryBuilder
   .where(joinByReference(services, services.quoteId, quotes))}`;
 
 const searchedValues = [quotes.number, clientName, quotes.pickup, quotes.dropoff, quotes.passengerName];
-const searchText = sql`lower(regexp_replace(
-  normalize(concat_ws(' ', ${sql.join(searchedValues, sql`, `)}), NFD), '[\u0300-\u036f]', '', 'g'))`;
 
 /** Returns the stored state, which is never `expired`; see `applyExpiry`. */
 export const quoteRepository = createRecordRepository({
@@ -44,10 +42,9 @@ function selectCurrentState({ now, company }: TenantContext): SQL<string> {
 }
 
 export async function listQuotes(context: TenantContext, query: QuoteFilter & PageQuery): Promise<Page<Quote>> {
-  const words = query.search ? normalizeSearchText(query.search).split(" ") : [];
   const condition = and(
     query.state && eq(selectCurrentState(context), query.state),
-    ...words.map((word) => sql`strpos(${searchText}, ${word}) > 0`),
+    buildSearchFilter(searchedValues, query.search),
   );
   const page = await quoteRepository.list(context, query, condition);
   return { ...page, items: page.items.map((quote) => applyExpiry(context, quote)) };

@@ -15,6 +15,7 @@ import { serviceToolScreens } from "@/features/service-tools";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { officeSettlementScreens } from "@/features/settlements";
+import { officeRequestScreens } from "@/features/transfer-requests";
 import { userScreens } from "@/features/users";
 import { RoleNavigator } from "./shell/role-navigator";
 
@@ -22,6 +23,7 @@ const OFFICE_SCREENS = [
   ...dashboardScreens,
   ...agendaScreens,
   ...fleetMapScreens,
+  ...officeRequestScreens,
   ...alertScreens,
   ...serviceScreens,
   ...serviceToolScreens,

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { DOCUMENT_OWNER_TYPES } from "../domain/fleet/documents";
 import { DELIVERY_CHANGES } from "../domain/services/driver-changes";
+import { AMENDMENT_KINDS, ANSWER_KINDS } from "../domain/transfer-requests/request-states";
 import { documentExpirySchema } from "./documents";
 import { maintenanceEntrySchema } from "./maintenance";
 
@@ -21,6 +22,8 @@ export const serviceSummarySchema = z.object({
   driverName: z.string().nullable(),
   driverPhone: z.string().nullable(),
 });
+
+const requestSummarySchema = serviceSummarySchema.pick({ start: true, pickup: true, dropoff: true });
 
 export const documentSummarySchema = documentExpirySchema.extend({
   ownerType: z.enum(DOCUMENT_OWNER_TYPES),
@@ -47,6 +50,10 @@ export const ALERT_KINDS = {
     }),
   },
   document_expired: { severity: "critical", details: documentSummarySchema },
+  request_pending: {
+    severity: "warning",
+    details: requestSummarySchema.extend({ agencyName: z.string(), amendmentKind: z.enum(AMENDMENT_KINDS).nullable() }),
+  },
   service_unassigned: { severity: "warning", details: serviceSummarySchema },
   service_unconfirmed: { severity: "warning", details: serviceSummarySchema },
   action_review: { severity: "warning", details: serviceSummarySchema },
@@ -70,6 +77,15 @@ export const ALERT_KINDS = {
   },
   verifactu_correction_due: { severity: "warning", isDismissible: true, details: z.object({ fullNumber: z.string() }) },
   verifactu_submission_failed: { severity: "warning", details: z.object({ pendingCount: z.number() }) },
+  request_answered: {
+    severity: "info",
+    isDismissible: true,
+    details: requestSummarySchema.extend({
+      passengerName: z.string(),
+      answerKind: z.enum(ANSWER_KINDS),
+      answerReason: z.string().nullable(),
+    }),
+  },
   service_reminder: { severity: "info", isDismissible: true, details: serviceSummarySchema },
 } as const satisfies Record<string, AlertKindDefinition>;
 

@@ -1,6 +1,7 @@
 import { absenceEndpoints } from "./absences";
 import { actionReviewEndpoints } from "./action-reviews";
 import { agencyEndpoints } from "./agencies";
+import { agencyUserEndpoints } from "./agency-users";
 import { alertEndpoints } from "./alerts";
 import { authEndpoints } from "./auth";
 import { certificateEndpoints } from "./certificate";
@@ -29,14 +30,17 @@ import { serviceBatchEndpoints } from "./service-batches";
 import { serviceEndpoints } from "./service-endpoints";
 import { settlementEndpoints } from "./settlement-endpoints";
 import { systemEndpoints } from "./system";
+import { transferRequestEndpoints } from "./transfer-request-endpoints";
 import { userEndpoints } from "./users";
 import { vehicleEndpoints } from "./vehicles";
 import { verifactuEndpoints } from "./verifactu";
+import { voucherEndpoints } from "./vouchers";
 
 const endpointGroups: Record<string, Endpoint>[] = [
   actionReviewEndpoints,
   absenceEndpoints,
   agencyEndpoints,
+  agencyUserEndpoints,
   alertEndpoints,
   authEndpoints,
   certificateEndpoints,
@@ -65,10 +69,12 @@ const endpointGroups: Record<string, Endpoint>[] = [
   serviceEndpoints,
   settlementEndpoints,
   systemEndpoints,
+  transferRequestEndpoints,
   userEndpoints,
   vehicleEndpoints,
   verifactuEndpoints,
   vehicleUsageEndpoints,
+  voucherEndpoints,
 ];
 
 export const allEndpoints: readonly Endpoint[] = endpointGroups.flatMap((group) => Object.values(group));

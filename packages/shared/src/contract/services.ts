@@ -121,6 +121,7 @@ export const serviceSchema = z.object({
   /** The agency's rate at the time when the service closed. */
   commissionRate: z.number().nullable(),
   quoteId: z.string().nullable(),
+  transferRequestId: z.string().nullable(),
   /** Shared by the occurrences of a recurring service. */
   seriesId: z.string().nullable(),
   declineReason: z.string().nullable(),

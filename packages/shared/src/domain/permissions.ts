@@ -19,6 +19,8 @@ const ROLES_BY_PERMISSION = {
   "services:manage": OFFICE_ROLES,
   "services:closeForDriver": ["admin"],
   "services:drive": ["driver"],
+  "requests:read": [...OFFICE_ROLES, "partner"],
+  "requests:submit": ["partner"],
   "quotes:manage": OFFICE_ROLES,
   "billing:manage": OFFICE_ROLES,
   "commissions:read": [...OFFICE_ROLES, "partner"],

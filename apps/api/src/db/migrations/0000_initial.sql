@@ -355,7 +355,7 @@ CREATE TABLE "link_tokens" (
 	"token_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "link_tokens__pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "link_tokens__purpose__check" CHECK ("link_tokens"."purpose" in ('invitation'))
+	CONSTRAINT "link_tokens__purpose__check" CHECK ("link_tokens"."purpose" in ('invitation', 'passenger_status'))
 );
 --> statement-breakpoint
 ALTER TABLE "link_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -521,6 +521,7 @@ CREATE TABLE "services" (
 	"agency_id" uuid,
 	"commission_rate" numeric(5, 2),
 	"quote_id" uuid,
+	"transfer_request_id" uuid,
 	"driver_id" uuid,
 	"vehicle_id" uuid,
 	"start_km" integer,
@@ -617,6 +618,38 @@ CREATE TABLE "settlements" (
 );
 --> statement-breakpoint
 ALTER TABLE "settlements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "transfer_requests" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"agency_id" uuid NOT NULL,
+	"requested_by_id" uuid NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"pickup" text NOT NULL,
+	"dropoff" text NOT NULL,
+	"passenger_name" text NOT NULL,
+	"passenger_phone" text,
+	"passenger_count" integer NOT NULL,
+	"flight_number" text,
+	"external_reference" text,
+	"luggage_count" integer,
+	"child_seat_count" integer,
+	"notes" text,
+	"outbound_request_id" uuid,
+	"return_request_id" uuid,
+	"amendment" jsonb,
+	"amended_by_id" uuid,
+	"answer_kind" text,
+	"answer_reason" text,
+	"answered_at" timestamp (3) with time zone,
+	CONSTRAINT "transfer_requests__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "transfer_requests__state__check" CHECK ("transfer_requests"."state" in ('pending', 'accepted', 'declined', 'withdrawn')),
+	CONSTRAINT "transfer_requests__answer_kind__check" CHECK ("transfer_requests"."answer_kind" in ('accepted', 'declined', 'change_accepted', 'change_declined', 'cancellation_accepted', 'cancellation_declined', 'rescheduled', 'cancelled'))
+);
+--> statement-breakpoint
+ALTER TABLE "transfer_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "users" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -762,6 +795,7 @@ ALTER TABLE "services" ADD CONSTRAINT "services__driver_id__fk" FOREIGN KEY ("co
 ALTER TABLE "services" ADD CONSTRAINT "services__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__invoice_id__fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services__quote_id__fk" FOREIGN KEY ("company_id","quote_id") REFERENCES "public"."quotes"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services__transfer_request_id__fk" FOREIGN KEY ("company_id","transfer_request_id") REFERENCES "public"."transfer_requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens__session_id__fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -772,6 +806,10 @@ ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items__service_id__fk"
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests__requested_by_id__fk" FOREIGN KEY ("company_id","requested_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests__amended_by_id__fk" FOREIGN KEY ("company_id","amended_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -821,6 +859,7 @@ CREATE UNIQUE INDEX "reminders__target_id_user_id_stage__unique" ON "reminders" 
 CREATE INDEX "reminders__user_id_due_at__index" ON "reminders" USING btree ("company_id","user_id","due_at");--> statement-breakpoint
 CREATE INDEX "reminders__due_at__unsent" ON "reminders" USING btree ("due_at") WHERE not "reminders"."sent";--> statement-breakpoint
 CREATE INDEX "reminders__due_at__email" ON "reminders" USING btree ("due_at") WHERE "reminders"."is_email_pending";--> statement-breakpoint
+CREATE UNIQUE INDEX "services__transfer_request_id__unique" ON "services" USING btree ("company_id","transfer_request_id") WHERE "services"."transfer_request_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__quote_id__unique" ON "services" USING btree ("company_id","quote_id") WHERE "services"."quote_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__contract_number__unique" ON "services" USING btree ("company_id","contract_number");--> statement-breakpoint
 CREATE INDEX "services__start_id__index" ON "services" USING btree ("company_id","start","id");--> statement-breakpoint
@@ -842,6 +881,10 @@ CREATE UNIQUE INDEX "settlement_items__settlement_id_position__unique" ON "settl
 CREATE UNIQUE INDEX "settlements__number__unique" ON "settlements" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "settlements__party_id_number__index" ON "settlements" USING btree ("company_id","party_id","number");--> statement-breakpoint
 CREATE INDEX "settlements__request_id__index" ON "settlements" USING btree ("company_id","request_id");--> statement-breakpoint
+CREATE INDEX "transfer_requests__start_id__index" ON "transfer_requests" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "transfer_requests__agency_id_start_id__index" ON "transfer_requests" USING btree ("company_id","agency_id","start","id");--> statement-breakpoint
+CREATE INDEX "transfer_requests__agency_id_answered_at__index" ON "transfer_requests" USING btree ("company_id","agency_id","answered_at");--> statement-breakpoint
+CREATE INDEX "transfer_requests__start_id__pending" ON "transfer_requests" USING btree ("company_id","start","id") WHERE ("transfer_requests"."state" = 'pending' or "transfer_requests"."amendment" is not null);--> statement-breakpoint
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
@@ -882,6 +925,7 @@ CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO pu
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlement_items" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlements" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "transfer_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "verifactu_queues" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

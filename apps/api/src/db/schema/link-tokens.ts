@@ -2,7 +2,7 @@ import { text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 
-const LINK_PURPOSES = ["invitation"] as const;
+const LINK_PURPOSES = ["invitation", "passenger_status"] as const;
 export type LinkPurpose = (typeof LINK_PURPOSES)[number];
 
 /** Hashed tokens of links that work without a session. */

@@ -12,6 +12,7 @@ import { agencies, clients } from "./customers";
 import { drivers } from "./drivers";
 import { invoices } from "./invoices";
 import { quotes } from "./quotes";
+import { transferRequests } from "./transfer-requests";
 import { vehicles } from "./vehicles";
 
 export const services = defineTenantTable(
@@ -46,6 +47,7 @@ export const services = defineTenantTable(
     agencyId: uuid(),
     commissionRate: percentage(),
     quoteId: uuid(),
+    transferRequestId: uuid(),
     driverId: uuid(),
     vehicleId: uuid(),
     startKm: integer(),
@@ -79,6 +81,8 @@ export const services = defineTenantTable(
     createReference(table.vehicleId, vehicles),
     createReference(table.invoiceId, invoices),
     createReference(table.quoteId, quotes),
+    createReference(table.transferRequestId, transferRequests),
+    createUniqueIndex(table.transferRequestId).where(isNotNull(table.transferRequestId)),
     createUniqueIndex(table.quoteId).where(isNotNull(table.quoteId)),
     createUniqueIndex(table.contractNumber),
     createIndex(table.start, table.id),

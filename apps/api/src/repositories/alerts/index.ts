@@ -11,6 +11,7 @@ import { serviceReminderAlerts } from "./service-reminder";
 import { serviceUnassignedAlerts } from "./service-unassigned";
 import { serviceUnconfirmedAlerts } from "./service-unconfirmed";
 import { serviceUndeliveredAlerts } from "./service-undelivered";
+import { transferRequestAlerts } from "./transfer-requests";
 
 /** Alerts of equal severity are listed in this order. */
 export const ALERT_SOURCES: readonly AlertSource[] = [
@@ -19,6 +20,7 @@ export const ALERT_SOURCES: readonly AlertSource[] = [
   serviceDeclinedAlerts,
   documentExpiredAlerts,
   serviceBlockedAlerts,
+  ...transferRequestAlerts,
   serviceUnassignedAlerts,
   serviceUnconfirmedAlerts,
   actionReviewAlerts,

@@ -14,6 +14,7 @@ import { invoiceRoutes } from "./invoices";
 import { locationRoutes } from "./locations";
 import { municipalityRoutes } from "./municipalities";
 import { operationRoutes } from "./operations";
+import { portalRoutes } from "./portal";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
 import { serviceBatchRoutes } from "./service-batches";
@@ -36,6 +37,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...fleetRoutes,
     ...locationRoutes,
     ...municipalityRoutes,
+    ...portalRoutes,
     ...quoteRoutes,
     ...reportRoutes,
     ...invoiceRoutes,

@@ -7,6 +7,7 @@ import { deriveInvoicingState, updateServiceInvoices } from "../invoices/service
 import { moveServiceReminders } from "../reminders/move-service-reminders";
 import { trackPendingDeliveries } from "../reminders/track-deliveries";
 import { deriveRouteSheets } from "../route-sheets/derive-route-sheets";
+import { syncTransferRequests } from "../transfer-requests/sync-transfer-requests";
 import { publishServiceChanges } from "./publish-service-changes";
 import { copyCommissionRates } from "./copy-commission-rates";
 import { deriveFormerAssignments } from "./derive-former-assignments";
@@ -29,6 +30,7 @@ const EFFECT_STEPS: readonly ServiceChangeStep[] = [
   trackPendingDeliveries,
   recordHandovers,
   updateServiceInvoices,
+  syncTransferRequests,
   publishServiceChanges,
 ];
 

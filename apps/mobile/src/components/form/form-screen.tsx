@@ -9,7 +9,7 @@ type Props = SubmitSectionProps & { title: string; subtitle?: string; actions?: 
 export function FormScreen({ title, subtitle, actions, children, ...submitProps }: Props): ReactNode {
   useDiscardGuard(submitProps.form);
   return (
-    <Screen title={title} subtitle={subtitle} actions={actions} footer={<SubmitSection {...submitProps} />}>
+    <Screen isNarrow title={title} subtitle={subtitle} actions={actions} footer={<SubmitSection {...submitProps} />}>
       <SubmitContext value={submitProps.form.submit}>{children}</SubmitContext>
     </Screen>
   );

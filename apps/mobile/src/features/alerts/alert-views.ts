@@ -35,6 +35,8 @@ export const BANNER_ALERT_KINDS: readonly AlertKind[] = [
   "service_undelivered",
   "incident_reported",
   "action_review",
+  "request_pending",
+  "request_answered",
 ];
 
 function buildServiceView(
@@ -123,6 +125,20 @@ const ALERT_VIEWS: { [Kind in AlertKind]: (alert: Alert<Kind>, context: AlertVie
     icon: "warning-outline",
     title: t("alerts.titles.incident"),
     note: details.text,
+  }),
+  request_pending: ({ targetId, details }, { describeService, openScreen }) => ({
+    icon: "file-tray-outline",
+    title: t(details.amendmentKind ? `requests.states.${details.amendmentKind}` : "requests.newAlert"),
+    description: describeService(details),
+    note: details.agencyName,
+    openTarget: () => openScreen("Request", { id: targetId }),
+  }),
+  request_answered: ({ targetId, details }, { describeService, openScreen }) => ({
+    icon: "chatbubble-ellipses-outline",
+    title: t(`requests.answers.${details.answerKind}`),
+    description: joinParts(describeService(details), details.passengerName),
+    note: details.answerReason,
+    openTarget: () => openScreen("Request", { id: targetId }),
   }),
   certificate_expiring: ({ details }, { formatter, openScreen }) => ({
     icon: "ribbon-outline",

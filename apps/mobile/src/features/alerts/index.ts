@@ -1,5 +1,5 @@
 export { AlertHost } from "./components/alert-host";
 export { AlertsCard } from "./components/alerts-card";
 export { NotificationPrompt } from "./components/notification-prompt";
-export { useAlertCount } from "./hooks/use-alerts";
+export { useAlertCount, useAlerts } from "./hooks/use-alerts";
 export { alertScreens } from "./screen-definitions";

@@ -1,2 +1,2 @@
 export { ServiceInvoiceButton } from "./components/service-invoice-button";
-export { invoiceScreens, invoiceSettingsScreens } from "./screen-definitions";
+export { invoiceScreens, invoiceSettingsScreens, partnerInvoiceScreens } from "./screen-definitions";

@@ -5,6 +5,8 @@ import { InvoiceScreen } from "./screens/invoice-screen";
 import { InvoicesScreen } from "./screens/invoices-screen";
 import { InvoicingSettingsScreen } from "./screens/invoicing-settings-screen";
 import { NewInvoiceScreen } from "./screens/new-invoice-screen";
+import { PartnerInvoiceScreen } from "./screens/partner-invoice-screen";
+import { PartnerInvoicesScreen } from "./screens/partner-invoices-screen";
 import { RectifyInvoiceScreen } from "./screens/rectify-invoice-screen";
 import { ReplaceInvoiceScreen } from "./screens/replace-invoice-screen";
 import { VerificationScreen } from "./screens/verification-screen";
@@ -24,14 +26,21 @@ declare module "@/navigation/screen-definition" {
   }
 }
 
+const listScreen = {
+  name: "Invoices",
+  path: "invoices",
+  titleKey: "invoices.title",
+  menu: { icon: "receipt" },
+} as const;
+const detailScreen = { name: "Invoice", path: "invoices/:id", titleKey: "invoices.types.F1" } as const;
+
+export const partnerInvoiceScreens: ScreenDefinition[] = [
+  { ...listScreen, component: PartnerInvoicesScreen },
+  { ...detailScreen, component: PartnerInvoiceScreen },
+];
+
 export const invoiceScreens: ScreenDefinition[] = [
-  {
-    name: "Invoices",
-    path: "invoices",
-    titleKey: "invoices.title",
-    component: InvoicesScreen,
-    menu: { icon: "receipt" },
-  },
+  { ...listScreen, component: InvoicesScreen },
   { name: "NewInvoice", path: "invoices/new", titleKey: "invoices.new", component: NewInvoiceScreen },
   { name: "InvoiceRun", path: "invoices/period", titleKey: "invoices.run.title", component: InvoiceRunScreen },
   {
@@ -40,7 +49,7 @@ export const invoiceScreens: ScreenDefinition[] = [
     titleKey: "invoices.verification.title",
     component: VerificationScreen,
   },
-  { name: "Invoice", path: "invoices/:id", titleKey: "invoices.types.F1", component: InvoiceScreen },
+  { ...detailScreen, component: InvoiceScreen },
   {
     name: "RectifyInvoice",
     path: "invoices/:id/rectify",

@@ -1,1 +1,1 @@
-export { officeSettlementScreens, settlementScreens } from "./screen-definitions";
+export { officeSettlementScreens, partnerCommissionScreens, settlementScreens } from "./screen-definitions";

@@ -28,6 +28,15 @@ export const settlementScreens: ScreenDefinition[] = [
   { name: "Settlement", path: "settlements/:id", titleKey: "settlements.settlement", component: SettlementScreen },
 ];
 
+const commissionsScreen: ScreenDefinition = {
+  name: "Commissions",
+  path: "commissions",
+  titleKey: "settlements.commissions",
+  component: CommissionsScreen,
+};
+
+export const partnerCommissionScreens: ScreenDefinition[] = [{ ...commissionsScreen, menu: { icon: "cash" } }];
+
 export const officeSettlementScreens: ScreenDefinition[] = [
   ...settlementScreens,
   {
@@ -42,5 +51,5 @@ export const officeSettlementScreens: ScreenDefinition[] = [
     titleKey: "settlements.preview",
     component: SettlementPreviewScreen,
   },
-  { name: "Commissions", path: "commissions", titleKey: "settlements.commissions", component: CommissionsScreen },
+  commissionsScreen,
 ];

@@ -1,3 +1,4 @@
+export { AgencyUsersCard } from "./components/agency-users-card";
 export { DriverAccountCard } from "./components/driver-account-card";
 export { useUsers } from "./hooks/use-users";
 export { userScreens } from "./screen-definitions";

@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from "@/navigation/screen-definition";
+import { InviteAgencyUserScreen } from "./screens/invite-agency-user-screen";
 import { InviteUserScreen } from "./screens/invite-user-screen";
 import { UserEditorScreen } from "./screens/user-editor-screen";
 import { UsersScreen } from "./screens/users-screen";
@@ -8,6 +9,7 @@ declare module "@/navigation/screen-definition" {
     Users: undefined;
     InviteUser: { driverId?: string; name?: string } | undefined;
     User: { id: string };
+    InviteAgencyUser: { agencyId: string; name?: string; email?: string };
   }
 }
 
@@ -28,6 +30,12 @@ export const userScreens: ScreenDefinition[] = [
     titleKey: "users.list.add",
     component: InviteUserScreen,
     permission,
+  },
+  {
+    name: "InviteAgencyUser",
+    path: "agencies/:agencyId/invite",
+    titleKey: "requests.access.invite",
+    component: InviteAgencyUserScreen,
   },
   { name: "User", path: "settings/users/:id", titleKey: "users.user", component: UserEditorScreen, permission },
 ];

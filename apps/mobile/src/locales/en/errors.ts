@@ -22,6 +22,8 @@ export const errors = {
   DOCUMENT_EXPIRED: "The driver or vehicle has an expired document. Enter its renewal to assign it.",
   MAIL_NOT_CONFIGURED: "This server is not set up to send email. Ask whoever runs it.",
   MAIL_FAILED: "The email could not be sent. Check the address and try again.",
+  AGENCY_ARCHIVED: "Your agency can no longer request transfers in the portal. Contact the office.",
+  NOTHING_TO_CHANGE: "You have not changed anything.",
   QUOTE_EXPIRED: "The quote has expired. Extend its validity to send or accept it.",
   NOTHING_TO_SETTLE: "Nothing is left to settle in that period.",
   SETTLEMENT_CHANGED: "The amounts changed while you were reviewing them. Check them and issue again.",

@@ -18,6 +18,7 @@ export const validation = {
     "{{groupedReading}} or {{fractionalReading, number(minimumFractionDigits: 4)}}? Type it in one of these two ways.",
   INVALID_DATE: "Type a date that exists, day first, such as 07/08/2027.",
   END_BEFORE_START: "The end cannot be before the start.",
+  RETURN_BEFORE_OUTBOUND: "The return must be after the outbound trip.",
   INVALID_TIME: "Type a time, such as 18:30.",
   NONEXISTENT_TIME: "That time does not exist: clocks go forward one hour that night.",
   AMBIGUOUS_TIME: "That time occurs twice because clocks go back. Choose which one.",

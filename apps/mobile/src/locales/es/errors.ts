@@ -22,6 +22,8 @@ export const errors = {
   DOCUMENT_EXPIRED: "El conductor o el vehículo tiene un documento caducado. Registra la renovación para asignarlo.",
   MAIL_NOT_CONFIGURED: "Este servidor no tiene configurado el envío de correo. Consulta a quien lo administra.",
   MAIL_FAILED: "No se ha podido enviar el correo. Revisa la dirección y vuelve a intentarlo.",
+  AGENCY_ARCHIVED: "Tu agencia ya no puede pedir traslados desde el portal. Habla con la oficina.",
+  NOTHING_TO_CHANGE: "No has cambiado ningún dato.",
   QUOTE_EXPIRED: "El presupuesto ha caducado. Amplía su validez para enviarlo o aceptarlo.",
   NOTHING_TO_SETTLE: "No queda nada por liquidar en ese periodo.",
   SETTLEMENT_CHANGED: "Los importes han cambiado mientras los revisabas. Compruébalos y vuelve a emitir.",

@@ -24,6 +24,7 @@ import { period } from "./period";
 import { quotes } from "./quotes";
 import { records } from "./records";
 import { reports } from "./reports";
+import { requests } from "./requests";
 import { routeSheet } from "./route-sheet";
 import { serviceRecords } from "./service-records";
 import { serviceTools } from "./service-tools";
@@ -61,6 +62,7 @@ export const es = {
   quotes,
   records,
   reports,
+  requests,
   routeSheet,
   serviceRecords,
   services,

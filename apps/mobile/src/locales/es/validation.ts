@@ -18,6 +18,7 @@ export const validation = {
     "¿{{groupedReading}} o {{fractionalReading, number(minimumFractionDigits: 4)}}? Escríbelo de una de estas dos formas.",
   INVALID_DATE: "Escribe una fecha que exista, como 07/08/2027.",
   END_BEFORE_START: "El final no puede ser anterior al inicio.",
+  RETURN_BEFORE_OUTBOUND: "La vuelta debe ser posterior a la ida.",
   INVALID_TIME: "Escribe una hora, como 18:30.",
   NONEXISTENT_TIME: "Esa hora no existe: esa noche los relojes se adelantan una hora.",
   AMBIGUOUS_TIME: "Esa hora se repite por el cambio de hora. Elige cuál es.",

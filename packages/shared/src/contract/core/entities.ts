@@ -15,6 +15,7 @@ export const ENTITY_NAMES = [
   "services",
   "expenses",
   "quotes",
+  "transferRequests",
   "settlements",
   "invoices",
   "certificate",

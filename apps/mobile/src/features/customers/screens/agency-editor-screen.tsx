@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/form";
 import { createRecordScreen, RecordRemoval, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
+import { AgencyUsersCard } from "@/features/users";
 import { AgencyFields } from "../components/agency-fields";
 import { useAgencyForm } from "../hooks/use-customer-forms";
 
@@ -18,6 +19,7 @@ function AgencyEditor({ record }: Props): ReactNode {
       <Card>
         <AgencyFields form={form} />
       </Card>
+      {record && <AgencyUsersCard agencyId={record.id} />}
       {record && <RecordRemoval endpoints={agencyEndpoints} record={record} name={record.name} />}
     </FormScreen>
   );

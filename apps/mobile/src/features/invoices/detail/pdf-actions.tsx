@@ -1,13 +1,11 @@
-import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
 import type { Invoice } from "@traslia/shared/contract/invoices";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
-import { OpenFileButton } from "@/components/files";
 import { FieldRow } from "@/components/form";
 import { Button, Text } from "@/components/ui";
 import { useClients } from "@/features/customers";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import { InvoicePdfButton } from "../components/invoice-pdf-button";
 import { SendInvoiceDialog } from "./send-invoice-dialog";
 
 type Props = { invoice: Invoice };
@@ -20,12 +18,7 @@ export function PdfActions({ invoice: { id, clientId, emailedAt } }: Props): Rea
   return (
     <>
       <FieldRow>
-        <OpenFileButton
-          variant="primary"
-          label={t(Platform.OS === "web" ? "invoices.downloadPdf" : "invoices.sharePdf")}
-          endpoint={invoiceEndpoints.getPdf}
-          request={{ params: { id } }}
-        />
+        <InvoicePdfButton id={id} />
         <Button icon="mail-outline" label={t("invoices.send")} onPress={() => setSending(true)} />
       </FieldRow>
       {emailedAt !== null && (

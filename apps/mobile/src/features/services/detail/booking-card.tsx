@@ -6,6 +6,7 @@ import { Card, DetailRow } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { FieldRows } from "./field-rows";
 import { QuoteRow } from "./quote-row";
+import { RequestRow } from "./request-row";
 
 type Props = { service: Service };
 
@@ -21,6 +22,7 @@ export function BookingCard({ service }: Props): ReactNode {
       />
       <FieldRows service={service} fields={["paymentMethod", "cancellationFee", "durationMinutes", "officeNotes"]} />
       {service.quoteId !== null && <QuoteRow quoteId={service.quoteId} />}
+      {service.transferRequestId !== null && <RequestRow transferRequestId={service.transferRequestId} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import { ServiceInvoiceButton } from "@/features/invoices";
+import { VoucherButton } from "@/features/vouchers";
 import { CancelServiceDialog } from "./cancel-service-dialog";
 
 type Props = { service: ServiceDetail };
@@ -15,6 +16,7 @@ export function ServiceActions({ service }: Props): ReactNode {
   return (
     <>
       <ServiceInvoiceButton service={service} />
+      {!isFinishedState(service.state) && <VoucherButton serviceId={service.id} />}
       {!isFinishedState(service.state) && (
         <Button
           variant="danger"

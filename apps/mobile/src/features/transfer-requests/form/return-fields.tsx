@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { DateTimeField, TextField } from "@/components/form";
+import { Button } from "@/components/ui";
+import type { RequestForm } from "./request-form";
+
+type Props = { form: RequestForm };
+
+export function ReturnFields({ form: { control, setValue, unregister } }: Props): ReactNode {
+  const { t } = useTranslation();
+  const returnTrip = useWatch({ control, name: "returnTrip" });
+
+  if (!returnTrip)
+    return (
+      <Button icon="repeat" label={t("requests.addReturn")} onPress={() => setValue("returnTrip", { start: "" })} />
+    );
+  return (
+    <>
+      <DateTimeField
+        control={control}
+        name="returnTrip.start"
+        label={t("requests.returnDate")}
+        timeLabel={t("requests.returnTime")}
+        hint={t("requests.returnHint")}
+      />
+      <TextField control={control} name="returnTrip.flightNumber" kind="code" label={t("requests.returnFlight")} />
+      <Button
+        variant="plain"
+        icon="close"
+        label={t("requests.removeReturn")}
+        onPress={() => unregister("returnTrip")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { RequestDraftProvider } from "./form/request-draft";
+export { officeRequestScreens, partnerRequestScreens } from "./screen-definitions";

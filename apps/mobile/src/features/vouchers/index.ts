@@ -1,0 +1,1 @@
+export { VoucherButton } from "./voucher-button";
