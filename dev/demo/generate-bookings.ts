@@ -5,7 +5,7 @@ import type { Random } from "./random";
 
 const AIRPORT = { address: "Aeropuerto de Málaga (AGP)", lat: 36.6749, lng: -4.4991 };
 
-const DESTINATIONS = [
+export const DESTINATIONS = [
   { address: "Hotel Miramar, Marbella", lat: 36.5101, lng: -4.8825, minutes: 55, fare: 78 },
   { address: "Villa Las Brisas, Puerto Banús", lat: 36.4877, lng: -4.9526, minutes: 60, fare: 85 },
   { address: "Hotel Cala Jazmín, Nerja", lat: 36.7469, lng: -3.879, minutes: 65, fare: 96 },

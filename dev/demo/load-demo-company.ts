@@ -10,6 +10,7 @@ import { loadDemoDeliveries } from "./demo-deliveries";
 import { loadDemoDriverRecords } from "./demo-driver-records";
 import { loadDemoErrorLogs } from "./demo-error-logs";
 import { loadDemoFleet } from "./demo-fleet";
+import { loadDemoImport } from "./demo-imports";
 import { loadDemoInvoices } from "./demo-invoices";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoPings } from "./demo-pings";
@@ -18,6 +19,7 @@ import { loadDemoQuotes } from "./demo-quotes";
 import { loadDemoRequests } from "./demo-requests";
 import { loadDemoDay } from "./demo-services";
 import { loadDemoPayTerms, loadDemoSettlements } from "./demo-settlements";
+import { loadDemoTariffs } from "./demo-tariffs";
 import { loadDemoUsers } from "./demo-users";
 
 const COMPANY = {
@@ -39,6 +41,8 @@ async function loadDemoRecords(context: TenantContext): Promise<void> {
   await loadDemoFleet(context);
   await loadDemoPayTerms(context);
   await loadDemoCustomers(context);
+  await loadDemoTariffs(context);
+  await loadDemoImport(context);
   await loadDemoUsers(context);
   await loadDemoErrorLogs(context);
 }

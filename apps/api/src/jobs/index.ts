@@ -1,5 +1,6 @@
 import type { JobBinding } from "./core/bind-job";
 import { fileJobs } from "./files";
+import { importJobs } from "./imports";
 import { locationJobs } from "./locations";
 import { operationJobs } from "./operations";
 import { reminderJobs } from "./reminders";
@@ -8,6 +9,7 @@ import { verifactuJobs } from "./verifactu";
 
 export const JOB_BINDINGS: JobBinding[] = [
   ...fileJobs,
+  ...importJobs,
   ...locationJobs,
   ...operationJobs,
   ...reminderJobs,

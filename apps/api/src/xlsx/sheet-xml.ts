@@ -1,3 +1,4 @@
+import { getColumnLetters } from "@traslia/shared/domain/imports/sheet";
 import { HOUR_MS, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { toZonedDateTime } from "@traslia/shared/domain/time/local-time";
 import { CELL_STYLES, SPREADSHEET_NAMESPACE, XML_DECLARATION } from "./workbook-parts";
@@ -19,10 +20,6 @@ function escapeText(text: string): string {
     .replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function getColumnName(index: number): string {
-  return index < 0 ? "" : getColumnName(Math.floor(index / 26) - 1) + String.fromCharCode(65 + (index % 26));
-}
-
 /** A spreadsheet date has no zone, so an instant becomes the wall-clock time in `timeZone`. */
 function toCellNumber({ type, value }: Cell, timeZone: string): number {
   if (type !== "date" && type !== "instant") return Number(value);
@@ -34,7 +31,7 @@ function toCellNumber({ type, value }: Cell, timeZone: string): number {
 export function buildRowXml(rowNumber: number, cells: readonly Cell[], timeZone: string): string {
   const elements = cells.map((cell, index) => {
     if (cell.value === null || cell.value === undefined) return "";
-    const attributes = `r="${getColumnName(index)}${rowNumber}" s="${CELL_STYLES[cell.type].styleIndex}"`;
+    const attributes = `r="${getColumnLetters(index)}${rowNumber}" s="${CELL_STYLES[cell.type].styleIndex}"`;
     return cell.type === "text" || cell.type === "heading"
       ? `<c ${attributes} t="inlineStr"><is><t xml:space="preserve">${escapeText(String(cell.value))}</t></is></c>`
       : `<c ${attributes}><v>${toCellNumber(cell, timeZone)}</v></c>`;

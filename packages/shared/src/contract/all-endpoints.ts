@@ -1,5 +1,6 @@
 import { absenceEndpoints } from "./absences";
 import { actionReviewEndpoints } from "./action-reviews";
+import { addressEndpoints, savedAddressEndpoints } from "./addresses";
 import { agencyEndpoints } from "./agencies";
 import { agencyUserEndpoints } from "./agency-users";
 import { alertEndpoints } from "./alerts";
@@ -16,6 +17,7 @@ import { errorLogEndpoints } from "./error-logs";
 import { expenseEndpoints } from "./expenses";
 import { fileEndpoints } from "./files";
 import { handoverEndpoints } from "./handovers";
+import { importEndpoints } from "./imports";
 import { invoiceEndpoints } from "./invoice-endpoints";
 import { invoiceRunEndpoints } from "./invoice-runs";
 import { locationEndpoints } from "./locations";
@@ -30,15 +32,18 @@ import { serviceBatchEndpoints } from "./service-batches";
 import { serviceEndpoints } from "./service-endpoints";
 import { settlementEndpoints } from "./settlement-endpoints";
 import { systemEndpoints } from "./system";
+import { tariffEndpoints } from "./tariffs";
 import { transferRequestEndpoints } from "./transfer-request-endpoints";
 import { userEndpoints } from "./users";
 import { vehicleEndpoints } from "./vehicles";
 import { verifactuEndpoints } from "./verifactu";
 import { voucherEndpoints } from "./vouchers";
+import { zoneEndpoints } from "./zones";
 
 const endpointGroups: Record<string, Endpoint>[] = [
   actionReviewEndpoints,
   absenceEndpoints,
+  addressEndpoints,
   agencyEndpoints,
   agencyUserEndpoints,
   alertEndpoints,
@@ -54,6 +59,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   expenseEndpoints,
   fileEndpoints,
   handoverEndpoints,
+  importEndpoints,
   invoiceEndpoints,
   invoiceRunEndpoints,
   locationEndpoints,
@@ -66,15 +72,18 @@ const endpointGroups: Record<string, Endpoint>[] = [
   reportEndpoints,
   operationEndpoints,
   serviceBatchEndpoints,
+  savedAddressEndpoints,
   serviceEndpoints,
   settlementEndpoints,
   systemEndpoints,
   transferRequestEndpoints,
+  tariffEndpoints,
   userEndpoints,
   vehicleEndpoints,
   verifactuEndpoints,
   vehicleUsageEndpoints,
   voucherEndpoints,
+  zoneEndpoints,
 ];
 
 export const allEndpoints: readonly Endpoint[] = endpointGroups.flatMap((group) => Object.values(group));

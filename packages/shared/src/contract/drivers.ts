@@ -1,14 +1,18 @@
 import { z } from "zod";
 import { PAY_TYPES } from "../domain/settlements/pay-terms";
 import { phoneField, spanishTaxIdField } from "./core/contact-fields";
-import { describeIssue } from "./core/field-errors";
-import { allowBlank, amountField, dateField, idField, nameField, notesField, percentageField } from "./core/fields";
+import {
+  allowBlank,
+  amountField,
+  clockTimeField,
+  dateField,
+  idField,
+  nameField,
+  notesField,
+  percentageField,
+} from "./core/fields";
 import { defineResource, expectedVersionShape, recordShape, requestIdShape } from "./core/resource";
 import { documentExpiriesSchema } from "./documents";
-
-const clockTimeField = z
-  .string()
-  .refine((time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), describeIssue("INVALID_TIME", "Must be HH:mm"));
 
 const shiftsSchema = z
   .array(z.object({ weekday: z.int().min(1).max(7), startTime: clockTimeField, endTime: clockTimeField }))

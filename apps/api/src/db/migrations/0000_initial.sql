@@ -260,6 +260,37 @@ CREATE TABLE "handovers" (
 );
 --> statement-breakpoint
 ALTER TABLE "handovers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "import_profiles" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"options" jsonb NOT NULL,
+	CONSTRAINT "import_profiles__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "import_profiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imported_bookings" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"booking" jsonb NOT NULL,
+	"is_tariff_price" boolean NOT NULL,
+	CONSTRAINT "imported_bookings__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "imported_bookings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imports" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"file_name" text NOT NULL,
+	"content" "bytea",
+	"options" jsonb NOT NULL,
+	"result" jsonb,
+	CONSTRAINT "imports__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "imports__kind__check" CHECK ("imports"."kind" in ('services', 'drivers', 'vehicles', 'clients'))
+);
+--> statement-breakpoint
+ALTER TABLE "imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "incidents" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -618,6 +649,53 @@ CREATE TABLE "settlements" (
 );
 --> statement-breakpoint
 ALTER TABLE "settlements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "saved_addresses" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"address" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"lookup_keys" text[] DEFAULT '{}' NOT NULL,
+	"municipality_code" text,
+	"lat" double precision,
+	"lng" double precision,
+	"zone_id" uuid,
+	CONSTRAINT "saved_addresses__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "saved_addresses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tariffs" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"origin_zone_id" uuid NOT NULL,
+	"destination_zone_id" uuid NOT NULL,
+	"is_bidirectional" boolean DEFAULT true NOT NULL,
+	"client_id" uuid,
+	"agency_id" uuid,
+	"price_bands" jsonb NOT NULL,
+	"duration_minutes" integer,
+	"night_surcharge_rate" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"night_start_time" text DEFAULT '22:00' NOT NULL,
+	"night_end_time" text DEFAULT '06:00' NOT NULL,
+	"child_seat_price" numeric(14, 4),
+	"extra_luggage_price" numeric(14, 4),
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "tariffs__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "tariffs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "zones" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"municipality_codes" text[] DEFAULT '{}' NOT NULL,
+	"airport_codes" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "zones__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "zones" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "transfer_requests" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -758,6 +836,11 @@ ALTER TABLE "handovers" ADD CONSTRAINT "handovers_company_id_companies_id_fk" FO
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handovers" ADD CONSTRAINT "handovers__vehicle_id__fk" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_profiles" ADD CONSTRAINT "import_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_profiles" ADD CONSTRAINT "import_profiles__id__fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."agencies"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_bookings" ADD CONSTRAINT "imported_bookings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_bookings" ADD CONSTRAINT "imported_bookings__id__fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."services"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -806,6 +889,14 @@ ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items__service_id__fk"
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses__zone_id__fk" FOREIGN KEY ("company_id","zone_id") REFERENCES "public"."zones"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs__origin_zone_id__fk" FOREIGN KEY ("company_id","origin_zone_id") REFERENCES "public"."zones"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs__destination_zone_id__fk" FOREIGN KEY ("company_id","destination_zone_id") REFERENCES "public"."zones"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "zones" ADD CONSTRAINT "zones_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfer_requests" ADD CONSTRAINT "transfer_requests__requested_by_id__fk" FOREIGN KEY ("company_id","requested_by_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -834,6 +925,7 @@ CREATE INDEX "expenses__receipt_file_id__index" ON "expenses" USING btree ("comp
 CREATE INDEX "expenses__driver_id__index" ON "expenses" USING btree ("company_id","driver_id");--> statement-breakpoint
 CREATE INDEX "handovers__service_id__index" ON "handovers" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "handovers__vehicle_id__index" ON "handovers" USING btree ("company_id","vehicle_id");--> statement-breakpoint
+CREATE INDEX "imported_bookings__start__index" ON "imported_bookings" USING btree ("company_id","start");--> statement-breakpoint
 CREATE INDEX "incidents__service_id__index" ON "incidents" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "incidents__photo_file_id__index" ON "incidents" USING btree ("company_id","photo_file_id");--> statement-breakpoint
 CREATE INDEX "incidents__received_at__index" ON "incidents" USING btree ("company_id","received_at");--> statement-breakpoint
@@ -867,6 +959,7 @@ CREATE INDEX "services__driver_id_start__index" ON "services" USING btree ("comp
 CREATE INDEX "services__vehicle_id_start__index" ON "services" USING btree ("company_id","vehicle_id","start");--> statement-breakpoint
 CREATE INDEX "services__client_id_start__set" ON "services" USING btree ("company_id","client_id","start") WHERE "services"."client_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__agency_id_start__set" ON "services" USING btree ("company_id","agency_id","start") WHERE "services"."agency_id" is not null;--> statement-breakpoint
+CREATE INDEX "services__external_reference__set" ON "services" USING btree ("company_id","external_reference") WHERE "services"."external_reference" is not null;--> statement-breakpoint
 CREATE INDEX "services__start__declined" ON "services" USING btree ("company_id","start") WHERE "services"."decline_reason" is not null;--> statement-breakpoint
 CREATE INDEX "services__invoice_id__set" ON "services" USING btree ("company_id","invoice_id") WHERE "services"."invoice_id" is not null;--> statement-breakpoint
 CREATE INDEX "services__start__rectification" ON "services" USING btree ("company_id","start") WHERE "services"."needs_rectification";--> statement-breakpoint
@@ -881,6 +974,8 @@ CREATE UNIQUE INDEX "settlement_items__settlement_id_position__unique" ON "settl
 CREATE UNIQUE INDEX "settlements__number__unique" ON "settlements" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "settlements__party_id_number__index" ON "settlements" USING btree ("company_id","party_id","number");--> statement-breakpoint
 CREATE INDEX "settlements__request_id__index" ON "settlements" USING btree ("company_id","request_id");--> statement-breakpoint
+CREATE INDEX "tariffs__origin_zone_id_destination_zone_id__index" ON "tariffs" USING btree ("company_id","origin_zone_id","destination_zone_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "zones__name__unique" ON "zones" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "transfer_requests__start_id__index" ON "transfer_requests" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "transfer_requests__agency_id_start_id__index" ON "transfer_requests" USING btree ("company_id","agency_id","start","id");--> statement-breakpoint
 CREATE INDEX "transfer_requests__agency_id_answered_at__index" ON "transfer_requests" USING btree ("company_id","agency_id","answered_at");--> statement-breakpoint
@@ -906,6 +1001,9 @@ CREATE POLICY "tenant_isolation" ON "error_logs" AS PERMISSIVE FOR ALL TO public
 CREATE POLICY "tenant_isolation" ON "expenses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "files" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "handovers" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "import_profiles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "imported_bookings" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "imports" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "incidents" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "invoice_payments" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "invoice_chains" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -925,6 +1023,9 @@ CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO pu
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlement_items" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlements" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "saved_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "tariffs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "zones" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "transfer_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

@@ -90,6 +90,7 @@ export const services = defineTenantTable(
     createIndex(table.vehicleId, table.start),
     createPartialIndex("set", isNotNull(table.clientId), table.clientId, table.start),
     createPartialIndex("set", isNotNull(table.agencyId), table.agencyId, table.start),
+    createPartialIndex("set", isNotNull(table.externalReference), table.externalReference),
     createPartialIndex("declined", isNotNull(table.declineReason), table.start),
     createPartialIndex("set", isNotNull(table.invoiceId), table.invoiceId),
     createPartialIndex("rectification", sql`${table.needsRectification}`, table.start),

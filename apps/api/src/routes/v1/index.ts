@@ -10,6 +10,7 @@ import { driverDayRoutes } from "./driver-day";
 import { errorLogRoutes } from "./error-logs";
 import { fileRoutes } from "./files";
 import { fleetRoutes } from "./fleet";
+import { importRoutes } from "./imports";
 import { invoiceRoutes } from "./invoices";
 import { locationRoutes } from "./locations";
 import { municipalityRoutes } from "./municipalities";
@@ -21,6 +22,7 @@ import { serviceBatchRoutes } from "./service-batches";
 import { serviceRoutes } from "./services";
 import { settlementRoutes } from "./settlements";
 import { systemRoutes } from "./system";
+import { tariffRoutes } from "./tariffs";
 import { userRoutes } from "./users";
 
 export function createRoutes(dependencies: Dependencies): Route[] {
@@ -35,6 +37,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...errorLogRoutes,
     ...fileRoutes,
     ...fleetRoutes,
+    ...importRoutes,
     ...locationRoutes,
     ...municipalityRoutes,
     ...portalRoutes,
@@ -46,6 +49,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...serviceRoutes,
     ...settlementRoutes,
     ...systemRoutes,
+    ...tariffRoutes,
     ...userRoutes,
   ];
 }

@@ -1,4 +1,5 @@
+import { applyImportOperation } from "../imports/apply-import";
 import { invoiceRunOperation } from "../invoices/invoice-run";
 import type { OperationDefinition } from "./define-operation";
 
-export const ALL_OPERATIONS: OperationDefinition[] = [invoiceRunOperation];
+export const ALL_OPERATIONS: OperationDefinition[] = [applyImportOperation, invoiceRunOperation];

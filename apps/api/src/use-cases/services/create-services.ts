@@ -5,6 +5,7 @@ import { getColumnDefaults } from "../../db/column-defaults";
 import { services, type ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { allocateNumbers } from "../../repositories/counters";
+import { applyTariffs } from "../tariffs/apply-tariffs";
 import { editServices, type CheckedService } from "./edit-services";
 
 const COLUMN_DEFAULTS = getColumnDefaults(services);
@@ -16,11 +17,12 @@ export async function createServices(
 ): Promise<CheckedService[]> {
   const { company, companyId, now } = context;
   const { year } = toZonedDateTime(now, company.timeZone);
+  const pricedInputs = await applyTariffs(context, inputs);
   const firstNumber = await allocateNumbers(context, `contract:${year}`, inputs.length);
 
   return editServices(
     context,
-    inputs.map(({ driverId, vehicleId, ...input }, index) => {
+    pricedInputs.map(({ driverId, vehicleId, ...input }, index) => {
       const service: ServiceRow = {
         ...COLUMN_DEFAULTS,
         id: randomUUID(),

@@ -5,9 +5,10 @@ import { indexById } from "@traslia/shared/domain/collections";
 import { resolveOfficeEdit } from "@traslia/shared/domain/services/office-edit";
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
+import { loadAddressBook } from "../addresses/load-address-book";
 import { applyServiceChanges } from "./apply-service-changes";
 import { loadAssignmentContext } from "./load-assignment-context";
-import { locateAddresses } from "./locate-addresses";
+import { listLocatedAddresses, locateAddresses } from "./locate-addresses";
 import type { ServiceChange } from "./service-change";
 
 type ServiceEdit = Omit<ServiceChange, "changes"> & { changes: Partial<ServiceFields> };
@@ -16,10 +17,17 @@ export type CheckedService = ServiceRow & { warnings: AssignmentIssue[] };
 
 /** Applies office edits with their state changes and assignment checks. One block refuses the whole batch. */
 export async function editServices(context: TenantContext, edits: readonly ServiceEdit[]): Promise<CheckedService[]> {
-  const resolvedEdits = edits.map((edit) => {
+  const officeEdits = edits.map((edit) => {
     const changes = resolveOfficeEdit(edit.service, edit.changes, edit.reason);
     const service = { ...edit.service, ...changes };
-    const locations = locateAddresses(context.company, service, edit.action === "create" ? service : changes);
+    return { edit, changes, service, newValues: edit.action === "create" ? service : changes };
+  });
+  const addressBook = await loadAddressBook(
+    context,
+    officeEdits.flatMap(({ service, newValues }) => listLocatedAddresses(service, newValues)),
+  );
+  const resolvedEdits = officeEdits.map(({ edit, changes, service, newValues }) => {
+    const locations = locateAddresses(addressBook, service, newValues);
     return { ...edit, changes: { ...changes, ...locations }, editedService: { ...service, ...locations } };
   });
   const assignmentContext = await loadAssignmentContext(

@@ -1,9 +1,8 @@
 import type { ServiceFields } from "@traslia/shared/contract/services";
 import { pickChangedFields } from "@traslia/shared/domain/changed-fields";
-import type { CompanyRow } from "../../db/schema/companies";
 import { assertKnownMunicipality } from "../../gazetteer/assert-known-municipality";
 import { findMunicipality, findMunicipalityAt } from "../../gazetteer/gazetteer";
-import { findCompanyMunicipality, resolveAddress } from "../../gazetteer/resolve-address";
+import type { AddressBook } from "../addresses/load-address-book";
 
 const ADDRESS_FIELDS = ["pickup", "dropoff"] as const;
 
@@ -11,7 +10,7 @@ type AddressField = (typeof ADDRESS_FIELDS)[number];
 type Route = Pick<ServiceFields, `${AddressField}${"" | "Lat" | "Lng" | "MunicipalityCode"}`>;
 
 function locateAddress(
-  company: CompanyRow,
+  addressBook: AddressBook,
   route: Route,
   changes: Partial<Route>,
   field: AddressField,
@@ -25,7 +24,7 @@ function locateAddress(
   const { [latField]: lat, [lngField]: lng } = route;
   const point = lat === null || lng === null ? null : { lat, lng };
   const pointMunicipality = point && findMunicipalityAt(point);
-  const match = resolveAddress(route[field], point ?? findCompanyMunicipality(company));
+  const match = addressBook.resolveAddress(route[field], point);
   const municipality = findMunicipality(givenCode) ?? pointMunicipality ?? match?.municipality ?? null;
 
   const isPointCurrent = hasNewPosition || pointMunicipality === municipality;
@@ -33,11 +32,19 @@ function locateAddress(
   return { [codeField]: municipality?.code ?? null, [latField]: position?.lat, [lngField]: position?.lng };
 }
 
+/** The texts that `locateAddresses` resolves for `changes`. */
+export function listLocatedAddresses(route: Route, changes: Partial<Route>): string[] {
+  const changedFields = Object.keys(changes);
+  return ADDRESS_FIELDS.filter((field) => changedFields.some((name) => name.startsWith(field))).map(
+    (field) => route[field],
+  );
+}
+
 /**
  * The municipality and coordinates that follow from `changes`, which `route` already includes.
  * Values in `changes` are kept; the others come from the coordinates, else from the address.
  */
-export function locateAddresses(company: CompanyRow, route: Route, changes: Partial<Route>): Partial<Route> {
-  const locations = ADDRESS_FIELDS.map((field) => locateAddress(company, route, changes, field));
+export function locateAddresses(addressBook: AddressBook, route: Route, changes: Partial<Route>): Partial<Route> {
+  const locations = ADDRESS_FIELDS.map((field) => locateAddress(addressBook, route, changes, field));
   return pickChangedFields(route, Object.assign({}, ...locations));
 }

@@ -46,6 +46,8 @@ export const errors = {
   SERVICE_INVOICED: "Service {{contractNumber}} is already invoiced. To change its amount, rectify the invoice.",
   SERVICE_NOT_PRICED: "Service {{contractNumber}} has no price. Give it one before invoicing.",
   SERVICES_SPAN_MONTHS: "An invoice can only combine services of one month.",
+  DUPLICATE_TARIFF: "There is already a tariff between these zones for the same client or agency. Edit or archive it.",
+  IMPORT_APPLIED: "This list has already been imported.",
   PAYLOAD_TOO_LARGE: "It is too large to send.",
   RATE_LIMITED: "Too many attempts. Wait a few minutes.",
   INTERNAL_ERROR: "An unexpected error occurred. If it happens again, give this reference to your admin.",

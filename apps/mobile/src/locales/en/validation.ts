@@ -29,6 +29,11 @@ export const validation = {
   INVALID_SERIES_END: "Choose a date after the service, at most a year later.",
   DUPLICATE: "It is already in use.",
   UNSUPPORTED_FILE: "The file is damaged, or its type is not accepted here.",
+  NOT_A_SPREADSHEET:
+    "This file cannot be read. Save it as Excel (.xlsx, without a password) or CSV, or paste its cells.",
+  SPREADSHEET_TOO_LARGE: "The list is too large: the limit is 20,000 rows, 500 columns and 100 MB unpacked. Split it.",
+  NO_DATA_ROWS: "The file has no rows with data.",
+  UNCLOSED_QUOTE: "Row {{rowNumber}} has an unclosed quotation mark. Correct it and try again.",
   UPLOAD_PENDING: "Wait for the upload to finish.",
   END_KM_BELOW_START_KM: "End km cannot be below start km ({{startKm, number}}).",
 };

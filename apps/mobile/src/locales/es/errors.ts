@@ -47,6 +47,8 @@ export const errors = {
   SERVICE_INVOICED: "El servicio {{contractNumber}} ya está facturado. Para cambiar su importe, rectifica la factura.",
   SERVICE_NOT_PRICED: "El servicio {{contractNumber}} no tiene precio. Ponle uno antes de facturarlo.",
   SERVICES_SPAN_MONTHS: "Una factura solo puede reunir servicios de un mismo mes.",
+  DUPLICATE_TARIFF: "Ya hay una tarifa entre esas zonas para el mismo cliente o agencia. Edítala o archívala.",
+  IMPORT_APPLIED: "Este listado ya se ha importado.",
   PAYLOAD_TOO_LARGE: "Es demasiado grande para enviarlo.",
   RATE_LIMITED: "Demasiados intentos. Espera unos minutos.",
   INTERNAL_ERROR: "Se ha producido un error inesperado. Si se repite, da esta referencia a tu administrador.",

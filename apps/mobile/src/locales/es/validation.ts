@@ -29,6 +29,12 @@ export const validation = {
   INVALID_SERIES_END: "Elige una fecha posterior al servicio, como mucho un año después.",
   DUPLICATE: "Ya está en uso.",
   UNSUPPORTED_FILE: "El archivo está dañado o es de un tipo que no se admite aquí.",
+  NOT_A_SPREADSHEET:
+    "No se puede leer este archivo. Guárdalo como Excel (.xlsx, sin contraseña) o CSV, o pega sus celdas.",
+  SPREADSHEET_TOO_LARGE:
+    "El listado es demasiado grande: admite 20.000 filas, 500 columnas y 100 MB sin comprimir. Divídelo.",
+  NO_DATA_ROWS: "El archivo no tiene filas con datos.",
+  UNCLOSED_QUOTE: "En la fila {{rowNumber}} hay unas comillas sin cerrar. Corrígelas y vuelve a intentarlo.",
   UPLOAD_PENDING: "Espera a que termine de subirse.",
   END_KM_BELOW_START_KM: "Los km finales no pueden ser menos que los iniciales ({{startKm, number}}).",
 };

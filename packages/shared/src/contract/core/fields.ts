@@ -20,6 +20,10 @@ export const instantField = z.iso
   .refine((instant) => SUPPORTED_YEAR_PATTERN.test(instant), unsupportedYearIssue)
   .transform((instant) => new Date(instant).toISOString());
 
+export const clockTimeField = z
+  .string()
+  .refine((time) => /^([01]\d|2[0-3]):[0-5]\d$/.test(time), describeIssue("INVALID_TIME", "Must be HH:mm"));
+
 function createStringField(maxLength: number): z.ZodString {
   return z
     .string()

@@ -29,3 +29,14 @@ export function parseDecimal(text: string, decimalSeparator?: DecimalSeparator):
 export function parseInteger(text: string): ParseResult<number> {
   return listReadings(text, [",", "."]).filter(Number.isInteger).at(-1) ?? new InvalidInput("INVALID_INTEGER");
 }
+
+/** The decimal separator that the unambiguous numbers of a column use, unless they disagree. */
+export function detectDecimalSeparator(texts: readonly string[]): DecimalSeparator | undefined {
+  const separators = new Set(
+    texts.flatMap((text) => {
+      const validSeparators = ([",", "."] as const).filter((separator) => listReadings(text, [separator]).length > 0);
+      return validSeparators.length === 1 ? validSeparators : [];
+    }),
+  );
+  return separators.size === 1 ? [...separators][0] : undefined;
+}

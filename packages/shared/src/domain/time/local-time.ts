@@ -1,4 +1,5 @@
 import { DateTime } from "luxon";
+import { DAY_MS } from "./clock";
 import { toWallClockMs } from "./wall-clock";
 
 export const DEFAULT_TIME_ZONE = "Europe/Madrid";
@@ -55,10 +56,14 @@ export function getEndOfDay(date: string, timeZone: string): string {
  * none in the spring gap, two in the autumn overlap, otherwise one.
  */
 export function resolveLocalTime(date: string, time: string, timeZone: string): string[] {
-  const dateTime = DateTime.fromISO(`${date}T${time}`, { zone: timeZone });
-  if (!dateTime.isValid || formatClockTime(dateTime.hour, dateTime.minute) !== time) return [];
-  return dateTime
-    .getPossibleOffsets()
-    .map((candidate) => candidate.toJSDate().toISOString())
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  if (Number.isNaN(wallClockMs)) return [];
+  // The offsets of the adjacent days are the only ones that can apply.
+  const candidatesMs = [wallClockMs - DAY_MS, wallClockMs + DAY_MS].map(
+    (nearbyMs) => wallClockMs - (toWallClockMs(nearbyMs, timeZone) - nearbyMs),
+  );
+  return [...new Set(candidatesMs)]
+    .filter((instantMs) => toWallClockText(instantMs, timeZone).startsWith(`${date}T${time}`))
+    .map((instantMs) => new Date(instantMs).toISOString())
     .sort();
 }

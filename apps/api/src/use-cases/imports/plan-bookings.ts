@@ -1,0 +1,84 @@
+import type { Booking } from "@traslia/shared/contract/bookings";
+import type { ImportOptions, ImportRow } from "@traslia/shared/contract/imports";
+import { checkAssignment, isBlockingIssue } from "@traslia/shared/domain/assignment/check-assignment";
+import { indexById } from "@traslia/shared/domain/collections";
+import { getBookingKeys } from "@traslia/shared/domain/imports/booking-keys";
+import { matchBookings } from "@traslia/shared/domain/imports/match-bookings";
+import { toBooking } from "@traslia/shared/domain/imports/merge-booking";
+import type { ParsedRow } from "@traslia/shared/domain/imports/row-reader";
+import { getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
+import type { TenantContext } from "../../db/tenant-context";
+import { listCandidateServiceIds, listImportedBookings } from "../../repositories/imported-bookings";
+import { getServices, lockServices } from "../../repositories/services";
+import { loadAssignmentContext } from "../services/load-assignment-context";
+import { loadTripPricer } from "../tariffs/load-trip-pricer";
+import { planBooking, type BookingPlan, type BookingWrite, type KnownService } from "./plan-booking";
+
+type PlanOptions = ImportOptions & { isLocking?: boolean };
+
+async function loadKnownServices(
+  context: TenantContext,
+  bookings: readonly Booking[],
+  { agencyId = null, isLocking }: PlanOptions,
+): Promise<KnownService[]> {
+  const ids = await listCandidateServiceIds(context, agencyId, bookings);
+  const services = await (isLocking ? lockServices : getServices)(context, ids);
+  const importedBookings = indexById(await listImportedBookings(context, ids));
+  return services.map((service) => {
+    const { booking = null, isTariffPrice = false } = importedBookings.get(service.id) ?? {};
+    return { service, current: toBooking(service), imported: booking, isTariffPrice };
+  });
+}
+
+/** A new start at which the assigned driver or vehicle is blocked would make `editServices` refuse the whole list. */
+async function rejectBlockedChanges(context: TenantContext, plans: readonly BookingPlan[]): Promise<void> {
+  const movedServices = plans.flatMap((plan) => {
+    const { service, changes } = plan.write ?? {};
+    return service && changes?.start ? { ...service, ...changes, plan } : [];
+  });
+  const assignmentContext = await loadAssignmentContext(context, movedServices);
+  for (const service of movedServices) {
+    if (checkAssignment(service, assignmentContext).some(isBlockingIssue))
+      Object.assign(service.plan, {
+        status: "invalid",
+        issues: [{ code: "ASSIGNMENT_BLOCKED" }],
+        write: undefined,
+      } satisfies BookingPlan);
+  }
+}
+
+/** Costs a fixed number of queries. */
+export async function planBookings(
+  context: TenantContext,
+  parsedRows: readonly ParsedRow<Booking>[],
+  options: PlanOptions,
+): Promise<{ rows: ImportRow[]; writes: BookingWrite[] }> {
+  const { timeZone, defaultVat } = context.company;
+  const bookings = parsedRows.flatMap(({ values }) => values ?? []);
+  const knownServices = await loadKnownServices(context, bookings, options);
+  const ownServices = knownServices.filter(({ service }) => service.agencyId === (options.agencyId ?? null));
+  const matches = matchBookings(bookings, ownServices, timeZone);
+  const priceTrip = await loadTripPricer(context, [...bookings, ...ownServices.map(({ current }) => current)]);
+  const pricing = { ...options, priceTrip, defaultVat };
+
+  const matchedServices = new Set(matches.values());
+  const contractNumbersByTrip = new Map(
+    knownServices
+      .filter((known) => !matchedServices.has(known) && !known.current.isCancelled)
+      .map(({ current, service }) => [getBookingKeys(current, timeZone).trip, service.contractNumber]),
+  );
+  const startOfToday = getStartOfDay(getLocalDate(context.now, timeZone), timeZone);
+
+  const plans = parsedRows.map(({ values: booking, ...row }): ImportRow & BookingPlan => {
+    if (!booking) return { ...row, status: "invalid" };
+    const plan = planBooking(booking, matches.get(booking), pricing);
+    if (plan.status === "new") {
+      const contractNumber = contractNumbersByTrip.get(getBookingKeys(booking, timeZone).trip);
+      if (contractNumber) plan.issues.push({ code: "POSSIBLE_DUPLICATE", params: { contractNumber } });
+      if (booking.start < startOfToday) plan.issues.push({ code: "START_IN_PAST" });
+    }
+    return { ...row, ...plan, issues: [...row.issues, ...plan.issues] };
+  });
+  await rejectBlockedChanges(context, plans);
+  return { rows: plans, writes: plans.flatMap(({ write }) => write ?? []) };
+}
