@@ -1,12 +1,14 @@
 import type { Page } from "@traslia/shared/contract/core/page";
 import type { ServiceQuery } from "@traslia/shared/contract/service-endpoints";
+import { serviceSchema, type Service } from "@traslia/shared/contract/services";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import { getEndOfDay, getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { and, eq, gte, lt, or, type SQL } from "drizzle-orm";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
-import { selectPage } from "./core/select-page";
+import { selectPage, type PageOptions } from "./core/select-page";
+import { selectRowJson, serializePage, type SerializedJson } from "./core/serialized-json";
 import { whereInCompany } from "./core/tenant-filter";
 import { buildSearchCondition } from "./service-search";
 
@@ -27,10 +29,23 @@ export function buildServiceFilter(context: TenantContext, query: Partial<Servic
   );
 }
 
+async function buildPageOptions(context: TenantContext, query: ServiceQuery): Promise<PageOptions> {
+  const where = and(buildServiceFilter(context, query), await buildSearchCondition(context, query.search));
+  return { ...query, where, sortColumns: SERVICE_SORT_COLUMNS };
+}
+
 export async function listServices(context: TenantContext, query: ServiceQuery): Promise<Page<ServiceRow>> {
-  return selectPage(context.tx.select().from(services), {
-    ...query,
-    where: and(buildServiceFilter(context, query), await buildSearchCondition(context, query.search)),
-    sortColumns: SERVICE_SORT_COLUMNS,
-  });
+  return selectPage(context.tx.select().from(services), await buildPageOptions(context, query));
+}
+
+const jsonSelection = { id: services.id, start: services.start, json: selectRowJson(services, serviceSchema.shape) };
+
+/** The office's response to `GET /services`. */
+export async function listServicesAsJson(
+  context: TenantContext,
+  query: ServiceQuery,
+): Promise<SerializedJson<Page<Service>>> {
+  return serializePage(
+    await selectPage(context.tx.select(jsonSelection).from(services), await buildPageOptions(context, query)),
+  );
 }

@@ -8,6 +8,7 @@ import { authorizeRequest } from "../middlewares/authentication";
 import { rejectUnknownRoute } from "../middlewares/error-handler";
 import { createMultipartReader } from "../middlewares/multipart-body";
 import { createRequestLimiter, type RequestLimiter } from "../middlewares/rate-limit";
+import { SerializedJson } from "../repositories/core/serialized-json";
 import type { Route } from "./bind-endpoint";
 import { getOpenApiDocument } from "./openapi-document";
 import { sendFile } from "./send-file";
@@ -33,6 +34,8 @@ function createRequestHandler(
     // A long-running endpoint has already sent its 202.
     if (response.headersSent) return;
     if (hasFileResponse(endpoint)) return sendFile(response, result as OutgoingFile);
+    if (result instanceof SerializedJson)
+      return void response.type("json").send(`{"success":true,"data":${result.text}}`);
     // Parsing drops every field that the caller's response schema does not name.
     response.json({ success: true, data: getResponseSchema(endpoint, claims?.role).parse(result) });
   };

@@ -6,11 +6,12 @@ import type { UserContext, UserSession } from "../db/tenant-context";
 import { runInUserTransaction } from "../db/tenant-transaction";
 import type { Dependencies } from "../dependencies";
 import { publishEndpointChanges } from "../realtime/publish-events";
+import type { SerializedJson } from "../repositories/core/serialized-json";
 import type { AccessTokenClaims } from "../security/access-tokens";
 
 type ProtectedEndpoint = Endpoint & { permission: Permission };
 type ResponseSchema<E extends Endpoint> = E["response"] | E["responseByRole"][keyof E["responseByRole"]];
-type Result<E extends Endpoint> = z.input<ResponseSchema<E>>;
+type Result<E extends Endpoint> = z.input<ResponseSchema<E>> | SerializedJson<z.output<E["response"]>>;
 type Handler<Scope, E extends Endpoint> = (
   scope: Scope,
   input: EndpointInput<E>,

@@ -15,7 +15,7 @@ type PageableQuery<Row> = {
   };
 };
 
-type PageOptions = PageQuery & {
+export type PageOptions = PageQuery & {
   where: SQL | undefined;
   /** Non-null columns that are unique together. The query must select each under its own key. */
   sortColumns: readonly PgColumn[];

@@ -1,3 +1,4 @@
+import { serviceSchema } from "@traslia/shared/contract/services";
 import { randomUUID } from "node:crypto";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
@@ -150,6 +151,16 @@ describe("cancel", () => {
 });
 
 describe("list", () => {
+  it("serialises a service in SQL exactly as its response schema does", async () => {
+    const service = await addTestService(company, {
+      ...driver.assignment,
+      price: 40.91,
+      pickupLat: 36.6749,
+      notes: 'Línea "1"\n\\2',
+    });
+    expect((await company.admin.call(serviceEndpoints.list)).items).toEqual([serviceSchema.parse(service)]);
+  });
+
   it("puts 00:30 in Madrid on the previous day for a company in the Canaries", async () => {
     const { id } = await addTestService(company, { start: "2027-08-08T00:30:00+02:00" });
     expect(await listIds({ from: "2027-08-08", to: "2027-08-08" })).toEqual([id]);

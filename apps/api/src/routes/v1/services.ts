@@ -1,6 +1,6 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { getDriverService, listDriverServices } from "../../repositories/driver-services";
-import { listServices } from "../../repositories/service-lists";
+import { listServicesAsJson } from "../../repositories/service-lists";
 import { performDriverAction } from "../../use-cases/driver-actions/perform-driver-action";
 import { cancelService } from "../../use-cases/services/cancel-service";
 import { closeForDriver } from "../../use-cases/services/close-for-driver";
@@ -12,7 +12,7 @@ import { bindEndpoint, type Route } from "../bind-endpoint";
 
 export const serviceRoutes: Route[] = [
   bindEndpoint(serviceEndpoints.list, (context, { query }) =>
-    context.actor.role === "driver" ? listDriverServices(context, query) : listServices(context, query),
+    context.actor.role === "driver" ? listDriverServices(context, query) : listServicesAsJson(context, query),
   ),
   bindEndpoint(serviceEndpoints.get, (context, { params }) =>
     context.actor.role === "driver" ? getDriverService(context, params.id) : getServiceWithRecords(context, params.id),
