@@ -68,11 +68,19 @@ export function listSuccessors(context: TenantContext, originalId: string): Prom
 export async function findLastInSeries(
   context: TenantContext,
   series: string,
+  belowNumber?: number,
 ): Promise<Pick<InvoiceRow, "number" | "type"> | undefined> {
   const [invoice] = await context.tx
     .select({ number: invoices.number, type: invoices.type })
     .from(invoices)
-    .where(whereInCompany(context, invoices, eq(invoices.series, series)))
+    .where(
+      whereInCompany(
+        context,
+        invoices,
+        eq(invoices.series, series),
+        belowNumber ? lt(invoices.number, belowNumber) : undefined,
+      ),
+    )
     .orderBy(desc(invoices.number))
     .limit(1);
   return invoice;

@@ -77,6 +77,12 @@ describe("tampering", async () => {
     return verifyChains({ tx: getDatabase(client), companyId: company.id });
   }
 
+  it.each([1, 2])("names the first of two consecutive missing invoices, at position %d", async (position) => {
+    const statements = [position, position + 1].map((number) => `delete from invoices ${whereSequenceNumber(number)}`);
+    const { problem } = await verifyAfter(statements.join(";"));
+    expect(problem).toEqual({ kind: "invoice_missing", fullNumber: invoices[position - 1].fullNumber });
+  });
+
   it.each([
     ["update invoices set total = 1", 2, "invoice_altered", 2, 2],
     ["update invoices set lines = '[]'", 1, "invoice_altered", 1, 1],

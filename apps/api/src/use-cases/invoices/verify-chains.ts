@@ -1,4 +1,5 @@
 import type { InvoiceVerification } from "@traslia/shared/contract/invoice-endpoints";
+import { formatFullNumber, parseFullNumber } from "@traslia/shared/domain/invoices/invoice-types";
 import type { TenantContext } from "../../db/tenant-context";
 import {
   findInvoiceChain,
@@ -8,11 +9,12 @@ import {
   type InvoiceLink,
   type RecordLink,
 } from "../../repositories/invoice-chains";
+import { findLastInSeries } from "../../repositories/invoices";
 import { computeInvoiceHash, computeRecordHash } from "../../security/invoice-hashes";
 
 type ChainHead = { invoiceId: string; sequenceNumber: number; fullNumber: string; hash: string };
 type ChainLink = ChainHead & { prevHash: string; prevFullNumber: string | null; isIntact: boolean };
-type ChainDefect = { kind: "altered" | "missing"; invoiceId: string; fullNumber: string };
+type ChainDefect = { kind: "altered" | "missing"; invoiceId: string; fullNumber: string; missingCount?: number };
 
 function describeInvoiceLink(invoice: InvoiceLink): ChainLink {
   const { id: invoiceId, sequenceNumber, fullNumber, hash, prevHash, prevFullNumber } = invoice;
@@ -31,8 +33,14 @@ function findDefect(
   previous: ChainLink | undefined,
   head: ChainHead | undefined,
 ): ChainDefect | undefined {
-  if (link.sequenceNumber !== (previous?.sequenceNumber ?? 0) + 1) {
-    return { kind: "missing", invoiceId: link.invoiceId, fullNumber: link.prevFullNumber ?? link.fullNumber };
+  const missingCount = link.sequenceNumber - (previous?.sequenceNumber ?? 0) - 1;
+  if (missingCount > 0) {
+    return {
+      kind: "missing",
+      invoiceId: link.invoiceId,
+      fullNumber: link.prevFullNumber ?? link.fullNumber,
+      missingCount,
+    };
   }
   const differsFromHead = link.sequenceNumber === head?.sequenceNumber && link.hash !== head.hash;
   if (!link.isIntact || differsFromHead) return { ...link, kind: "altered" };
@@ -55,8 +63,20 @@ async function verifyChain(
     }
     linkCount += links.length;
   }
-  if (head && linkCount < head.sequenceNumber) defect ??= { ...head, kind: "missing" };
+  if (head && linkCount < head.sequenceNumber)
+    defect ??= { ...head, kind: "missing", missingCount: head.sequenceNumber - linkCount };
   return { linkCount, defect };
+}
+
+/** The chain names only the last invoice of a gap. The gap's first invoice in that series follows from the numbering. */
+async function findFirstMissingNumber(
+  context: TenantContext,
+  lastFullNumber: string,
+  missingCount: number,
+): Promise<string> {
+  const { series, number } = parseFullNumber(lastFullNumber);
+  const predecessor = await findLastInSeries(context, series, number);
+  return formatFullNumber(series, Math.max(predecessor?.number ?? 0, number - missingCount) + 1);
 }
 
 export async function verifyChains(context: TenantContext): Promise<InvoiceVerification> {
@@ -70,6 +90,14 @@ export async function verifyChains(context: TenantContext): Promise<InvoiceVerif
     async (sequenceNumber) => (await listRecordLinks(context, sequenceNumber)).map(describeRecordLink),
     lastRecord ? { ...lastRecord, hash: lastRecord.recordHash } : undefined,
   );
+  if (invoices.defect?.missingCount) {
+    invoices.defect.fullNumber = await findFirstMissingNumber(
+      context,
+      invoices.defect.fullNumber,
+      invoices.defect.missingCount,
+    );
+  }
+
   const defect = invoices.defect ?? records.defect;
   return {
     isValid: !defect,
