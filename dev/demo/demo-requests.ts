@@ -27,7 +27,7 @@ type DemoRequest = Partial<NewTransferRequest> & {
 
 const REQUESTS: DemoRequest[] = [
   { dayOffset: -1, time: "09:15", passengerName: "Ingrid Solberg", fare: 88, flightNumber: "DY1803" },
-  { dayOffset: 0, time: "10:20", passengerName: "Familia Whitmore", passengerCount: 5, luggageCount: 5, fare: 110 },
+  { dayOffset: 0, time: "10:20", passengerName: "Familia Whitmore", passengerCount: 4, luggageCount: 3, fare: 110 },
   { dayOffset: 0, time: "20:30", passengerName: "Pierre Lacombe", dropoff: "Puerto Banús, Marbella", fare: 38.5 },
   {
     dayOffset: 1,

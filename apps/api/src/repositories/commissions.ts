@@ -1,7 +1,9 @@
 import type { Commission, CommissionFilter } from "@traslia/shared/contract/commissions";
 import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
+import { groupBy } from "@traslia/shared/domain/collections";
 import { getPercentageAmount, sumAmounts } from "@traslia/shared/domain/money/amounts";
 import { getMonthPeriod } from "@traslia/shared/domain/time/month";
+import Big from "big.js";
 import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import { agencies } from "../db/schema/customers";
 import { services } from "../db/schema/services";
@@ -35,8 +37,20 @@ function buildFilter(context: UserContext, { month, agencyId }: CommissionFilter
   );
 }
 
-function addAmount<Row extends Omit<Commission, "amount">>(row: Row): Row & Commission {
-  return Object.assign(row, { amount: getPercentageAmount(row.price ?? 0, row.commissionRate) });
+/** Decimal arithmetic is slow and fares repeat, so it runs once per distinct price and rate. */
+function addAmounts<Row extends Omit<Commission, "amount">>(
+  rows: Row[],
+): { items: (Row & Commission)[]; total: number } {
+  const items = rows.map((row) => Object.assign(row, { amount: 0 }));
+  const subtotals: number[] = [];
+  for (const [rate, rateItems] of groupBy(items, (item) => item.commissionRate)) {
+    for (const [netPrice, group] of groupBy(rateItems, (item) => item.price ?? 0)) {
+      const amount = getPercentageAmount(netPrice, rate);
+      for (const item of group) item.amount = amount;
+      subtotals.push(new Big(amount).times(group.length).toNumber());
+    }
+  }
+  return { items, total: sumAmounts(subtotals) };
 }
 
 export async function listCommissions(
@@ -44,8 +58,7 @@ export async function listCommissions(
   filter: CommissionFilter,
 ): Promise<{ items: Commission[]; total: number }> {
   const rows = await context.tx.select(selection).from(services).where(buildFilter(context, filter)).orderBy(start, id);
-  const items = rows.map(addAmount);
-  return { items, total: sumAmounts(items.map((item) => item.amount)) };
+  return addAmounts(rows);
 }
 
 export async function listCommissionPage(
@@ -57,5 +70,5 @@ export async function listCommissionPage(
     .from(services)
     .innerJoin(agencies, joinByReference(services, services.agencyId, agencies));
   const page = await selectPage(rows, { ...query, where: buildFilter(context, query), sortColumns: [start, id] });
-  return { ...page, items: page.items.map(addAmount) };
+  return { ...page, items: addAmounts(page.items).items };
 }

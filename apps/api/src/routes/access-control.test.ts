@@ -1,8 +1,9 @@
 import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
 import { createApiClient } from "@traslia/dev/testing/api-client";
+import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { buildIdProbes } from "@traslia/dev/testing/id-probes";
-import { addTestUser, signInTestUser } from "@traslia/dev/testing/test-company";
+import { signInTestUser } from "@traslia/dev/testing/test-company";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { hasPermission, ROLES } from "@traslia/shared/domain/permissions";
@@ -10,26 +11,11 @@ import { describe, expect, it } from "vitest";
 import { createRoutes } from "./v1";
 
 const server = await setUpTestServer();
-const { pool } = server.dependencies;
-
-/** Every row of one company, by table. */
-async function dumpCompany(companyId) {
-  const { rows: tables } = await pool.query(
-    "select table_name from information_schema.columns where table_schema = 'public' and column_name = 'company_id'",
-  );
-  const rowsByTable = {};
-  for (const { table_name: tableName } of tables) {
-    rowsByTable[tableName] = (
-      await pool.query(`select * from ${tableName} where company_id = $1 order by id`, [companyId])
-    ).rows;
-  }
-  return rowsByTable;
-}
 
 const ownCompanyId = await loadDemoCompany(server.dependencies, { code: "OWNCOMPANY", dayRange: 2 });
 const foreignCompanyId = await loadDemoCompany(server.dependencies, { code: "FOREIGN", dayRange: 2 });
-const ownRows = await dumpCompany(ownCompanyId);
-const foreignRows = await dumpCompany(foreignCompanyId);
+const ownRows = await dumpCompany(server, ownCompanyId);
+const foreignRows = await dumpCompany(server, foreignCompanyId);
 const foreignIds = new Set([
   foreignCompanyId,
   ...Object.values(foreignRows).flatMap((rows) => rows.map((row) => row.id)),
@@ -40,7 +26,7 @@ const clientsByRole = {
   admin,
   dispatcher: await signInTestUser(server, "OWNCOMPANY", DEMO_EMAILS.dispatcher),
   driver: await signInTestUser(server, "OWNCOMPANY", DEMO_EMAILS.driver),
-  partner: await addTestUser({ server, admin }, { role: "partner", agencyId: ownRows.agencies[0].id }),
+  partner: await signInTestUser(server, "OWNCOMPANY", DEMO_EMAILS.partner),
 };
 
 function findForeignIds(data) {
@@ -89,6 +75,6 @@ describe.each(allEndpoints.filter((endpoint) => endpoint.permission !== "public"
 });
 
 it("leaves the other company's rows unchanged and stores none of its ids", async () => {
-  expect(await dumpCompany(foreignCompanyId)).toEqual(foreignRows);
-  expect(findForeignIds(await dumpCompany(ownCompanyId))).toEqual([]);
+  expect(await dumpCompany(server, foreignCompanyId)).toEqual(foreignRows);
+  expect(findForeignIds(await dumpCompany(server, ownCompanyId))).toEqual([]);
 });

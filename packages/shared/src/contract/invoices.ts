@@ -177,5 +177,6 @@ export type TaxBreakdownEntry = z.output<typeof taxBreakdownEntrySchema>;
 export type InvoiceClient = z.output<typeof invoiceClientSchema>;
 export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 export type InvoiceTotals = Pick<InvoiceContent, "taxBreakdown" | "base" | "vat" | "total">;
+export type PartnerInvoice = z.output<typeof partnerInvoiceSchema>;
 export type InvoiceSummary = z.output<typeof invoiceSummarySchema>;
 export type Invoice = z.output<typeof invoiceSchema>;

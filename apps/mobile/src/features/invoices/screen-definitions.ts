@@ -29,18 +29,17 @@ declare module "@/navigation/screen-definition" {
 const listScreen = {
   name: "Invoices",
   path: "invoices",
-  titleKey: "invoices.title",
   menu: { icon: "receipt" },
 } as const;
 const detailScreen = { name: "Invoice", path: "invoices/:id", titleKey: "invoices.types.F1" } as const;
 
 export const partnerInvoiceScreens: ScreenDefinition[] = [
-  { ...listScreen, component: PartnerInvoicesScreen },
+  { ...listScreen, titleKey: "requests.invoices", component: PartnerInvoicesScreen },
   { ...detailScreen, component: PartnerInvoiceScreen },
 ];
 
 export const invoiceScreens: ScreenDefinition[] = [
-  { ...listScreen, component: InvoicesScreen },
+  { ...listScreen, titleKey: "invoices.title", component: InvoicesScreen },
   { name: "NewInvoice", path: "invoices/new", titleKey: "invoices.new", component: NewInvoiceScreen },
   { name: "InvoiceRun", path: "invoices/period", titleKey: "invoices.run.title", component: InvoiceRunScreen },
   {

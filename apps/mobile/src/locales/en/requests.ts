@@ -131,6 +131,7 @@ export const requests = {
     invite: "Invite to the portal",
     hint: "So that they request transfers and see their commissions without phoning.",
   },
+  invoices: "Invoices",
   noInvoices: {
     title: "No invoices yet",
     message: "Invoices for your transfers appear here as soon as they are issued.",

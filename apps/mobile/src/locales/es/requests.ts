@@ -136,6 +136,7 @@ export const requests = {
     invite: "Invitar al portal",
     hint: "Para que pida traslados y vea sus comisiones sin llamar.",
   },
+  invoices: "Facturas",
   noInvoices: {
     title: "Aún no hay facturas",
     message: "Las facturas de tus traslados aparecerán aquí en cuanto se emitan.",

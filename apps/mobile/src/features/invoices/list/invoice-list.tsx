@@ -1,19 +1,23 @@
+import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
 import { invoiceEndpoints, type InvoiceFilter } from "@traslia/shared/contract/invoice-endpoints";
-import type { InvoiceSummary } from "@traslia/shared/contract/invoices";
+import type { InvoiceSummary, PartnerInvoice } from "@traslia/shared/contract/invoices";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { QueryBoundary } from "@/components/feedback";
 import { Column, DataList, joinParts, Text, type TableColumn } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { useApiPages } from "@/services/api/queries";
+import { useApiPages, type ListEndpoint } from "@/services/api/queries";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import { useSessionUser } from "@/store/session-store";
 import { InvoiceStatusBadge } from "../components/invoice-status-badge";
 import { RecordStatusBadge } from "../components/record-status-badge";
 
 const PAGE_SIZE = 50;
 
-const RECORD_COLUMN: TableColumn<InvoiceSummary> = {
+type ListedInvoice = Omit<PartnerInvoice, "lines"> & Partial<InvoiceSummary>;
+
+const RECORD_COLUMN: TableColumn<ListedInvoice> = {
   title: "VERI*FACTU",
   flex: 1.2,
   renderCell: ({ recordStatus }) => recordStatus && <RecordStatusBadge status={recordStatus} />,
@@ -25,9 +29,11 @@ export function InvoiceList({ filter, emptyState }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatter();
   const openScreen = useOpenScreen();
-  const query = useApiPages(invoiceEndpoints.list, { query: { ...filter, limit: PAGE_SIZE } });
-  const describeClient = ({ client, type }: InvoiceSummary): string => client?.name ?? t(`invoices.types.${type}`);
-  const columns: TableColumn<InvoiceSummary>[] = [
+  const endpoint: ListEndpoint<ListedInvoice> & Pick<typeof invoiceEndpoints.list, "query"> =
+    useSessionUser().role === "partner" ? narrowToRole(invoiceEndpoints.list, "partner") : invoiceEndpoints.list;
+  const query = useApiPages(endpoint, { query: { ...filter, limit: PAGE_SIZE } });
+  const describeClient = ({ client, type }: ListedInvoice): string => client?.name ?? t(`invoices.types.${type}`);
+  const columns: TableColumn<ListedInvoice>[] = [
     { title: t("invoices.number"), renderCell: ({ fullNumber }) => fullNumber },
     { title: t("fields.date"), renderCell: ({ issueDate }) => formatDate(issueDate) },
     { title: t("fields.client"), flex: 2.2, renderCell: describeClient },

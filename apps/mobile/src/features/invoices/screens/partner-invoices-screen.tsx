@@ -12,7 +12,7 @@ export function PartnerInvoicesScreen(): ReactNode {
     <EmptyState icon="receipt-outline" {...t("requests.noInvoices", { returnObjects: true })} />
   );
   return (
-    <Screen hasOwnScroll title={t("invoices.title")}>
+    <Screen hasOwnScroll title={t("requests.invoices")}>
       <SearchInput value={search} onChangeText={setSearch} />
       <InvoiceList filter={{ search }} emptyState={emptyState} />
     </Screen>

@@ -28,7 +28,6 @@ export function UserFields({ control }: Props): ReactNode {
   return (
     <Card>
       <SelectField
-        isSegmented
         control={control}
         name="role"
         label={t("users.role")}

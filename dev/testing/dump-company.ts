@@ -1,0 +1,19 @@
+import type { LocalServer } from "../server/start-local-server";
+
+type RowsByTable = Record<string, Record<string, unknown>[]>;
+
+/** Every row of one company, by table. */
+export async function dumpCompany({ dependencies: { pool } }: LocalServer, companyId: string): Promise<RowsByTable> {
+  const { rows: tables } = await pool.query<{ name: string }>(
+    "select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'company_id'",
+  );
+  const rowsByTable: RowsByTable = {};
+  for (const { name } of tables) {
+    const { rows } = await pool.query<Record<string, unknown>>(
+      `select * from ${name} where company_id = $1 order by id`,
+      [companyId],
+    );
+    rowsByTable[name] = rows;
+  }
+  return rowsByTable;
+}
