@@ -4,7 +4,7 @@ import { applyServiceChanges } from "@traslia/api/use-cases/services/apply-servi
 import type { DriverAction } from "@traslia/shared/contract/driver-actions";
 import { getDurationMinutes, getEmptyKm } from "@traslia/shared/domain/assignment/travel";
 import { getAmountToCollect } from "@traslia/shared/domain/money/amount-to-collect";
-import { resolveDriverAction } from "@traslia/shared/domain/services/driver-action";
+import { isStartBlocked, resolveDriverAction } from "@traslia/shared/domain/services/driver-action";
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { addDemoExpenses } from "./demo-driver-records";
 import { createRandom } from "./random";
@@ -24,7 +24,7 @@ function getNextAction(service: ServiceRow): DriverAction | undefined {
     const leadHours = createRandom(contractNumber).pickInteger(2, 16);
     return { type: "confirm", occurredAt: addMilliseconds(start, -leadHours * HOUR_MS) };
   }
-  if (state === "confirmed") {
+  if (state === "confirmed" && !isStartBlocked(service)) {
     return { type: "start", occurredAt: addMilliseconds(start, -10 * MINUTE_MS), startKm: estimateStartKm(service) };
   }
   if (state === "started" && !service.arrivedAt)

@@ -14,6 +14,7 @@ import { indexById } from "@traslia/shared/domain/collections";
 import { addMilliseconds, HOUR_MS } from "@traslia/shared/domain/time/clock";
 import { addDays, getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { advanceDemoServices } from "./demo-driver-actions";
+import { registerDemoServices } from "./demo-vtc";
 import { generateBooking } from "./generate-bookings";
 import { createRandom } from "./random";
 
@@ -87,5 +88,6 @@ export async function loadDemoDay(
     (service, index) => service.state === "draft" && service.version === 1 && shouldAssign(context, service, index),
   );
   await assignServices(backdateContext(context, addDays(date, -1), 18), services, drafts);
+  await registerDemoServices(context, await listDay());
   await advanceDemoServices(context, await listDay());
 }

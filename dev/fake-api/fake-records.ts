@@ -17,9 +17,12 @@ const RULE_BY_ENDPOINT = new Map<Endpoint, (record: never, body: never) => Field
   [serviceEndpoints.performAction, resolveDriverAction],
 ]);
 
+/** For fields whose sample value would block an action. */
+const FIELD_DEFAULTS = { isVtcRequired: false };
+
 /** Fills the fields that a test did not set with the smallest values that `schema` allows. */
 function completeRecord(schema: JsonSchema, record: Fields): Fields {
-  return { ...(buildSampleValue(schema, () => createFakeId(0)) as Fields), ...record };
+  return { ...(buildSampleValue(schema, () => createFakeId(0)) as Fields), ...FIELD_DEFAULTS, ...record };
 }
 
 /** Serves any endpoint from its method, path and response schema. */

@@ -7,6 +7,7 @@ import type { PingReceipt } from "@traslia/shared/contract/locations";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { Service } from "@traslia/shared/contract/services";
 import { userEndpoints } from "@traslia/shared/contract/users";
+import { vtcEndpoints } from "@traslia/shared/contract/vtc";
 import { getEmptyKm, getInterval } from "@traslia/shared/domain/assignment/travel";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "../demo/demo-logins";
@@ -108,6 +109,7 @@ export class FakePingEmitter {
         params: service,
         body: { type: "confirm", occurredAt: start },
       });
+      await driver.call(vtcEndpoints.communicate, { params: service, body: {} });
       const startKm = vehicle?.odometerKm ?? 0;
       await driver.call(performAction, { params: service, body: { type: "start", occurredAt: start, startKm } });
       return { ...service, startKm };

@@ -4,6 +4,7 @@ import { startServer } from "@traslia/api/start-server";
 import { FakeAeatServer } from "../aeat/fake-aeat-server";
 import { createDatabaseIfMissing } from "../database";
 import { FakeSmtpServer } from "../mail/fake-smtp-server";
+import { FakeVtcRegisterServer } from "../vtc-register/fake-vtc-register-server";
 import { FakeClock } from "./fake-clock";
 
 export const DEVELOPMENT_SECRETS = {
@@ -19,6 +20,7 @@ export type LocalServer = {
   clock: FakeClock;
   smtp: FakeSmtpServer;
   aeat: FakeAeatServer;
+  vtcRegister: FakeVtcRegisterServer;
   stop: () => Promise<void>;
 };
 
@@ -26,6 +28,7 @@ export type LocalServer = {
 export async function startLocalServer(environment: Environment): Promise<LocalServer> {
   const clock = new FakeClock();
   const aeat = await FakeAeatServer.start(clock);
+  const vtcRegister = await FakeVtcRegisterServer.start(clock);
   const smtp = await FakeSmtpServer.start();
   const config = loadConfig({
     ...DEVELOPMENT_SECRETS,
@@ -33,6 +36,7 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
     LOG_LEVEL: "error",
     SMTP_URL: smtp.url,
     MAIL_FROM: "Traslia <avisos@traslia.example>",
+    VTC_REGISTER_URL: vtcRegister.url,
     ...aeat.environment,
     ...environment,
   });
@@ -50,10 +54,12 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
     clock,
     smtp,
     aeat,
+    vtcRegister,
     async stop() {
       await server.stop();
       await smtp.stop();
       await aeat.stop();
+      await vtcRegister.stop();
     },
   };
 }

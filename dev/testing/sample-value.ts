@@ -7,6 +7,7 @@ const SAMPLE_BY_FORMAT: Record<string, string> = { date: "2027-08-07", "date-tim
 /** For fields whose rule is a refinement, which JSON Schema cannot express. */
 const SAMPLE_BY_FIELD_NAME: Record<string, unknown> = {
   month: "2027-08",
+  vtcRef: "700000123",
   email: "sample@test.example",
   password: "sample-password",
 };

@@ -8,6 +8,8 @@ import { createPool } from "./db/pool";
 import { createAeatClient } from "./gateways/aeat/aeat-client";
 import type { AeatGateway } from "./gateways/aeat/aeat-gateway";
 import { createMailGateway, type MailGateway } from "./gateways/mail";
+import { createVtcRegisterClient } from "./gateways/vtc-register/vtc-register-client";
+import type { VtcRegisterGateway } from "./gateways/vtc-register/vtc-register-gateway";
 import { createJobQueue } from "./jobs/core/job-queue";
 import { createHubPublisher, type HubPublisher } from "./realtime/hub-publisher";
 import { createAccessTokenCodec, type AccessTokenCodec } from "./security/access-tokens";
@@ -21,6 +23,7 @@ export type Dependencies = {
   jobQueue: PgBoss;
   mail: MailGateway;
   aeat: AeatGateway | null;
+  vtcRegister: VtcRegisterGateway | null;
   hubPublisher: HubPublisher;
 };
 
@@ -37,6 +40,7 @@ export function createDependencies(config: Config): Dependencies {
     jobQueue: createJobQueue(config.databaseUrl, logger),
     mail: createMailGateway(config),
     aeat: config.verifactu && createAeatClient(config.verifactu.aeatUrl),
+    vtcRegister: config.vtcRegisterUrl ? createVtcRegisterClient(config.vtcRegisterUrl, config.vtcSignatureHash) : null,
     hubPublisher: createHubPublisher(pool, logger),
   };
 }

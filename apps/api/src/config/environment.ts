@@ -21,6 +21,8 @@ const configSchema = databaseEnvironmentSchema
     MAP_TILES_FILE: z.string().refine(existsSync, "Must be the path of an existing PMTiles file").optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().includes("@").optional(),
+    VTC_REGISTER_URL: z.url({ protocol: /^https?$/ }).optional(),
+    VTC_SIGNATURE_HASH: z.enum(["sha1", "sha256"]).default("sha1"),
     ...verifactuEnvironmentSchema.shape,
   })
   .transform((environment) => ({
@@ -37,6 +39,8 @@ const configSchema = databaseEnvironmentSchema
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     mapTilesFile: environment.MAP_TILES_FILE && path.resolve(environment.MAP_TILES_FILE),
+    vtcRegisterUrl: environment.VTC_REGISTER_URL,
+    vtcSignatureHash: environment.VTC_SIGNATURE_HASH,
     verifactu: toVerifactuConfig(environment),
     webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
   }));

@@ -6,6 +6,7 @@ import { operationJobs } from "./operations";
 import { reminderJobs } from "./reminders";
 import { transferRequestJobs } from "./transfer-requests";
 import { verifactuJobs } from "./verifactu";
+import { vtcJobs } from "./vtc";
 
 export const JOB_BINDINGS: JobBinding[] = [
   ...fileJobs,
@@ -15,4 +16,5 @@ export const JOB_BINDINGS: JobBinding[] = [
   ...reminderJobs,
   ...transferRequestJobs,
   ...verifactuJobs,
+  ...vtcJobs,
 ];

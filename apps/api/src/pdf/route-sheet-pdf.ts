@@ -8,6 +8,7 @@ import { renderPdf } from "./render-pdf";
 /** The sheet is for Spanish inspectors, so it uses the regulation's terms in every language of the app. */
 const LABELS: Record<RouteSheetRowName, string> = {
   contractNumber: "Número de contrato",
+  vtcRef: "Identificador en el registro VTC",
   company: "Arrendador (empresa)",
   client: "Arrendatario (cliente)",
   intermediary: "Intermediario",
@@ -17,6 +18,7 @@ const LABELS: Record<RouteSheetRowName, string> = {
   start: "Fecha y hora de inicio",
   pickup: "Origen",
   dropoff: "Destino",
+  farthestPoint: "Punto más lejano",
   estimatedEnd: "Fin previsto",
   passengers: "Pasajeros",
   contractedAt: "Fecha y lugar del contrato",

@@ -56,3 +56,20 @@ export async function markActionReviews(
     .set({ state, resolverId: context.actor.id, resolvedAt: context.now })
     .where(whereInCompany(context, actionReviews, isAnyId(actionReviews.id, ids)));
 }
+
+/** A start that has succeeded settles the earlier ones that were refused only because of the VTC register. */
+export async function dismissBlockedStarts(context: UserContext, serviceId: string, driverId: string): Promise<void> {
+  await context.tx
+    .update(actionReviews)
+    .set({ state: "dismissed", resolverId: context.actor.id, resolvedAt: context.now })
+    .where(
+      whereInCompany(
+        context,
+        actionReviews,
+        eq(actionReviews.serviceId, serviceId),
+        eq(actionReviews.driverId, driverId),
+        eq(actionReviews.state, "pending"),
+        eq(actionReviews.errorCode, "VTC_NOT_SENT"),
+      ),
+    );
+}

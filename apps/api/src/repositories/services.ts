@@ -74,7 +74,7 @@ export async function lockService(context: TenantContext, id: string): Promise<S
   return service!;
 }
 
-/** Only `applyServiceChanges` calls this. */
+/** Only `applyServiceChanges` and `saveVtcStates` call this. */
 export function saveServices({ tx }: TenantContext, rows: readonly ServiceRow[]): Promise<void> {
   return upsertRows(tx, services, rows);
 }

@@ -17,6 +17,7 @@ import { settingsScreens } from "@/features/settings";
 import { officeSettlementScreens } from "@/features/settlements";
 import { officeRequestScreens } from "@/features/transfer-requests";
 import { userScreens } from "@/features/users";
+import { vtcScreens, vtcSettingsScreens } from "@/features/vtc";
 import { RoleNavigator } from "./shell/role-navigator";
 
 const OFFICE_SCREENS = [
@@ -28,6 +29,7 @@ const OFFICE_SCREENS = [
   ...serviceScreens,
   ...serviceToolScreens,
   ...actionReviewScreens,
+  ...vtcScreens,
   ...quoteScreens,
   ...invoiceScreens,
   ...officeSettlementScreens,
@@ -38,6 +40,7 @@ const OFFICE_SCREENS = [
   ...locationSettingsScreens,
   ...userScreens,
   ...certificateScreens,
+  ...vtcSettingsScreens,
   ...invoiceSettingsScreens,
   ...errorLogScreens,
 ];

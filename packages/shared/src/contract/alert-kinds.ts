@@ -4,6 +4,7 @@ import { DELIVERY_CHANGES } from "../domain/services/driver-changes";
 import { AMENDMENT_KINDS, ANSWER_KINDS } from "../domain/transfer-requests/request-states";
 import { documentExpirySchema } from "./documents";
 import { maintenanceEntrySchema } from "./maintenance";
+import { vtcServiceFieldsSchema } from "./vtc-data";
 
 export const ALERT_SEVERITIES = ["critical", "warning", "info"] as const;
 
@@ -32,6 +33,8 @@ export const documentSummarySchema = documentExpirySchema.extend({
   ownerName: z.string(),
 });
 
+const vtcSummarySchema = serviceSummarySchema.extend({ failure: vtcServiceFieldsSchema.shape.vtcFailure });
+
 /** Each kind has a source in the API's `repositories/alerts` and a row in the app's `features/alerts/alert-views.ts`. */
 export const ALERT_KINDS = {
   service_late: { severity: "critical", details: serviceSummarySchema },
@@ -49,6 +52,9 @@ export const ALERT_KINDS = {
       document: documentExpirySchema.nullable(),
     }),
   },
+  vtc_not_sent: { severity: "critical", details: vtcSummarySchema },
+  /** Without `failure`, the register may hold a duplicate. */
+  vtc_issue: { severity: "warning", isDismissible: true, details: vtcSummarySchema },
   document_expired: { severity: "critical", details: documentSummarySchema },
   request_pending: {
     severity: "warning",

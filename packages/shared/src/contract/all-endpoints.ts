@@ -38,6 +38,7 @@ import { userEndpoints } from "./users";
 import { vehicleEndpoints } from "./vehicles";
 import { verifactuEndpoints } from "./verifactu";
 import { voucherEndpoints } from "./vouchers";
+import { vtcEndpoints } from "./vtc";
 import { zoneEndpoints } from "./zones";
 
 const endpointGroups: Record<string, Endpoint>[] = [
@@ -81,6 +82,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   userEndpoints,
   vehicleEndpoints,
   verifactuEndpoints,
+  vtcEndpoints,
   vehicleUsageEndpoints,
   voucherEndpoints,
   zoneEndpoints,

@@ -17,6 +17,7 @@ import { expectedVersionShape } from "./core/resource";
 import { invoicingSettingsShape } from "./invoicing-settings";
 import { municipalityCodeField } from "./municipalities";
 import { reminderSettingsShape } from "./reminder-settings";
+import { vtcSettingsSchema } from "./vtc-data";
 
 const timeZoneField = createTextField(60).refine(
   (timeZone) => /^[A-Za-z]/.test(timeZone) && IANAZone.isValidZone(timeZone),
@@ -50,6 +51,7 @@ const companySchema = z.object({
   ...invoicingSettingsShape,
   invoiceFooter: z.string().nullable(),
   ...reminderSettingsShape,
+  ...vtcSettingsSchema.shape,
 });
 
 const companyFieldsSchema = z.object({
@@ -67,6 +69,7 @@ const companyFieldsSchema = z.object({
   ...dispatchSettingsSchema.shape,
   ...invoicingSettingsShape,
   ...reminderSettingsShape,
+  ...vtcSettingsSchema.shape,
 });
 
 export const newCompanySchema = z.object({

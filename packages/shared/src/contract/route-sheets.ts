@@ -26,10 +26,16 @@ export const routeSheetContentSchema = routeSheetPartiesSchema.extend({
   estimatedEnd: z.string(),
   pickup: z.string(),
   dropoff: z.string(),
+  farthestAddress: z.string().nullable(),
   passengers: z.array(z.object({ name: z.string(), count: z.number() })),
 });
 
-export const routeSheetSchema = routeSheetContentSchema.extend({ routeSheetHash: z.string(), qrPayload: z.string() });
+export const routeSheetSchema = routeSheetContentSchema.extend({
+  routeSheetHash: z.string(),
+  qrPayload: z.string(),
+  /** Outside the hash, so that its arrival makes no pending confirmation or start stale. */
+  vtcRef: z.string().nullable(),
+});
 
 export type RouteSheetParties = z.output<typeof routeSheetPartiesSchema>;
 export type RouteSheetContent = z.output<typeof routeSheetContentSchema>;

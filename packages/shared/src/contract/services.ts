@@ -23,6 +23,7 @@ import { incidentSchema } from "./incidents";
 import { municipalityCodeField } from "./municipalities";
 import { routeSheetSchema } from "./route-sheets";
 import { SERVICE_OUTCOMES } from "./service-results";
+import { vtcServiceFieldsSchema } from "./vtc-data";
 
 export const SERVICE_KINDS = ["transfer", "vtc", "taxi"] as const;
 export const MAX_DURATION_MINUTES = 7 * 24 * 60;
@@ -42,6 +43,9 @@ export const serviceFieldsSchema = z.object({
   dropoffLat: latitudeField,
   dropoffLng: longitudeField,
   dropoffMunicipalityCode: municipalityCodeField.nullable(),
+  /** For the VTC register, on a trip that returns to the municipality in which it starts. */
+  farthestAddress: allowBlank(addressField),
+  farthestMunicipalityCode: municipalityCodeField.nullable(),
   durationMinutes: z.int().min(1).max(MAX_DURATION_MINUTES).nullable(),
   passengers: z
     .array(
@@ -106,12 +110,15 @@ const commonServiceShape = {
   outcome: z.enum(SERVICE_OUTCOMES).nullable(),
   collectedAmount: z.number().nullable(),
   routeSheetHash: z.string().nullable(),
+  ...vtcServiceFieldsSchema.shape,
 };
 
 export const serviceSchema = z.object({
   ...commonServiceShape,
   pickupMunicipalityCode: z.string().nullable(),
   dropoffMunicipalityCode: z.string().nullable(),
+  farthestAddress: z.string().nullable(),
+  farthestMunicipalityCode: z.string().nullable(),
   officeNotes: z.string().nullable(),
   price: z.number().nullable(),
   vatRate: z.number(),

@@ -97,6 +97,8 @@ CREATE TABLE "companies" (
 	"invoice_footer" text,
 	"conflict_window_minutes" integer DEFAULT 60 NOT NULL,
 	"allow_office_close" boolean DEFAULT false NOT NULL,
+	"is_vtc_automatic" boolean DEFAULT true NOT NULL,
+	"sends_vtc_start_on_departure" boolean DEFAULT false NOT NULL,
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
 	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
 	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
@@ -537,6 +539,8 @@ CREATE TABLE "services" (
 	"dropoff_lat" double precision,
 	"dropoff_lng" double precision,
 	"dropoff_municipality_code" text,
+	"farthest_address" text,
+	"farthest_municipality_code" text,
 	"duration_minutes" integer,
 	"passengers" jsonb NOT NULL,
 	"flight_number" text,
@@ -566,6 +570,14 @@ CREATE TABLE "services" (
 	"former_assignments" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"route_sheet_parties" jsonb,
 	"route_sheet_hash" text,
+	"vtc_state" jsonb,
+	"is_vtc_required" boolean DEFAULT false NOT NULL,
+	"vtc_status" text DEFAULT 'none' NOT NULL,
+	"vtc_ref" text,
+	"vtc_delayed_start" timestamp (3) with time zone,
+	"vtc_failure" text,
+	"vtc_missing_fields" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"vtc_due_at" timestamp (3) with time zone,
 	"series_id" uuid,
 	"decline_reason" text,
 	"cancel_reason" text,
@@ -577,7 +589,8 @@ CREATE TABLE "services" (
 	CONSTRAINT "services__state__check" CHECK ("services"."state" in ('draft', 'assigned', 'confirmed', 'started', 'closed', 'cancelled')),
 	CONSTRAINT "services__outcome__check" CHECK ("services"."outcome" in ('completed', 'no_show')),
 	CONSTRAINT "services__kind__check" CHECK ("services"."kind" in ('transfer', 'vtc', 'taxi')),
-	CONSTRAINT "services__payment_method__check" CHECK ("services"."payment_method" in ('account', 'prepaid', 'cash', 'card'))
+	CONSTRAINT "services__payment_method__check" CHECK ("services"."payment_method" in ('account', 'prepaid', 'cash', 'card')),
+	CONSTRAINT "services__vtc_status__check" CHECK ("services"."vtc_status" in ('none', 'sent', 'failed'))
 );
 --> statement-breakpoint
 ALTER TABLE "services" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -802,6 +815,24 @@ CREATE TABLE "verifactu_records" (
 );
 --> statement-breakpoint
 ALTER TABLE "verifactu_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "vtc_attempts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"user_id" uuid,
+	"operation" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"data" jsonb,
+	"reference" text,
+	"is_pending" boolean NOT NULL,
+	"failure" text,
+	"result_code" text,
+	"error_id" text,
+	CONSTRAINT "vtc_attempts__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "vtc_attempts__operation__check" CHECK ("vtc_attempts"."operation" in ('register', 'start', 'modify', 'cancel', 'query'))
+);
+--> statement-breakpoint
+ALTER TABLE "vtc_attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_reviews" ADD CONSTRAINT "action_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -908,6 +939,9 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_company_id_companies_id_fk" FORE
 ALTER TABLE "verifactu_queues" ADD CONSTRAINT "verifactu_queues_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifactu_records" ADD CONSTRAINT "verifactu_records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifactu_records" ADD CONSTRAINT "verifactu_records__invoice_id__fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vtc_attempts" ADD CONSTRAINT "vtc_attempts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vtc_attempts" ADD CONSTRAINT "vtc_attempts__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vtc_attempts" ADD CONSTRAINT "vtc_attempts__user_id__fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "absences__driver_id_end_date__index" ON "absences" USING btree ("company_id","driver_id","end_date");--> statement-breakpoint
 CREATE INDEX "action_reviews__service_id__index" ON "action_reviews" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "action_reviews__state_sequence_number__index" ON "action_reviews" USING btree ("company_id","state","sequence_number");--> statement-breakpoint
@@ -954,6 +988,9 @@ CREATE INDEX "reminders__due_at__email" ON "reminders" USING btree ("due_at") WH
 CREATE UNIQUE INDEX "services__transfer_request_id__unique" ON "services" USING btree ("company_id","transfer_request_id") WHERE "services"."transfer_request_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__quote_id__unique" ON "services" USING btree ("company_id","quote_id") WHERE "services"."quote_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "services__contract_number__unique" ON "services" USING btree ("company_id","contract_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "services__vtc_ref__unique" ON "services" USING btree ("company_id","vtc_ref") WHERE "services"."vtc_ref" is not null;--> statement-breakpoint
+CREATE INDEX "services__vtc_due_at__set" ON "services" USING btree ("company_id","vtc_due_at") WHERE "services"."vtc_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "services__start__vtc_issue" ON "services" USING btree ("company_id","start") WHERE ("services"."vtc_failure" is not null or ("services"."vtc_state" ->> 'mayHaveDuplicate') = 'true');--> statement-breakpoint
 CREATE INDEX "services__start_id__index" ON "services" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "services__driver_id_start__index" ON "services" USING btree ("company_id","driver_id","start");--> statement-breakpoint
 CREATE INDEX "services__vehicle_id_start__index" ON "services" USING btree ("company_id","vehicle_id","start");--> statement-breakpoint
@@ -986,6 +1023,7 @@ CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("compan
 CREATE UNIQUE INDEX "verifactu_records__sequence_number__unique" ON "verifactu_records" USING btree ("company_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "verifactu_records__invoice_id_sequence_number__index" ON "verifactu_records" USING btree ("company_id","invoice_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "verifactu_records__sequence_number__pending" ON "verifactu_records" USING btree ("company_id","sequence_number") WHERE "verifactu_records"."status" in ('pending');--> statement-breakpoint
+CREATE INDEX "vtc_attempts__service_id_at__index" ON "vtc_attempts" USING btree ("company_id","service_id","at");--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "absences" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "action_reviews" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "alert_dismissals" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
@@ -1030,4 +1068,5 @@ CREATE POLICY "tenant_isolation" ON "transfer_requests" AS PERMISSIVE FOR ALL TO
 CREATE POLICY "tenant_isolation" ON "users" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "vehicles" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "verifactu_queues" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
-CREATE POLICY "tenant_isolation" ON "verifactu_records" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);
+CREATE POLICY "tenant_isolation" ON "verifactu_records" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "vtc_attempts" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);

@@ -32,6 +32,8 @@ export const companies = pgTable(
     invoiceFooter: text(),
     conflictWindowMinutes: integer().notNull().default(60),
     allowOfficeClose: boolean().notNull().default(false),
+    isVtcAutomatic: boolean().notNull().default(true),
+    sendsVtcStartOnDeparture: boolean().notNull().default(false),
     turnaroundMinutes: integer().notNull().default(10),
     maxDutyMinutes: integer().notNull().default(720),
     minRestMinutes: integer().notNull().default(540),

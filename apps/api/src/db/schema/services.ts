@@ -1,11 +1,15 @@
 import type { RouteSheetParties } from "@traslia/shared/contract/route-sheets";
 import { SERVICE_OUTCOMES } from "@traslia/shared/contract/service-results";
 import { SERVICE_KINDS, type Service } from "@traslia/shared/contract/services";
+import type { VtcMissingField } from "@traslia/shared/contract/vtc-data";
 import { PAYMENT_METHODS } from "@traslia/shared/domain/money/amount-to-collect";
 import type { Assignment } from "@traslia/shared/domain/services/former-assignments";
 import { OPEN_STATES, SERVICE_STATES } from "@traslia/shared/domain/services/service-states";
-import { isNotNull, sql } from "drizzle-orm";
-import { boolean, doublePrecision, integer, jsonb, text, uuid } from "drizzle-orm/pg-core";
+import type { VtcParties } from "@traslia/shared/domain/vtc/vtc-data";
+import { VTC_FAILURES, VTC_STATUSES } from "@traslia/shared/domain/vtc/vtc-failures";
+import type { VtcState } from "@traslia/shared/domain/vtc/vtc-state";
+import { isNotNull, sql, type SQL } from "drizzle-orm";
+import { boolean, doublePrecision, integer, jsonb, text, uuid, type PgColumn } from "drizzle-orm/pg-core";
 import { amount, instant, netPrice, percentage, recordVersion } from "../columns";
 import { defineTenantTable, isOneOf } from "../tenant-table";
 import { agencies, clients } from "./customers";
@@ -14,6 +18,10 @@ import { invoices } from "./invoices";
 import { quotes } from "./quotes";
 import { transferRequests } from "./transfer-requests";
 import { vehicles } from "./vehicles";
+
+export function hasVtcIssue({ vtcFailure, vtcState }: Record<"vtcFailure" | "vtcState", PgColumn>): SQL {
+  return sql`(${vtcFailure} is not null or (${vtcState} ->> 'mayHaveDuplicate') = 'true')`;
+}
 
 export const services = defineTenantTable(
   "services",
@@ -32,6 +40,8 @@ export const services = defineTenantTable(
     dropoffLat: doublePrecision(),
     dropoffLng: doublePrecision(),
     dropoffMunicipalityCode: text(),
+    farthestAddress: text(),
+    farthestMunicipalityCode: text(),
     durationMinutes: integer(),
     passengers: jsonb().$type<Service["passengers"]>().notNull(),
     flightNumber: text(),
@@ -59,8 +69,17 @@ export const services = defineTenantTable(
     outcome: text({ enum: SERVICE_OUTCOMES }),
     collectedAmount: amount(),
     formerAssignments: jsonb().$type<Assignment[]>().notNull().default([]),
-    routeSheetParties: jsonb().$type<RouteSheetParties>(),
+    routeSheetParties: jsonb().$type<RouteSheetParties & VtcParties>(),
     routeSheetHash: text(),
+    /** Null until the service first needs the VTC register. `deriveVtcFields` computes the next columns from it. */
+    vtcState: jsonb().$type<VtcState>(),
+    isVtcRequired: boolean().notNull().default(false),
+    vtcStatus: text({ enum: VTC_STATUSES }).notNull().default("none"),
+    vtcRef: text(),
+    vtcDelayedStart: instant(),
+    vtcFailure: text({ enum: VTC_FAILURES }),
+    vtcMissingFields: jsonb().$type<VtcMissingField[]>().notNull().default([]),
+    vtcDueAt: instant(),
     seriesId: uuid(),
     declineReason: text(),
     cancelReason: text(),
@@ -85,6 +104,10 @@ export const services = defineTenantTable(
     createUniqueIndex(table.transferRequestId).where(isNotNull(table.transferRequestId)),
     createUniqueIndex(table.quoteId).where(isNotNull(table.quoteId)),
     createUniqueIndex(table.contractNumber),
+    createEnumCheck(table.vtcStatus, VTC_STATUSES),
+    createUniqueIndex(table.vtcRef).where(isNotNull(table.vtcRef)),
+    createPartialIndex("set", isNotNull(table.vtcDueAt), table.vtcDueAt),
+    createPartialIndex("vtc_issue", hasVtcIssue(table), table.start),
     createIndex(table.start, table.id),
     createIndex(table.driverId, table.start),
     createIndex(table.vehicleId, table.start),

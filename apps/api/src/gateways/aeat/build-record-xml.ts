@@ -1,11 +1,12 @@
 import type { InvoiceClient } from "@traslia/shared/contract/invoices";
 import type { Producer } from "@traslia/shared/contract/verifactu";
+import { toXmlText } from "@traslia/shared/domain/input/xml-text";
 import { isSimplifiedType } from "@traslia/shared/domain/invoices/invoice-types";
 import { INVOICING_SYSTEM } from "@traslia/shared/domain/verifactu/invoicing-system";
 import { formatRecordDate, type RecordHashFields } from "@traslia/shared/domain/verifactu/record-hash";
 import type { RecordFlags } from "@traslia/shared/domain/verifactu/record-status";
 import type { InvoiceChain, InvoiceRow } from "../../db/schema/invoices";
-import { MAX_NAME_LENGTH, serializeElements, toXmlText } from "./build-submission-xml";
+import { MAX_NAME_LENGTH, serializeElements } from "./build-submission-xml";
 
 const MAX_DESCRIPTION_LENGTH = 500;
 const TAX_CODES = { iva: "01", igic: "03" };

@@ -1,3 +1,4 @@
+import { toXmlText } from "@traslia/shared/domain/input/xml-text";
 import XMLBuilder from "fast-xml-builder";
 import type { AeatSubmission } from "./aeat-gateway";
 
@@ -17,11 +18,6 @@ function addPrefix(value: unknown): unknown {
 /** Serialises `elements`, in key order, in the `sf` namespace. Undefined values are omitted. */
 export function serializeElements(elements: object): string {
   return builder.build(addPrefix(elements));
-}
-
-/** `text` on one line, without the characters that XML forbids, cut to `maxLength` code points. */
-export function toXmlText(text: string, maxLength: number): string {
-  return [...text.replace(/[\p{Cc}\ufffe\uffff]+/gu, " ")].slice(0, maxLength).join("").trim();
 }
 
 /** The SOAP envelope. Stored records are embedded byte for byte. */

@@ -12,10 +12,12 @@ import { serviceUnassignedAlerts } from "./service-unassigned";
 import { serviceUnconfirmedAlerts } from "./service-unconfirmed";
 import { serviceUndeliveredAlerts } from "./service-undelivered";
 import { transferRequestAlerts } from "./transfer-requests";
+import { vtcIssueAlerts, vtcNotSentAlerts } from "./vtc";
 
 /** Alerts of equal severity are listed in this order. */
 export const ALERT_SOURCES: readonly AlertSource[] = [
   serviceLateAlerts,
+  vtcNotSentAlerts,
   serviceUndeliveredAlerts,
   serviceDeclinedAlerts,
   documentExpiredAlerts,
@@ -24,6 +26,7 @@ export const ALERT_SOURCES: readonly AlertSource[] = [
   serviceUnassignedAlerts,
   serviceUnconfirmedAlerts,
   actionReviewAlerts,
+  vtcIssueAlerts,
   incidentReportedAlerts,
   documentExpiringAlerts,
   maintenanceDueAlerts,

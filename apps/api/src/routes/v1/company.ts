@@ -5,6 +5,7 @@ import { assertAttachableFile } from "../../use-cases/files/file-access";
 import { assertInvoicingSettingsChange } from "../../use-cases/invoices/check-invoicing-settings";
 import { requestReminderPass } from "../../use-cases/reminders/request-reminder-pass";
 import { refreshRouteSheets } from "../../use-cases/route-sheets/refresh-route-sheets";
+import { resumeVtcCommunication } from "../../use-cases/vtc/resume-vtc-communication";
 import { bindEndpoint, type Route } from "../bind-endpoint";
 
 export const companyRoutes: Route[] = [
@@ -16,6 +17,8 @@ export const companyRoutes: Route[] = [
     await assertAttachableFile(context, body.logoFileId, "logo");
     const company = await updateCompany(context, body);
     await refreshRouteSheets({ ...context, company });
+    if (company.isVtcAutomatic !== context.company.isVtcAutomatic)
+      await resumeVtcCommunication({ ...context, company });
     return company;
   }),
 ];

@@ -24,6 +24,7 @@ import { settlementRoutes } from "./settlements";
 import { systemRoutes } from "./system";
 import { tariffRoutes } from "./tariffs";
 import { userRoutes } from "./users";
+import { vtcRoutes } from "./vtc";
 
 export function createRoutes(dependencies: Dependencies): Route[] {
   return [
@@ -51,5 +52,6 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...systemRoutes,
     ...tariffRoutes,
     ...userRoutes,
+    ...vtcRoutes,
   ];
 }

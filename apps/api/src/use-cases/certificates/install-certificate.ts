@@ -7,6 +7,7 @@ import { encryptSecret } from "../../security/encryption";
 import type { CertificateCredentials, default as readPkcs12 } from "../../security/pkcs12";
 import { runInWorker } from "../../workers/run-in-worker";
 import { resumeSubmission } from "../verifactu/submission-queue";
+import { resumeVtcCommunication } from "../vtc/resume-vtc-communication";
 import { assertUnexpired } from "./load-certificate";
 
 function getCommonName(distinguishedName = ""): string {
@@ -30,6 +31,7 @@ export async function installCertificate(
   const encryptedPrivateKey = encryptSecret(context, privateKeyPem);
   await saveCertificate(context, { ...certificate, ...publicParts, encryptedPrivateKey, companyId, id: companyId });
   await resumeSubmission(context);
+  await resumeVtcCommunication(context);
   return certificate;
 }
 

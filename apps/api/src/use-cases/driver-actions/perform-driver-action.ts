@@ -7,7 +7,7 @@ import { isRecordAction, resolveDriverAction } from "@traslia/shared/domain/serv
 import { findAssignment } from "@traslia/shared/domain/services/former-assignments";
 import type { ServiceRow } from "../../db/schema/services";
 import type { UserContext } from "../../db/tenant-context";
-import { listActionReviewsByIds } from "../../repositories/action-reviews";
+import { dismissBlockedStarts, listActionReviewsByIds } from "../../repositories/action-reviews";
 import { getDriverService } from "../../repositories/driver-services";
 import { isRepeatedRequest } from "../../repositories/processed-requests";
 import { lockService } from "../../repositories/services";
@@ -54,6 +54,7 @@ export async function performDriverAction(
     const [changedService] = await applyServiceChanges(context, [
       { service, changes, action: type, occurredAt, reason: changes.declineReason },
     ]);
+    if (type === "start" && service.isVtcRequired) await dismissBlockedStarts(context, serviceId, origin.driverId);
     if (declinedService) return { ...declinedService, ...changedService, vehicle: null, routeSheet: null };
   }
   return service.driverId === assignment.driverId ? getDriverService(context, serviceId) : { id: serviceId };

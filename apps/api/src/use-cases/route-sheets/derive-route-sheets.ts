@@ -2,8 +2,10 @@ import { createHash } from "node:crypto";
 import type { RouteSheetParties } from "@traslia/shared/contract/route-sheets";
 import { buildRouteSheetContent, serializeRouteSheet } from "@traslia/shared/domain/route-sheets/route-sheet";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
+import type { VtcParties } from "@traslia/shared/domain/vtc/vtc-data";
 import type { CompanyRow } from "../../db/schema/companies";
 import type { TenantContext } from "../../db/tenant-context";
+import { findCompanyMunicipality } from "../../gazetteer/resolve-address";
 import { loadParties, PARTY_FIELDS, type PartyLookup, type PartyReferences } from "../../repositories/route-sheets";
 import type { AppliedServiceChange } from "../services/service-change";
 
@@ -12,22 +14,27 @@ export function buildParties(
   company: CompanyRow,
   service: PartyReferences,
   findParty: PartyLookup,
-): RouteSheetParties | null {
+): (RouteSheetParties & VtcParties) | null {
   const driver = findParty(service, "driverId");
   const vehicle = findParty(service, "vehicleId");
   const client = findParty(service, "clientId");
   if (!driver || !vehicle) return null;
+  const agency = findParty(service, "agencyId");
+  const contractMunicipality = findCompanyMunicipality(company);
   return {
     companyName: company.name,
     companyTaxId: company.taxId,
     timeZone: company.timeZone,
-    contractLocation: company.address,
+    contractLocation: contractMunicipality?.name ?? company.address,
     clientName: client?.name ?? null,
-    clientTaxId: client?.identifier ?? null,
-    intermediaryName: findParty(service, "agencyId")?.name ?? null,
+    clientTaxId: client?.details.taxId ?? null,
+    intermediaryName: agency?.name ?? null,
     driverName: driver.name,
     plate: vehicle.name,
-    authorizationNumber: vehicle.identifier,
+    authorizationNumber: vehicle.details?.number ?? null,
+    hasVtcAuthorization: vehicle.details?.kind === "vtc",
+    contractMunicipalityCode: contractMunicipality?.code ?? null,
+    intermediary: agency?.details ?? null,
   };
 }
 

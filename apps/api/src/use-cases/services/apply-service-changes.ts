@@ -8,6 +8,7 @@ import { moveServiceReminders } from "../reminders/move-service-reminders";
 import { trackPendingDeliveries } from "../reminders/track-deliveries";
 import { deriveRouteSheets } from "../route-sheets/derive-route-sheets";
 import { syncTransferRequests } from "../transfer-requests/sync-transfer-requests";
+import { deriveVtcColumns, scheduleVtcCalls } from "../vtc/service-vtc-steps";
 import { publishServiceChanges } from "./publish-service-changes";
 import { copyCommissionRates } from "./copy-commission-rates";
 import { deriveFormerAssignments } from "./derive-former-assignments";
@@ -18,6 +19,7 @@ import type { AppliedServiceChange, ServiceChange, ServiceChangeStep } from "./s
 const DERIVATION_STEPS: readonly ServiceChangeStep[] = [
   deriveFormerAssignments,
   deriveRouteSheets,
+  deriveVtcColumns,
   copyCommissionRates,
   deriveInvoicingState,
   deriveSearchText,
@@ -29,6 +31,7 @@ const EFFECT_STEPS: readonly ServiceChangeStep[] = [
   moveServiceReminders,
   trackPendingDeliveries,
   recordHandovers,
+  scheduleVtcCalls,
   updateServiceInvoices,
   syncTransferRequests,
   publishServiceChanges,

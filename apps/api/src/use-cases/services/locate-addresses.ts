@@ -7,7 +7,10 @@ import type { AddressBook } from "../addresses/load-address-book";
 const ADDRESS_FIELDS = ["pickup", "dropoff"] as const;
 
 type AddressField = (typeof ADDRESS_FIELDS)[number];
-type Route = Pick<ServiceFields, `${AddressField}${"" | "Lat" | "Lng" | "MunicipalityCode"}`>;
+type Route = Pick<
+  ServiceFields,
+  `${AddressField}${"" | "Lat" | "Lng" | "MunicipalityCode"}` | "farthestMunicipalityCode"
+>;
 
 function locateAddress(
   addressBook: AddressBook,
@@ -45,6 +48,7 @@ export function listLocatedAddresses(route: Route, changes: Partial<Route>): str
  * Values in `changes` are kept; the others come from the coordinates, else from the address.
  */
 export function locateAddresses(addressBook: AddressBook, route: Route, changes: Partial<Route>): Partial<Route> {
+  assertKnownMunicipality("farthestMunicipalityCode", changes.farthestMunicipalityCode);
   const locations = ADDRESS_FIELDS.map((field) => locateAddress(addressBook, route, changes, field));
   return pickChangedFields(route, Object.assign({}, ...locations));
 }

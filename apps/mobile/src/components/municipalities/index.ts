@@ -1,2 +1,2 @@
 export { MunicipalityField } from "./municipality-field";
-export { useMunicipality } from "./use-municipalities";
+export { useMunicipality, useMunicipalityLabel } from "./use-municipalities";

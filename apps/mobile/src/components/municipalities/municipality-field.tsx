@@ -3,7 +3,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { FieldFrame, type FieldProps } from "../form/field-frame";
 import { SelectButton } from "../form/select-button";
 import { MunicipalityDialog } from "./municipality-dialog";
-import { useMunicipality } from "./use-municipalities";
+import { useMunicipalityLabel } from "./use-municipalities";
 
 type Props<Values extends FieldValues> = FieldProps<Values> & {
   /** Names the null value, and adds a button that selects it. */
@@ -24,8 +24,7 @@ export function MunicipalityField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const [isOpen, setOpen] = useState(false);
-  const municipality = useMunicipality(value);
-  const selectedLabel = municipality ? `${municipality.name} (${municipality.province})` : "…";
+  const selectedLabel = useMunicipalityLabel(value) ?? "…";
 
   function selectCode(code: string | null): void {
     setOpen(false);

@@ -13,3 +13,9 @@ export function useMunicipalitySearch(search: string): UseQueryResult<Municipali
 export function useMunicipality(code: string | null | undefined): Municipality | undefined {
   return useMunicipalitySearch(code ?? "").data?.find((municipality) => municipality.code === code);
 }
+
+/** `Nerja (Málaga)` */
+export function useMunicipalityLabel(code: string | null | undefined): string | undefined {
+  const municipality = useMunicipality(code);
+  return municipality && `${municipality.name} (${municipality.province})`;
+}

@@ -21,5 +21,6 @@ export const AGENDA_TOOLS: readonly AgendaTool[] = [
     isIconOnly: true,
   },
   { screen: "ServiceSelection", icon: "checkbox-outline", labelKey: "serviceTools.selectMany" },
+  { screen: "VtcDay", icon: "shield-checkmark-outline", labelKey: "vtc.title" },
   { screen: "FlightDelay", icon: "airplane-outline", labelKey: "serviceTools.delayFlight" },
 ];

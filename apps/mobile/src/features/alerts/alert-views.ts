@@ -50,6 +50,17 @@ function buildServiceView(
   };
 }
 
+function buildVtcView(
+  service: ServiceSummary,
+  { describeService, openScreen }: AlertViewContext,
+): Omit<AlertView, "title"> {
+  return {
+    icon: "shield-outline",
+    description: joinParts(describeService(service), service.driverName),
+    openTarget: () => openScreen("ServiceVtc", { id: service.serviceId }),
+  };
+}
+
 function buildDocumentView(
   { details }: { details: DocumentSummary },
   { formatter, today, isDriver, openScreen }: AlertViewContext,
@@ -139,6 +150,16 @@ const ALERT_VIEWS: { [Kind in AlertKind]: (alert: Alert<Kind>, context: AlertVie
     description: joinParts(describeService(details), details.passengerName),
     note: details.answerReason,
     openTarget: () => openScreen("Request", { id: targetId }),
+  }),
+  vtc_not_sent: ({ details: { failure, ...details } }, context) => ({
+    ...buildVtcView(details, context),
+    title: t("vtc.alerts.notSent"),
+    note: failure && t(`vtc.failures.${failure}`),
+  }),
+  vtc_issue: ({ details: { failure, ...details } }, context) => ({
+    ...buildVtcView(details, context),
+    title: t("vtc.alerts.issue"),
+    note: t(failure ? `vtc.failures.${failure}` : "vtc.duplicate"),
   }),
   certificate_expiring: ({ details }, { formatter, openScreen }) => ({
     icon: "ribbon-outline",

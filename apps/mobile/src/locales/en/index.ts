@@ -35,6 +35,7 @@ import { settlements } from "./settlements";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
+import { vtc } from "./vtc";
 
 export const en: typeof es = {
   account,
@@ -73,4 +74,5 @@ export const en: typeof es = {
   users,
   validation,
   verifactu,
+  vtc,
 };

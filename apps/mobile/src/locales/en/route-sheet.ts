@@ -14,6 +14,7 @@ export const routeSheet = {
   voidMessage: "The service was cancelled or is no longer assigned to you.",
   rows: {
     contractNumber: "Contract",
+    vtcRef: "VTC register",
     company: "Company",
     client: "Client",
     intermediary: "Intermediary",
@@ -23,6 +24,7 @@ export const routeSheet = {
     start: "Start",
     pickup: "Origin",
     dropoff: "Destination",
+    farthestPoint: "Farthest point",
     estimatedEnd: "Expected end",
     passengers: "Passengers",
     contractedAt: "Contracted",

@@ -103,6 +103,7 @@ export const services = {
     add_incident: "Incident added",
     apply_review: "Driver's changes applied",
     dismiss_review: "Driver's changes dismissed",
+    enter_vtc_reference: "VTC reference entered",
     refresh_route_sheet: "Route sheet updated",
     invoice: "Invoiced",
     rectify: "Invoice rectified or annulled",

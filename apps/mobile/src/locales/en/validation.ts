@@ -27,6 +27,8 @@ export const validation = {
   WRONG_CERTIFICATE_PASSWORD: "The password does not open this file.",
   UNKNOWN_REFERENCE: "It no longer exists. Choose another.",
   INVALID_SERIES_END: "Choose a date after the service, at most a year later.",
+  UNKNOWN_VTC_REFERENCE: "The register does not know this reference.",
+  VTC_REFERENCE_MISMATCH: "This reference is cancelled, or belongs to a service with another plate, time or route.",
   DUPLICATE: "It is already in use.",
   UNSUPPORTED_FILE: "The file is damaged, or its type is not accepted here.",
   NOT_A_SPREADSHEET:

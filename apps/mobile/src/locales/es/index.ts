@@ -34,6 +34,7 @@ import { settlements } from "./settlements";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
+import { vtc } from "./vtc";
 
 export const es = {
   account,
@@ -72,4 +73,5 @@ export const es = {
   users,
   validation,
   verifactu,
+  vtc,
 };

@@ -14,6 +14,7 @@ export const routeSheet = {
   voidMessage: "El servicio se ha cancelado o ya no lo tienes asignado.",
   rows: {
     contractNumber: "Contrato",
+    vtcRef: "Registro VTC",
     company: "Empresa",
     client: "Cliente",
     intermediary: "Intermediario",
@@ -23,6 +24,7 @@ export const routeSheet = {
     start: "Inicio",
     pickup: "Origen",
     dropoff: "Destino",
+    farthestPoint: "Punto más lejano",
     estimatedEnd: "Fin previsto",
     passengers: "Pasajeros",
     contractedAt: "Contratado",

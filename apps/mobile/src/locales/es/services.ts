@@ -103,6 +103,7 @@ export const services = {
     add_incident: "Incidencia añadida",
     apply_review: "Cambios del conductor aplicados",
     dismiss_review: "Cambios del conductor descartados",
+    enter_vtc_reference: "Referencia VTC anotada",
     refresh_route_sheet: "Hoja de ruta actualizada",
     invoice: "Facturado",
     rectify: "Factura rectificada o anulada",

@@ -27,6 +27,8 @@ export const validation = {
   WRONG_CERTIFICATE_PASSWORD: "La contraseña no abre este archivo.",
   UNKNOWN_REFERENCE: "Ya no existe. Elige otro.",
   INVALID_SERIES_END: "Elige una fecha posterior al servicio, como mucho un año después.",
+  UNKNOWN_VTC_REFERENCE: "El registro no conoce esta referencia.",
+  VTC_REFERENCE_MISMATCH: "Esta referencia está anulada o es de un servicio con otra matrícula, hora o ruta.",
   DUPLICATE: "Ya está en uso.",
   UNSUPPORTED_FILE: "El archivo está dañado o es de un tipo que no se admite aquí.",
   NOT_A_SPREADSHEET:

@@ -1,4 +1,4 @@
-import type { RouteSheetContent } from "../../contract/route-sheets";
+import type { RouteSheet } from "../../contract/route-sheets";
 import { formatPlate } from "../input/normalize-text";
 import { toZonedDateTime } from "../time/local-time";
 
@@ -6,12 +6,13 @@ function joinValues(...values: (string | null)[]): string {
   return values.filter(Boolean).join(" · ");
 }
 
-function formatInstant(instant: string, { timeZone }: RouteSheetContent): string {
+function formatInstant(instant: string, { timeZone }: RouteSheet): string {
   return toZonedDateTime(instant, timeZone).toFormat("dd/MM/yyyy HH:mm");
 }
 
 const FORMATTERS_BY_ROW = {
   contractNumber: (sheet) => sheet.contractNumber,
+  vtcRef: (sheet) => sheet.vtcRef,
   company: (sheet) => joinValues(sheet.companyName, sheet.companyTaxId),
   client: (sheet) => joinValues(sheet.clientName, sheet.clientTaxId),
   intermediary: (sheet) => sheet.intermediaryName,
@@ -21,31 +22,32 @@ const FORMATTERS_BY_ROW = {
   start: (sheet) => formatInstant(sheet.start, sheet),
   pickup: (sheet) => sheet.pickup,
   dropoff: (sheet) => sheet.dropoff,
+  farthestPoint: (sheet) => sheet.farthestAddress,
   estimatedEnd: (sheet) => formatInstant(sheet.estimatedEnd, sheet),
   passengers: (sheet) => sheet.passengers.map(({ name, count }) => `${name} (${count})`).join(", "),
   contractedAt: (sheet) => joinValues(formatInstant(sheet.contractedAt, sheet), sheet.contractLocation),
-} satisfies Record<string, (sheet: RouteSheetContent) => string | null>;
+} satisfies Record<string, (sheet: RouteSheet) => string | null>;
 
 export type RouteSheetRowName = keyof typeof FORMATTERS_BY_ROW;
 
 const ROW_NAMES = Object.keys(FORMATTERS_BY_ROW) as RouteSheetRowName[];
 
 /** The rows that have a value, as the screen and the PDF print them. */
-export function listRouteSheetRows(sheet: RouteSheetContent): { name: RouteSheetRowName; value: string }[] {
+export function listRouteSheetRows(sheet: RouteSheet): { name: RouteSheetRowName; value: string }[] {
   return ROW_NAMES.flatMap((name) => {
     const value = FORMATTERS_BY_ROW[name](sheet);
     return value ? [{ name, value }] : [];
   });
 }
 
-/** Omits `estimatedEnd`, which follows from the other rows. */
+/** Omits `estimatedEnd` and `vtcRef`, which follow from the other rows. */
 export function listRouteSheetChanges(
-  previous: RouteSheetContent,
-  next: RouteSheetContent,
+  previous: RouteSheet,
+  next: RouteSheet,
 ): { name: RouteSheetRowName; from: string | null; to: string | null }[] {
   return ROW_NAMES.map((name) => ({
     name,
     from: FORMATTERS_BY_ROW[name](previous),
     to: FORMATTERS_BY_ROW[name](next),
-  })).filter(({ name, from, to }) => from !== to && name !== "estimatedEnd");
+  })).filter(({ name, from, to }) => from !== to && name !== "estimatedEnd" && name !== "vtcRef");
 }

@@ -23,6 +23,7 @@ export function buildRouteSheetContent(service: Service, parties: RouteSheetPart
     estimatedEnd: addMilliseconds(start, getDurationMinutes(service) * MINUTE_MS),
     pickup,
     dropoff,
+    farthestAddress: service.farthestAddress,
     passengers,
   };
 }
@@ -48,5 +49,5 @@ export function buildRouteSheet(service: Service & { routeSheetParties: RouteShe
   const { routeSheetParties, routeSheetHash } = service;
   if (!routeSheetParties || !routeSheetHash) return null;
   const content = buildRouteSheetContent(service, routeSheetParties);
-  return { ...content, routeSheetHash, qrPayload: buildQrPayload(content, routeSheetHash) };
+  return { ...content, routeSheetHash, vtcRef: service.vtcRef, qrPayload: buildQrPayload(content, routeSheetHash) };
 }

@@ -4,13 +4,20 @@ import { DomainError } from "../errors";
 import { assertKmOrder } from "./service-result";
 import { assertTransition } from "./service-states";
 
-type DrivenService = Pick<Service, "state" | "startKm" | "routeSheetHash" | "arrivedAt" | "boardedAt">;
+type DrivenService = Pick<
+  Service,
+  "state" | "startKm" | "routeSheetHash" | "arrivedAt" | "boardedAt" | "isVtcRequired" | "vtcStatus"
+>;
 
 export type RecordAction = Extract<DriverAction, { type: "add_expense" | "add_incident" }>;
 
 /** An expense or incident adds a record, changes nothing on the service, and fits every state. */
 export function isRecordAction(action: DriverAction): action is RecordAction {
   return action.type === "add_expense" || action.type === "add_incident";
+}
+
+export function isStartBlocked({ isVtcRequired, vtcStatus }: DrivenService): boolean {
+  return isVtcRequired && vtcStatus !== "sent";
 }
 
 /** The changes that `action` makes to `service`, without any check. */
@@ -46,6 +53,9 @@ export function resolveDriverAction(service: DrivenService, action: DriverAction
   }
   if ("routeSheetHash" in action && action.routeSheetHash && action.routeSheetHash !== service.routeSheetHash) {
     throw new DomainError("ROUTE_SHEET_CHANGED", `routeSheetHash ${action.routeSheetHash} is not the current one`);
+  }
+  if (action.type === "start" && isStartBlocked(service)) {
+    throw new DomainError("VTC_NOT_SENT", `Action start requires vtcStatus sent, not ${service.vtcStatus}`);
   }
   assertKmOrder(service.startKm, changes.endKm);
   return changes;

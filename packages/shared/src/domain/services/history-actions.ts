@@ -12,6 +12,7 @@ export type ServiceHistoryAction =
   | "update_expense"
   | "delete_expense"
   | "refresh_route_sheet"
+  | "enter_vtc_reference"
   | "invoice"
   | "rectify"
   | DriverAction["type"];

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ServiceStateBadge, StatusBadge } from "@/components/ui";
 import { IssueBadge } from "@/features/assignment";
+import { VtcBadge } from "@/features/vtc";
 
 type Props = { service: Service; context: AssignmentContext };
 
@@ -18,6 +19,7 @@ export function ServiceBadges({ service, context }: Props): ReactNode {
         <ServiceStateBadge state={service.state} />
       )}
       <IssueBadge issues={checkAssignment(service, context)} />
+      <VtcBadge isWarningOnly service={service} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { CheckboxField, FormScreen, useRecordForm } from "@/components/form";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Notice } from "@/components/ui";
+import { VtcCard } from "@/features/vtc";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
@@ -32,8 +33,11 @@ export function ServiceEditor({ record, date, initialValues = NEW_SERVICE_VALUES
     schema: serviceFormSchema,
     record,
     defaultValues: initialValues,
-    onSuccess: ({ start }) =>
-      record ? closeAfterSave() : openScreen("Agenda", { date: getLocalDate(start, timeZone) }),
+    onSuccess({ id, start, state, vtcMissingFields }) {
+      if (record) closeAfterSave();
+      else openScreen("Agenda", { date: getLocalDate(start, timeZone) });
+      if (vtcMissingFields.length > 0 && !isFinishedState(state)) openScreen("ServiceVtc", { id });
+    },
   });
   const sectionProps = { form, service: record };
   const isFinished = record !== undefined && isFinishedState(record.state);
@@ -59,6 +63,7 @@ export function ServiceEditor({ record, date, initialValues = NEW_SERVICE_VALUES
       <BookingFields {...sectionProps} />
       <PriceFields {...sectionProps} />
       {!isFinished && <AssignmentFields {...sectionProps} defaultDate={defaultDate} />}
+      {record && <VtcCard service={record} hasUnsavedChanges={form.isDirty} />}
       {record && <ServiceActions service={record} />}
     </FormScreen>
   );

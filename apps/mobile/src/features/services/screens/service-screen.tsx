@@ -5,6 +5,7 @@ import { QueryBoundary } from "@/components/feedback";
 import { Button, Screen } from "@/components/ui";
 import { ServiceReviews } from "@/features/action-reviews";
 import { TrackCard } from "@/features/fleet-map";
+import { VtcCard } from "@/features/vtc";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
 import { AssignmentCard } from "../detail/assignment-card";
@@ -40,6 +41,7 @@ export function ServiceScreen({ id }: Props): ReactNode {
             <ServiceReviews serviceId={id} />
             <TripCard service={service} />
             <AssignmentCard service={service} />
+            <VtcCard service={service} />
             <ProgressCard service={service} />
             <RecordsCard service={service} />
             <BookingCard service={service} />
