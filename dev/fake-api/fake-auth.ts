@@ -7,6 +7,7 @@ import type { Fields } from "./fake-store";
 /** Any password signs in `<role>@fake.example` with that role's fixed tokens. */
 export function handlePublicRequest(endpoint: Endpoint, input: Fields): unknown {
   if (endpoint === authEndpoints.logout) return null;
+  if (endpoint === authEndpoints.getOptions) return { signupEnabled: false, mailEnabled: false };
   if (endpoint === authEndpoints.getTenant) {
     if (input.code !== FAKE_COMPANY.code)
       throw new DomainError("UNKNOWN_COMPANY_CODE", `No company has code ${input.code}`);

@@ -1,4 +1,6 @@
 import { runCommand } from "@traslia/api/cli/run-command";
+import { runInTenantTransaction } from "@traslia/api/db/tenant-transaction";
+import { saveSsoConnection } from "@traslia/api/repositories/sso-connections";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "../demo/demo-logins";
 import { restoreFakeRegistry } from "../demo/demo-vtc";
 import { loadDemoCompany } from "../demo/load-demo-company";
@@ -9,7 +11,11 @@ import { startLocalServer } from "./start-local-server";
 await runCommand(async () => {
   const server = await startLocalServer(process.env);
   const { dependencies, smtp } = server;
-  await loadDemoCompany(dependencies);
+  const companyId = await loadDemoCompany(dependencies);
+  // The identity provider listens on a new port at each start.
+  await runInTenantTransaction(dependencies, { companyId }, (context) =>
+    saveSsoConnection(context, server.identityProvider.connection),
+  );
   await restoreFakeRegistry(server);
 
   console.log(`Traslia is running at ${dependencies.config.publicUrl}`);

@@ -1,9 +1,11 @@
 import { loadConfig } from "@traslia/api/config/environment";
 import { createDependencies, type Dependencies } from "@traslia/api/dependencies";
 import { startServer } from "@traslia/api/start-server";
+import { getCallbackUrl } from "@traslia/api/use-cases/sso/sso-settings";
 import { FakeAeatServer } from "../aeat/fake-aeat-server";
 import { createDatabaseIfMissing } from "../database";
 import { FakeSmtpServer } from "../mail/fake-smtp-server";
+import { FakeIdentityProvider } from "../sso/fake-identity-provider";
 import { FakeVtcRegisterServer } from "../vtc-register/fake-vtc-register-server";
 import { FakeClock } from "./fake-clock";
 
@@ -19,6 +21,7 @@ export type LocalServer = {
   dependencies: Dependencies;
   clock: FakeClock;
   smtp: FakeSmtpServer;
+  identityProvider: FakeIdentityProvider;
   aeat: FakeAeatServer;
   vtcRegister: FakeVtcRegisterServer;
   stop: () => Promise<void>;
@@ -30,10 +33,12 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
   const aeat = await FakeAeatServer.start(clock);
   const vtcRegister = await FakeVtcRegisterServer.start(clock);
   const smtp = await FakeSmtpServer.start();
+  const identityProvider = await FakeIdentityProvider.start();
   const config = loadConfig({
     ...DEVELOPMENT_SECRETS,
     PUBLIC_URL: "http://localhost",
     LOG_LEVEL: "error",
+    SIGNUP_ENABLED: "true",
     SMTP_URL: smtp.url,
     MAIL_FROM: "Traslia <avisos@traslia.example>",
     VTC_REGISTER_URL: vtcRegister.url,
@@ -42,22 +47,32 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
   });
   await createDatabaseIfMissing(config.databaseUrl);
 
-  const dependencies = { ...createDependencies(config), clock, aeat: aeat.gateway };
+  const dependencies = {
+    ...createDependencies(config),
+    clock,
+    aeat: aeat.gateway,
+    ssoNetworkPolicy: identityProvider.networkPolicy,
+  };
   const server = await startServer(dependencies);
 
   const url = `http://127.0.0.1:${server.port}`;
   // With PORT=0, the address is known only after the server listens.
   if (!environment.PUBLIC_URL) config.publicUrl = url;
+  // Under `npm run dev`, PUBLIC_URL has the port of the Expo server.
+  config.apiUrl = `http://${new URL(config.publicUrl).hostname}:${server.port}`;
+  identityProvider.callbackUrl = getCallbackUrl(dependencies);
   return {
     url,
     dependencies,
     clock,
     smtp,
+    identityProvider,
     aeat,
     vtcRegister,
     async stop() {
       await server.stop();
       await smtp.stop();
+      identityProvider.stop();
       await aeat.stop();
       await vtcRegister.stop();
     },

@@ -8,6 +8,7 @@ import { createPool } from "./db/pool";
 import { createAeatClient } from "./gateways/aeat/aeat-client";
 import type { AeatGateway } from "./gateways/aeat/aeat-gateway";
 import { createMailGateway, type MailGateway } from "./gateways/mail";
+import { createPublicNetworkPolicy, type NetworkPolicy } from "./gateways/oidc/network-policy";
 import { createVtcRegisterClient } from "./gateways/vtc-register/vtc-register-client";
 import type { VtcRegisterGateway } from "./gateways/vtc-register/vtc-register-gateway";
 import { createJobQueue } from "./jobs/core/job-queue";
@@ -22,6 +23,7 @@ export type Dependencies = {
   accessTokens: AccessTokenCodec;
   jobQueue: PgBoss;
   mail: MailGateway;
+  ssoNetworkPolicy: NetworkPolicy;
   aeat: AeatGateway | null;
   vtcRegister: VtcRegisterGateway | null;
   hubPublisher: HubPublisher;
@@ -39,6 +41,7 @@ export function createDependencies(config: Config): Dependencies {
     accessTokens: createAccessTokenCodec(config.jwtSecret),
     jobQueue: createJobQueue(config.databaseUrl, logger),
     mail: createMailGateway(config),
+    ssoNetworkPolicy: createPublicNetworkPolicy(),
     aeat: config.verifactu && createAeatClient(config.verifactu.aeatUrl),
     vtcRegister: config.vtcRegisterUrl ? createVtcRegisterClient(config.vtcRegisterUrl, config.vtcSignatureHash) : null,
     hubPublisher: createHubPublisher(pool, logger),

@@ -19,6 +19,7 @@ const configSchema = databaseEnvironmentSchema
     LOG_LEVEL: z.enum(["fatal", "error", "warn", "info", "debug", "trace", "silent"]).default("info"),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(1200),
     MAP_TILES_FILE: z.string().refine(existsSync, "Must be the path of an existing PMTiles file").optional(),
+    SIGNUP_ENABLED: z.stringbool().default(false),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
     MAIL_FROM: z.string().includes("@").optional(),
     VTC_REGISTER_URL: z.url({ protocol: /^https?$/ }).optional(),
@@ -28,6 +29,8 @@ const configSchema = databaseEnvironmentSchema
   .transform((environment) => ({
     databaseUrl: environment.DATABASE_URL,
     publicUrl: new URL(environment.PUBLIC_URL).origin,
+    /** The origin at which browsers reach the API. */
+    apiUrl: new URL(environment.PUBLIC_URL).origin,
     jwtSecret: environment.JWT_SECRET,
     encryptionKey: environment.ENCRYPTION_KEY,
     host: environment.HOST,
@@ -36,6 +39,7 @@ const configSchema = databaseEnvironmentSchema
     corsOrigins: environment.CORS_ORIGINS?.split(/\s*,\s*/) ?? [],
     logLevel: environment.LOG_LEVEL,
     rateLimitPerMinute: environment.RATE_LIMIT_PER_MINUTE,
+    isSignupEnabled: environment.SIGNUP_ENABLED,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
     mapTilesFile: environment.MAP_TILES_FILE && path.resolve(environment.MAP_TILES_FILE),

@@ -25,10 +25,13 @@ const getScopeQuery = definePreparedQuery((tx) =>
     .where(eq(companies.id, sql.placeholder("companyId"))),
 );
 
+/** Row-level security reads `companyId`, and the audit triggers read the others. */
+type TransactionSettings = { companyId: string; userId?: string; now?: string };
+
 /** Runs `work` in a transaction under the tenant role. Without the role switch, the table owner bypasses every policy. */
 export async function runWithTenantRole<Result>(
   pool: Pool,
-  companyId: string,
+  { companyId, userId = "", now = "" }: TransactionSettings,
   work: (tx: Database) => Promise<Result>,
   onCommit?: () => void,
 ): Promise<Result> {
@@ -36,7 +39,8 @@ export async function runWithTenantRole<Result>(
     throw Object.assign(new DomainError("SERVICE_UNAVAILABLE", "No database connection is available"), { cause });
   });
   try {
-    await client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)}`);
+    await client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)};
+      SET LOCAL app.user_id = ${escapeLiteral(userId)}; SET LOCAL app.now = ${escapeLiteral(now)}`);
     const result = await work(getDatabase(client));
     await client.query("COMMIT");
     onCommit?.();
@@ -53,9 +57,10 @@ export async function runWithTenantRole<Result>(
 /** `context.actor` is the user of `sessionId`, provided that the session exists and the user is active. */
 export function runInTenantTransaction<Result>(
   dependencies: Dependencies,
-  { companyId, sessionId }: { companyId: string; sessionId?: string },
+  { companyId, sessionId, userId }: { companyId: string; sessionId?: string; userId?: string },
   work: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
+  const now = dependencies.clock.now().toISOString();
   const pendingEvents = new PendingEvents(companyId);
   const publishEvents = (): void => dependencies.hubPublisher.publish(pendingEvents.listMessages());
 
@@ -64,17 +69,17 @@ export function runInTenantTransaction<Result>(
     if (!scope) {
       throw sessionId ? createEndedSessionError() : createNotFoundError("companies", companyId);
     }
-    return work({ ...scope, tx, companyId, dependencies, pendingEvents, now: dependencies.clock.now().toISOString() });
+    return work({ ...scope, tx, companyId, dependencies, pendingEvents, now });
   }
-  return runWithTenantRole(dependencies.pool, companyId, runWork, publishEvents);
+  return runWithTenantRole(dependencies.pool, { companyId, userId, now }, runWork, publishEvents);
 }
 
 export function runInUserTransaction<Result>(
   dependencies: Dependencies,
-  session: { companyId: string; sessionId: string },
+  session: { companyId: string; sessionId: string; sub: string },
   work: (context: UserContext) => Promise<Result>,
 ): Promise<Result> {
-  return runInTenantTransaction(dependencies, session, ({ actor, ...context }) => {
+  return runInTenantTransaction(dependencies, { ...session, userId: session.sub }, ({ actor, ...context }) => {
     if (!actor) throw createEndedSessionError();
     return work({ ...context, actor });
   });

@@ -1,3 +1,4 @@
+import { accountJobs } from "./accounts";
 import type { JobBinding } from "./core/bind-job";
 import { fileJobs } from "./files";
 import { importJobs } from "./imports";
@@ -9,6 +10,7 @@ import { verifactuJobs } from "./verifactu";
 import { vtcJobs } from "./vtc";
 
 export const JOB_BINDINGS: JobBinding[] = [
+  ...accountJobs,
   ...fileJobs,
   ...importJobs,
   ...locationJobs,

@@ -5,8 +5,8 @@ import type { Pool } from "pg";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { rateLimits } from "../db/schema/rate-limits";
 
-const MAX_FAILED_ATTEMPT_COUNT = 10;
-const FAILED_ATTEMPT_WINDOW_SECONDS = 15 * 60;
+const MAX_ATTEMPT_COUNT = 10;
+const ATTEMPT_WINDOW_SECONDS = 15 * 60;
 
 export type RequestLimiter = (key: string) => Promise<void>;
 type AttemptLimiter = <Result>(keyParts: readonly unknown[], attempt: () => Promise<Result>) => Promise<Result>;
@@ -29,20 +29,34 @@ export function createRequestLimiter(requestsPerMinute: number): RequestLimiter 
   return (key) => consumePoint(limiter, key);
 }
 
-/** Counts in PostgreSQL, across instances. An attempt counts before it runs, so parallel guesses cannot pass the limit. */
-export function createFailedAttemptLimiter(pool: Pool): AttemptLimiter {
+function createSharedLimiter(pool: Pool): RateLimiterPostgres {
   const { name: tableName, schema: schemaName } = getTableConfig(rateLimits);
-  const limiter = new RateLimiterPostgres({
+  return new RateLimiterPostgres({
     storeClient: pool,
     storeType: "pool",
     schemaName,
     tableName,
     tableCreated: true,
-    points: MAX_FAILED_ATTEMPT_COUNT,
-    duration: FAILED_ATTEMPT_WINDOW_SECONDS,
+    points: MAX_ATTEMPT_COUNT,
+    duration: ATTEMPT_WINDOW_SECONDS,
   });
+}
+
+function hashKey(keyParts: readonly unknown[]): string {
+  return createHash("sha256").update(JSON.stringify(keyParts)).digest("hex");
+}
+
+/** Counts every attempt in PostgreSQL, across instances. */
+export function createAttemptLimiter(pool: Pool): (keyParts: readonly unknown[]) => Promise<void> {
+  const limiter = createSharedLimiter(pool);
+  return (keyParts) => consumePoint(limiter, hashKey(keyParts));
+}
+
+/** A success resets the count. An attempt counts before it runs, so parallel guesses cannot pass the limit. */
+export function createFailedAttemptLimiter(pool: Pool): AttemptLimiter {
+  const limiter = createSharedLimiter(pool);
   return async (keyParts, attempt) => {
-    const key = createHash("sha256").update(JSON.stringify(keyParts)).digest("hex");
+    const key = hashKey(keyParts);
     await consumePoint(limiter, key);
     const result = await attempt();
     await limiter.delete(key);

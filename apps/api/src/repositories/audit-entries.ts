@@ -10,7 +10,7 @@ import { joinByReference, whereInCompany } from "./core/tenant-filter";
 
 type NewAuditEntry = Pick<
   typeof auditEntries.$inferInsert,
-  "entity" | "entityId" | "action" | "reason" | "occurredAt" | "changes"
+  "entity" | "entityId" | "subject" | "action" | "reason" | "occurredAt" | "changes"
 >;
 
 export function insertAuditEntries(

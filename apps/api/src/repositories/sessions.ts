@@ -21,6 +21,21 @@ export async function deleteUserSessions(context: TenantContext, userId: string)
   context.pendingEvents.addEvent(`user:${userId}`, { target: "sessionRevoked" });
 }
 
+export async function deleteOtherSessions(
+  context: TenantContext,
+  userId: string,
+  currentSessionId: string,
+): Promise<void> {
+  const isOtherSession = whereInCompany(
+    context,
+    sessions,
+    eq(sessions.userId, userId),
+    ne(sessions.id, currentSessionId),
+  );
+  for (const { id } of await context.tx.delete(sessions).where(isOtherSession).returning())
+    context.pendingEvents.addEvent(`session:${id}`, { target: "sessionRevoked" });
+}
+
 export async function insertRefreshToken(
   { tx, companyId }: TenantContext,
   values: Pick<RefreshTokenRow, "sessionId" | "parentId" | "expiresAt">,

@@ -1,8 +1,10 @@
-import { eq, getTableColumns, isNotNull } from "drizzle-orm";
+import { and, eq, getTableColumns, isNotNull, isNull } from "drizzle-orm";
 import { users, type UserRow } from "../db/schema/users";
 import type { TenantContext } from "../db/tenant-context";
 import { createRecordRepository } from "./core/record-repository";
 import { whereInCompany } from "./core/tenant-filter";
+
+export const IS_NOT_ERASED = isNull(users.erasedAt);
 
 export const userRepository = createRecordRepository({
   table: users,
@@ -12,6 +14,15 @@ export const userRepository = createRecordRepository({
 
 export async function findUserByEmail(context: TenantContext, email: string): Promise<UserRow | undefined> {
   const [user] = await userRepository.listAll(context, eq(users.email, email));
+  return user;
+}
+
+export async function findUserBySsoSubject(
+  context: TenantContext,
+  issuer: string,
+  subject: string,
+): Promise<UserRow | undefined> {
+  const [user] = await userRepository.listAll(context, and(eq(users.ssoIssuer, issuer), eq(users.ssoSubject, subject)));
   return user;
 }
 

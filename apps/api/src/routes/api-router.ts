@@ -31,7 +31,7 @@ function createRequestHandler(
     await readBody(request, response);
     const result = await handle({ dependencies, request, response }, parseRequest(endpoint, request), claims);
 
-    // A long-running endpoint has already sent its 202.
+    // The handler has already sent a 202 or a redirect.
     if (response.headersSent) return;
     if (hasFileResponse(endpoint)) return sendFile(response, result as OutgoingFile);
     if (result instanceof SerializedJson)

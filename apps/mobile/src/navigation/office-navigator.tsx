@@ -2,19 +2,22 @@ import type { ReactNode } from "react";
 import { actionReviewScreens } from "@/features/action-reviews";
 import { agendaScreens } from "@/features/agenda";
 import { alertScreens } from "@/features/alerts";
+import { auditLogScreens } from "@/features/audit-log";
 import { certificateScreens } from "@/features/certificate";
 import { customerScreens } from "@/features/customers";
 import { dashboardScreens } from "@/features/dashboard";
 import { errorLogScreens } from "@/features/error-logs";
 import { fleetScreens } from "@/features/fleet";
-import { fleetMapScreens, locationSettingsScreens } from "@/features/fleet-map";
+import { fleetMapScreens } from "@/features/fleet-map";
 import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
+import { privacyScreens } from "@/features/privacy";
 import { quoteScreens } from "@/features/quotes";
 import { reportScreens } from "@/features/reports";
 import { serviceToolScreens } from "@/features/service-tools";
 import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { officeSettlementScreens } from "@/features/settlements";
+import { ssoSettingsScreens } from "@/features/sso-settings";
 import { officeRequestScreens } from "@/features/transfer-requests";
 import { userScreens } from "@/features/users";
 import { vtcScreens, vtcSettingsScreens } from "@/features/vtc";
@@ -37,11 +40,13 @@ const OFFICE_SCREENS = [
   ...customerScreens,
   ...reportScreens,
   ...settingsScreens,
-  ...locationSettingsScreens,
   ...userScreens,
+  ...ssoSettingsScreens,
   ...certificateScreens,
   ...vtcSettingsScreens,
   ...invoiceSettingsScreens,
+  ...privacyScreens,
+  ...auditLogScreens,
   ...errorLogScreens,
 ];
 

@@ -1,9 +1,11 @@
 import { absenceEndpoints } from "./absences";
+import { accountEndpoints } from "./account";
 import { actionReviewEndpoints } from "./action-reviews";
 import { addressEndpoints, savedAddressEndpoints } from "./addresses";
 import { agencyEndpoints } from "./agencies";
 import { agencyUserEndpoints } from "./agency-users";
 import { alertEndpoints } from "./alerts";
+import { auditLogEndpoints } from "./audit-log";
 import { authEndpoints } from "./auth";
 import { certificateEndpoints } from "./certificate";
 import { clientEndpoints } from "./clients";
@@ -24,6 +26,7 @@ import { locationEndpoints } from "./locations";
 import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndpoints } from "./maintenance";
 import { municipalityEndpoints } from "./municipalities";
 import { operationEndpoints } from "./operations";
+import { privacyEndpoints } from "./privacy";
 import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
 import { quoteEndpoints } from "./quotes";
@@ -31,6 +34,8 @@ import { reportEndpoints } from "./reports";
 import { serviceBatchEndpoints } from "./service-batches";
 import { serviceEndpoints } from "./service-endpoints";
 import { settlementEndpoints } from "./settlement-endpoints";
+import { signupEndpoints } from "./signup";
+import { ssoEndpoints } from "./sso";
 import { systemEndpoints } from "./system";
 import { tariffEndpoints } from "./tariffs";
 import { transferRequestEndpoints } from "./transfer-request-endpoints";
@@ -48,6 +53,8 @@ const endpointGroups: Record<string, Endpoint>[] = [
   agencyEndpoints,
   agencyUserEndpoints,
   alertEndpoints,
+  accountEndpoints,
+  auditLogEndpoints,
   authEndpoints,
   certificateEndpoints,
   clientEndpoints,
@@ -76,6 +83,9 @@ const endpointGroups: Record<string, Endpoint>[] = [
   savedAddressEndpoints,
   serviceEndpoints,
   settlementEndpoints,
+  privacyEndpoints,
+  signupEndpoints,
+  ssoEndpoints,
   systemEndpoints,
   transferRequestEndpoints,
   tariffEndpoints,

@@ -14,10 +14,12 @@ const MAX_PASSWORD_LENGTH = 200;
 
 export const newPasswordField = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
-const tokenField = z.string().min(1).max(200);
+export const currentPasswordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const tokenField = z.string().min(1).max(200);
 
 /** With `useCookie`, the refresh token travels in an `HttpOnly` cookie instead of the body. */
-const cookieShape = { useCookie: z.boolean().optional() };
+export const cookieShape = { useCookie: z.boolean().optional() };
 const refreshTokenBodySchema = z.object({ refreshToken: tokenField.optional(), ...cookieShape });
 
 const tenantSchema = z.object({ code: z.string(), name: z.string(), ssoEnabled: z.boolean() });
@@ -33,7 +35,7 @@ const sessionUserSchema = z.object({
   company: z.object({ code: z.string(), name: z.string(), timeZone: z.string(), phone: z.string().nullable() }),
 });
 
-const sessionSchema = z.object({
+export const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
   user: sessionUserSchema,
@@ -43,9 +45,28 @@ export type Tenant = z.output<typeof tenantSchema>;
 export type SessionUser = z.output<typeof sessionUserSchema>;
 export type Session = z.output<typeof sessionSchema>;
 
-const publicPost = { method: "POST", permission: "public", entities: [] } as const;
+export const publicPost = { method: "POST", permission: "public", entities: [] } as const;
+
+const inspectLink = {
+  ...publicPost,
+  body: z.object({ token: tokenField }),
+  response: z.object({ name: z.string(), email: z.string(), companyName: z.string() }),
+};
+const acceptLink = {
+  ...publicPost,
+  body: z.object({ token: tokenField, password: newPasswordField, ...cookieShape }),
+  response: sessionSchema,
+};
 
 export const authEndpoints = {
+  getOptions: defineEndpoint({
+    summary: "Read whether this server offers sign-up and sends email",
+    method: "GET",
+    path: "/auth/options",
+    permission: "public",
+    entities: [],
+    response: z.object({ signupEnabled: z.boolean(), mailEnabled: z.boolean() }),
+  }),
   getTenant: defineEndpoint({
     summary: "Resolve a company code",
     method: "GET",
@@ -62,7 +83,7 @@ export const authEndpoints = {
     body: z.object({
       companyCode: companyCodeField,
       email: emailField,
-      password: z.string().min(1).max(MAX_PASSWORD_LENGTH),
+      password: currentPasswordField,
       ...cookieShape,
     }),
     response: sessionSchema,
@@ -82,17 +103,30 @@ export const authEndpoints = {
     response: z.null(),
   }),
   inspectInvitation: defineEndpoint({
-    ...publicPost,
+    ...inspectLink,
     summary: "Read whom an invitation is for",
     path: "/auth/invitations/inspect",
-    body: z.object({ token: tokenField }),
-    response: z.object({ name: z.string(), email: z.string(), companyName: z.string() }),
   }),
   acceptInvitation: defineEndpoint({
-    ...publicPost,
+    ...acceptLink,
     summary: "Set the invited user's password and sign in",
     path: "/auth/invitations/accept",
-    body: z.object({ token: tokenField, password: newPasswordField, ...cookieShape }),
-    response: sessionSchema,
+  }),
+  requestPasswordReset: defineEndpoint({
+    ...publicPost,
+    summary: "Email a reset link. The response is the same for an unknown address",
+    path: "/auth/password-resets",
+    body: z.object({ companyCode: companyCodeField, email: emailField }),
+    response: z.null(),
+  }),
+  inspectPasswordReset: defineEndpoint({
+    ...inspectLink,
+    summary: "Read whom a reset link is for",
+    path: "/auth/password-resets/inspect",
+  }),
+  acceptPasswordReset: defineEndpoint({
+    ...acceptLink,
+    summary: "Set a new password, revoke the user's sessions and sign in",
+    path: "/auth/password-resets/accept",
   }),
 };

@@ -37,7 +37,10 @@ export const routeSheetSchema = routeSheetContentSchema.extend({
   vtcRef: z.string().nullable(),
 });
 
-export type RouteSheetParties = z.output<typeof routeSheetPartiesSchema>;
+export type RouteSheetParties = z.output<typeof routeSheetPartiesSchema> & {
+  /** The names that the sheet must keep after they were erased from the service. */
+  retainedPassengers?: RouteSheetContent["passengers"];
+};
 export type RouteSheetContent = z.output<typeof routeSheetContentSchema>;
 export type RouteSheet = z.output<typeof routeSheetSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { LANGUAGES } from "../domain/languages";
 import { ROLES } from "../domain/permissions";
 import { phoneField } from "./core/contact-fields";
 import { defineEndpoint } from "./core/endpoint";
@@ -18,9 +19,11 @@ const userSchema = z.object({
   activatedAt: z.string().nullable(),
 });
 
-const invitedUserSchema = userSchema.extend({
-  invitation: z.object({ token: z.string(), url: z.string(), expiresAt: z.string() }),
-});
+const passwordLinkSchema = z.object({ token: z.string(), url: z.string(), expiresAt: z.string() });
+
+const invitedUserSchema = userSchema.extend({ invitation: passwordLinkSchema.extend({ isEmailed: z.boolean() }) });
+
+const invitationOptionsShape = { sendEmail: z.boolean().optional() };
 
 const userFieldsSchema = z.object({
   name: nameField,
@@ -31,11 +34,16 @@ const userFieldsSchema = z.object({
   agencyId: idField.nullish(),
 });
 
-const newUserSchema = userFieldsSchema.extend(requestIdShape);
+const newUserSchema = userFieldsSchema.extend({
+  ...requestIdShape,
+  ...invitationOptionsShape,
+  language: z.enum(LANGUAGES).optional(),
+});
 const userChangesSchema = userFieldsSchema.extend({ active: z.boolean() }).partial().extend(expectedVersionShape);
 
 export type User = z.output<typeof userSchema>;
 export type InvitedUser = z.output<typeof invitedUserSchema>;
+export type PasswordLink = z.output<typeof passwordLinkSchema>;
 export type NewUser = z.output<typeof newUserSchema>;
 export type UserChanges = z.output<typeof userChangesSchema>;
 
@@ -48,18 +56,33 @@ const { list, get, create, update } = defineResource({
   update: userChangesSchema,
 });
 
+const userAction = { permission: "users:manage", entities: ["users"], params: idParamsSchema } as const;
+
 export const userEndpoints = {
   list,
   get,
   update,
   invite: defineEndpoint({ ...create, summary: "Invite a user", response: invitedUserSchema }),
   renewInvitation: defineEndpoint({
+    ...userAction,
     summary: "Replace the invitation link of a user who has not accepted it",
     method: "POST",
     path: "/users/:id/invitation",
-    permission: "users:manage",
-    entities: ["users"],
-    params: idParamsSchema,
+    body: z.object(invitationOptionsShape),
     response: invitedUserSchema,
+  }),
+  issueResetLink: defineEndpoint({
+    ...userAction,
+    summary: "Issue a link with which the user sets a new password",
+    method: "POST",
+    path: "/users/:id/password-reset",
+    response: passwordLinkSchema,
+  }),
+  revokeSessions: defineEndpoint({
+    ...userAction,
+    summary: "Sign the user out on every device",
+    method: "DELETE",
+    path: "/users/:id/sessions",
+    response: z.null(),
   }),
 };

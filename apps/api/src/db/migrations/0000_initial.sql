@@ -48,6 +48,11 @@ CREATE TABLE "audit_entries" (
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"entity" text NOT NULL,
 	"entity_id" uuid NOT NULL,
+	"subject" text,
+	"category" text GENERATED ALWAYS AS (case
+  when entity = 'services' and (action in ('create', 'close', 'add_expense') or not changes ?| '{price,vatRate,paymentMethod,cancellationFee,collectedAmount,amount,paidBy}') then null
+   when entity = 'users' then 'users' when entity = 'company' then 'settings' when entity = 'certificate' then 'settings' when entity = 'sso' then 'settings' when entity = 'services' then 'money' when entity = 'quotes' then 'money' when entity = 'invoices' then 'money' when entity = 'payments' then 'money' when entity = 'settlements' then 'money' when entity = 'agencies' then 'money' when entity = 'drivers' then 'money' when entity = 'privacy' then 'privacy'
+  end) STORED,
 	"action" text NOT NULL,
 	"user_id" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
@@ -107,6 +112,7 @@ CREATE TABLE "companies" (
 	"service_reminder_minutes" integer DEFAULT 60 NOT NULL,
 	"dispatch_alert_hours" integer DEFAULT 3 NOT NULL,
 	"delivery_alert_hours" integer DEFAULT 12 NOT NULL,
+	"passenger_retention_months" integer,
 	"location_retention_days" integer DEFAULT 90 NOT NULL,
 	CONSTRAINT "companies__code__unique" UNIQUE("code")
 );
@@ -386,9 +392,10 @@ CREATE TABLE "link_tokens" (
 	"purpose" text NOT NULL,
 	"subject_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"encrypted_payload" text,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "link_tokens__pk" PRIMARY KEY("company_id","id"),
-	CONSTRAINT "link_tokens__purpose__check" CHECK ("link_tokens"."purpose" in ('invitation', 'passenger_status'))
+	CONSTRAINT "link_tokens__purpose__check" CHECK ("link_tokens"."purpose" in ('invitation', 'password_reset', 'sso_request', 'sso_code', 'company_export', 'passenger_status'))
 );
 --> statement-breakpoint
 ALTER TABLE "link_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -662,6 +669,16 @@ CREATE TABLE "settlements" (
 );
 --> statement-breakpoint
 ALTER TABLE "settlements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sso_connections" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"issuer" text NOT NULL,
+	"client_id" text NOT NULL,
+	"encrypted_client_secret" text NOT NULL,
+	CONSTRAINT "sso_connections__pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sso_connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "saved_addresses" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -753,7 +770,10 @@ CREATE TABLE "users" (
 	"agency_id" uuid,
 	"active" boolean DEFAULT true NOT NULL,
 	"password_hash" text,
+	"sso_issuer" text,
+	"sso_subject" text,
 	"activated_at" timestamp (3) with time zone,
+	"erased_at" timestamp (3) with time zone,
 	"language" text DEFAULT 'es' NOT NULL,
 	"expiry_email_date" date,
 	CONSTRAINT "users__pk" PRIMARY KEY("company_id","id"),
@@ -920,6 +940,7 @@ ALTER TABLE "settlement_items" ADD CONSTRAINT "settlement_items__service_id__fk"
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settlements" ADD CONSTRAINT "settlements__agency_id__fk" FOREIGN KEY ("company_id","agency_id") REFERENCES "public"."agencies"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sso_connections" ADD CONSTRAINT "sso_connections_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses__zone_id__fk" FOREIGN KEY ("company_id","zone_id") REFERENCES "public"."zones"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tariffs" ADD CONSTRAINT "tariffs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -946,6 +967,7 @@ CREATE INDEX "absences__driver_id_end_date__index" ON "absences" USING btree ("c
 CREATE INDEX "action_reviews__service_id__index" ON "action_reviews" USING btree ("company_id","service_id");--> statement-breakpoint
 CREATE INDEX "action_reviews__state_sequence_number__index" ON "action_reviews" USING btree ("company_id","state","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "alert_dismissals__audience_id_alert_id__unique" ON "alert_dismissals" USING btree ("company_id","audience_id","alert_id");--> statement-breakpoint
+CREATE INDEX "audit_entries__sequence_number_category__logged" ON "audit_entries" USING btree ("company_id","sequence_number","category") WHERE "audit_entries"."category" is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries__entity_id_sequence_number__index" ON "audit_entries" USING btree ("company_id","entity_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "counters__name__unique" ON "counters" USING btree ("company_id","name");--> statement-breakpoint
 CREATE INDEX "clients__name_id__index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
@@ -1019,6 +1041,7 @@ CREATE INDEX "transfer_requests__agency_id_answered_at__index" ON "transfer_requ
 CREATE INDEX "transfer_requests__start_id__pending" ON "transfer_requests" USING btree ("company_id","start","id") WHERE ("transfer_requests"."state" = 'pending' or "transfer_requests"."amendment" is not null);--> statement-breakpoint
 CREATE UNIQUE INDEX "users__email__unique" ON "users" USING btree ("company_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users__driver_id__unique" ON "users" USING btree ("company_id","driver_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users__sso_issuer_sso_subject__unique" ON "users" USING btree ("company_id","sso_issuer","sso_subject");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles__plate__unique" ON "vehicles" USING btree ("company_id","plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "verifactu_records__sequence_number__unique" ON "verifactu_records" USING btree ("company_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "verifactu_records__invoice_id_sequence_number__index" ON "verifactu_records" USING btree ("company_id","invoice_id","sequence_number");--> statement-breakpoint
@@ -1061,6 +1084,7 @@ CREATE POLICY "tenant_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO pu
 CREATE POLICY "tenant_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlement_items" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "settlements" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "sso_connections" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "saved_addresses" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "tariffs" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "zones" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

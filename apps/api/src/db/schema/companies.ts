@@ -42,6 +42,7 @@ export const companies = pgTable(
     serviceReminderMinutes: integer().notNull().default(60),
     dispatchAlertHours: integer().notNull().default(3),
     deliveryAlertHours: integer().notNull().default(12),
+    passengerRetentionMonths: integer(),
     locationRetentionDays: integer().notNull().default(90),
   },
   () => [pgPolicy("tenant_isolation", { using: sql`id = ${CURRENT_COMPANY_ID}` })],

@@ -2,8 +2,16 @@ import { text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../columns";
 import { defineTenantTable } from "../tenant-table";
 
-const LINK_PURPOSES = ["invitation", "passenger_status"] as const;
+const LINK_PURPOSES = [
+  "invitation",
+  "password_reset",
+  "sso_request",
+  "sso_code",
+  "company_export",
+  "passenger_status",
+] as const;
 export type LinkPurpose = (typeof LINK_PURPOSES)[number];
+export type PasswordLinkPurpose = Extract<LinkPurpose, "invitation" | "password_reset">;
 
 /** Hashed tokens of links that work without a session. */
 export const linkTokens = defineTenantTable(
@@ -13,6 +21,7 @@ export const linkTokens = defineTenantTable(
     /** The record that the link gives access to; its table depends on `purpose`. */
     subjectId: uuid().notNull(),
     tokenHash: text().notNull(),
+    encryptedPayload: text(),
     expiresAt: instant().notNull(),
   },
   (table, { createEnumCheck, createIndex, createUniqueIndex }) => [

@@ -18,7 +18,10 @@ export const users = defineTenantTable(
     agencyId: uuid(),
     active: boolean().notNull().default(true),
     passwordHash: text(),
+    ssoIssuer: text(),
+    ssoSubject: text(),
     activatedAt: instant(),
+    erasedAt: instant(),
     /** The language in which the user last ran the app. */
     language: text({ enum: LANGUAGES }).notNull().default("es"),
     /** The local date of the latest expiry email. */
@@ -31,6 +34,7 @@ export const users = defineTenantTable(
     createReference(table.agencyId, agencies),
     createUniqueIndex(table.email),
     createUniqueIndex(table.driverId),
+    createUniqueIndex(table.ssoIssuer, table.ssoSubject),
   ],
 );
 

@@ -1,7 +1,6 @@
 import { authEndpoints } from "@traslia/shared/contract/auth";
 import type { Dependencies } from "../../dependencies";
 import { createFailedAttemptLimiter } from "../../middlewares/rate-limit";
-import { acceptInvitation, inspectInvitation } from "../../use-cases/auth/accept-invitation";
 import { getTenant } from "../../use-cases/auth/get-tenant";
 import { refreshSession } from "../../use-cases/auth/refresh-session";
 import { signIn } from "../../use-cases/auth/sign-in";
@@ -30,11 +29,5 @@ export function createAuthRoutes({ pool }: Dependencies): Route[] {
       clearRefreshCookie(exchange);
       return signOut(dependencies, body.refreshToken ?? readRefreshCookie(exchange));
     }),
-    bindPublicEndpoint(authEndpoints.inspectInvitation, (dependencies, { body }) =>
-      inspectInvitation(dependencies, body.token),
-    ),
-    bindPublicEndpoint(authEndpoints.acceptInvitation, async (dependencies, { body }, exchange) =>
-      deliverSession(exchange, await acceptInvitation(dependencies, body), body.useCookie),
-    ),
   ];
 }

@@ -1,5 +1,6 @@
 import type { Dependencies } from "../../dependencies";
 import type { Route } from "../bind-endpoint";
+import { createAccountRoutes } from "./accounts";
 import { alertRoutes } from "./alerts";
 import { createAuthRoutes } from "./auth";
 import { certificateRoutes } from "./certificate";
@@ -16,11 +17,13 @@ import { locationRoutes } from "./locations";
 import { municipalityRoutes } from "./municipalities";
 import { operationRoutes } from "./operations";
 import { portalRoutes } from "./portal";
+import { privacyRoutes } from "./privacy";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
 import { serviceBatchRoutes } from "./service-batches";
 import { serviceRoutes } from "./services";
 import { settlementRoutes } from "./settlements";
+import { ssoRoutes } from "./sso";
 import { systemRoutes } from "./system";
 import { tariffRoutes } from "./tariffs";
 import { userRoutes } from "./users";
@@ -28,6 +31,7 @@ import { vtcRoutes } from "./vtc";
 
 export function createRoutes(dependencies: Dependencies): Route[] {
   return [
+    ...createAccountRoutes(dependencies),
     ...alertRoutes,
     ...createAuthRoutes(dependencies),
     ...commissionRoutes,
@@ -49,6 +53,8 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...serviceBatchRoutes,
     ...serviceRoutes,
     ...settlementRoutes,
+    ...privacyRoutes,
+    ...ssoRoutes,
     ...systemRoutes,
     ...tariffRoutes,
     ...userRoutes,

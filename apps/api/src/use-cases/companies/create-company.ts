@@ -13,6 +13,6 @@ export async function createCompany(
   const id = randomUUID();
   const passwordHash = await hashPassword(adminPassword);
   const admin = { name: adminName, email: adminEmail, passwordHash, activatedAt: clock.now().toISOString() };
-  await runWithTenantRole(pool, id, (tx) => insertCompanyWithAdmin(tx, { ...company, id }, admin));
+  await runWithTenantRole(pool, { companyId: id }, (tx) => insertCompanyWithAdmin(tx, { ...company, id }, admin));
   return id;
 }

@@ -5,6 +5,7 @@ import { translateDatabaseError } from "../../db/database-errors";
 import type { OperationRow } from "../../db/schema/operations";
 import type { TenantSession } from "../../db/tenant-context";
 import { publishEndpointChanges } from "../../realtime/publish-events";
+import { setAuditUser } from "../../repositories/audit-log";
 import { getOperation, updateRunningOperation } from "../../repositories/operations";
 import { userRepository } from "../../repositories/users";
 import { ALL_OPERATIONS } from "./all-operations";
@@ -23,6 +24,7 @@ async function executeOperation(
   const runInTransaction: OperationSession["runInTransaction"] = (work) =>
     session.runInTransaction(async (tenantContext) => {
       const context = { ...tenantContext, actor };
+      await setAuditUser(context, actor.id);
       controls.signal.throwIfAborted();
       const result = await work(context);
       controls.signal.throwIfAborted();

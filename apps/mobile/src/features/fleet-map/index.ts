@@ -1,2 +1,2 @@
 export { TrackCard } from "./components/track-card";
-export { fleetMapScreens, locationSettingsScreens } from "./screen-definitions";
+export { fleetMapScreens } from "./screen-definitions";

@@ -1,28 +1,15 @@
 import type { ScreenDefinition } from "@/navigation/screen-definition";
 import { FleetMapScreen } from "./screens/fleet-map-screen";
-import { LocationSettingsScreen } from "./screens/location-settings-screen";
 import { MapLicencesScreen } from "./screens/map-licences-screen";
 
 declare module "@/navigation/screen-definition" {
   interface ScreenParams {
     FleetMap: undefined;
     MapLicences: undefined;
-    LocationSettings: undefined;
   }
 }
 
 export const fleetMapScreens: ScreenDefinition[] = [
   { name: "FleetMap", path: "map", titleKey: "live.map.title", component: FleetMapScreen, menu: { icon: "map" } },
   { name: "MapLicences", path: "map/licences", titleKey: "live.map.licences", component: MapLicencesScreen },
-];
-
-export const locationSettingsScreens: ScreenDefinition[] = [
-  {
-    name: "LocationSettings",
-    path: "settings/location",
-    titleKey: "live.settings.title",
-    component: LocationSettingsScreen,
-    permission: "company:manage",
-    settings: { icon: "location-outline", descriptionKey: "live.settings.description" },
-  },
 ];

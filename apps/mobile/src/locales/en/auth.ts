@@ -13,4 +13,18 @@ export const auth = {
     "Hello, {{name}}. {{companyName}} invites you to Traslia. Choose a password to sign in as {{email}}.",
   acceptInvitation: "Save and sign in",
   goToStart: "Go to the start",
+  signInWithSso: "Sign in with your work account",
+  forgotPassword: "Forgot your password?",
+  resetTitle: "Reset your password",
+  resetInstructions: "We will email you a link to choose a new one.",
+  sendResetLink: "Send link",
+  resetRequested:
+    "If {{email}} has an account, it will receive a link within a few minutes. Check the spam folder too.",
+  resetWithoutMail: "This server sends no email. Ask your company's Traslia admin for a link.",
+  resetMessage: "Hello, {{name}}. Choose a new password for {{email}}. You will be signed out on your other devices.",
+  openInApp: "Open in the app",
+  signupTitle: "Register your company",
+  signupCodeHint: "You choose it: 6 to 12 letters and digits. Your team will use it to sign in.",
+  adminName: "Your name",
+  createCompany: "Create company",
 };

@@ -10,6 +10,11 @@ export const errors = {
     "Someone else has just changed this. You now see their changes, and what you typed is kept: review it and try again.",
   DUPLICATE_VALUE: "Another record already has that value.",
   RECORD_IN_USE: "It cannot be deleted because it has services or other records.",
+  SSO_FAILED: "Signing in with your work account failed. Try again or tell your office.",
+  SSO_USER_UNKNOWN:
+    "This account matches no active user of this company, or its email is not verified. Ask your office for access.",
+  SIGNUP_DISABLED: "This server does not accept new companies.",
+  ERASURE_BLOCKED: "They still have unfinished services. Close, cancel or reassign those before erasing their data.",
   LAST_ADMIN: "The company needs at least one active admin.",
   INVALID_TRANSITION: "Its current state no longer allows this action.",
   SERVICE_FINISHED: "The service has ended: its trip and assignment cannot change.",

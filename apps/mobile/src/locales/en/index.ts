@@ -4,6 +4,7 @@ import { actionReviews } from "./action-reviews";
 import { agenda } from "./agenda";
 import { alerts } from "./alerts";
 import { assignment } from "./assignment";
+import { auditLog } from "./audit-log";
 import { auth } from "./auth";
 import { availability } from "./availability";
 import { certificate } from "./certificate";
@@ -22,6 +23,7 @@ import { live } from "./live";
 import { maintenance } from "./maintenance";
 import { outbox } from "./outbox";
 import { period } from "./period";
+import { privacy } from "./privacy";
 import { quotes } from "./quotes";
 import { records } from "./records";
 import { reports } from "./reports";
@@ -32,6 +34,7 @@ import { serviceTools } from "./service-tools";
 import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
+import { sso } from "./sso";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
@@ -43,6 +46,7 @@ export const en: typeof es = {
   agenda,
   alerts,
   assignment,
+  auditLog,
   auth,
   availability,
   certificate,
@@ -61,6 +65,7 @@ export const en: typeof es = {
   maintenance,
   outbox,
   period,
+  privacy,
   quotes,
   records,
   reports,
@@ -71,6 +76,7 @@ export const en: typeof es = {
   serviceTools,
   settings,
   settlements,
+  sso,
   users,
   validation,
   verifactu,

@@ -45,11 +45,4 @@ export const live = {
     notNow: "Not now",
     notificationTitle: "Service in progress",
   },
-  settings: {
-    title: "Fleet location",
-    description: "How long tracks are kept",
-    retention: "Keep positions for",
-    retentionHint: "After this period, positions and tracks are deleted for good.",
-    days: "days",
-  },
 };

@@ -104,6 +104,7 @@ export const services = {
     apply_review: "Driver's changes applied",
     dismiss_review: "Driver's changes dismissed",
     enter_vtc_reference: "VTC reference entered",
+    erase_passenger: "Passenger data erased",
     refresh_route_sheet: "Route sheet updated",
     invoice: "Invoiced",
     rectify: "Invoice rectified or annulled",

@@ -3,4 +3,9 @@ export const account = {
   title: "Mi cuenta",
   language: "Idioma",
   signOut: "Cerrar sesión",
+  changePassword: "Cambiar contraseña",
+  currentPassword: "Contraseña actual",
+  currentPasswordHint: "Si no tienes o no la recuerdas, cierra sesión y pulsa «¿Has olvidado la contraseña?».",
+  newPassword: "Contraseña nueva",
+  otherSessionsHint: "Se cerrará la sesión en tus otros dispositivos.",
 };

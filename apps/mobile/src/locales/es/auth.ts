@@ -13,4 +13,19 @@ export const auth = {
     "Hola, {{name}}. {{companyName}} te invita a Traslia. Elige una contraseña para entrar con {{email}}.",
   acceptInvitation: "Guardar y entrar",
   goToStart: "Ir al inicio",
+  signInWithSso: "Entrar con tu cuenta de empresa",
+  forgotPassword: "¿Has olvidado la contraseña?",
+  resetTitle: "Restablece tu contraseña",
+  resetInstructions: "Te enviaremos un enlace para elegir una nueva.",
+  sendResetLink: "Enviar enlace",
+  resetRequested:
+    "Si {{email}} tiene una cuenta, recibirá un enlace en unos minutos. Mira también en el correo no deseado.",
+  resetWithoutMail: "Este servidor no envía correos. Pide un enlace a quien administre Traslia en tu empresa.",
+  resetMessage:
+    "Hola, {{name}}. Elige una contraseña nueva para {{email}}. Se cerrará la sesión en tus otros dispositivos.",
+  openInApp: "Abrir en la aplicación",
+  signupTitle: "Da de alta tu empresa",
+  signupCodeHint: "Elígelo tú: de 6 a 12 letras y números. Tu equipo lo usará para entrar.",
+  adminName: "Tu nombre",
+  createCompany: "Crear empresa",
 };

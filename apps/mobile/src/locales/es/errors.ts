@@ -10,6 +10,11 @@ export const errors = {
     "Otra persona acaba de modificarlo. Ya ves sus cambios y no has perdido lo que escribiste: revísalo y vuelve a intentarlo.",
   DUPLICATE_VALUE: "Ya existe otro registro con ese dato.",
   RECORD_IN_USE: "No se puede eliminar porque tiene servicios u otros datos asociados.",
+  SSO_FAILED: "No se ha podido entrar con la cuenta de empresa. Inténtalo de nuevo o avisa a tu oficina.",
+  SSO_USER_UNKNOWN:
+    "Esa cuenta no corresponde a ningún usuario activo de esta empresa, o su correo no está verificado. Pide acceso a tu oficina.",
+  SIGNUP_DISABLED: "Este servidor no admite el alta de empresas nuevas.",
+  ERASURE_BLOCKED: "Aún tiene servicios sin finalizar. Ciérralos, cancélalos o reasígnalos antes de borrar sus datos.",
   LAST_ADMIN: "La empresa necesita al menos un administrador activo.",
   INVALID_TRANSITION: "Su estado actual ya no permite esta acción.",
   SERVICE_FINISHED: "El servicio ya ha terminado: su trayecto y su asignación no se pueden cambiar.",

@@ -3,6 +3,7 @@ import { actionReviews } from "./action-reviews";
 import { agenda } from "./agenda";
 import { alerts } from "./alerts";
 import { assignment } from "./assignment";
+import { auditLog } from "./audit-log";
 import { auth } from "./auth";
 import { availability } from "./availability";
 import { certificate } from "./certificate";
@@ -21,6 +22,7 @@ import { live } from "./live";
 import { maintenance } from "./maintenance";
 import { outbox } from "./outbox";
 import { period } from "./period";
+import { privacy } from "./privacy";
 import { quotes } from "./quotes";
 import { records } from "./records";
 import { reports } from "./reports";
@@ -31,6 +33,7 @@ import { serviceTools } from "./service-tools";
 import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
+import { sso } from "./sso";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
@@ -42,6 +45,7 @@ export const es = {
   agenda,
   alerts,
   assignment,
+  auditLog,
   auth,
   availability,
   certificate,
@@ -60,6 +64,7 @@ export const es = {
   maintenance,
   outbox,
   period,
+  privacy,
   quotes,
   records,
   reports,
@@ -70,6 +75,7 @@ export const es = {
   serviceTools,
   settings,
   settlements,
+  sso,
   users,
   validation,
   verifactu,

@@ -45,11 +45,4 @@ export const live = {
     notNow: "Ahora no",
     notificationTitle: "Servicio en curso",
   },
-  settings: {
-    title: "Ubicación de la flota",
-    description: "Cuánto tiempo se guardan los recorridos",
-    retention: "Conservar las posiciones",
-    retentionHint: "Pasado este plazo, las posiciones y los recorridos se borran para siempre.",
-    days: "días",
-  },
 };

@@ -104,6 +104,7 @@ export const services = {
     apply_review: "Cambios del conductor aplicados",
     dismiss_review: "Cambios del conductor descartados",
     enter_vtc_reference: "Referencia VTC anotada",
+    erase_passenger: "Datos de pasajero borrados",
     refresh_route_sheet: "Hoja de ruta actualizada",
     invoice: "Facturado",
     rectify: "Factura rectificada o anulada",

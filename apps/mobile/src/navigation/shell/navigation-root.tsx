@@ -7,11 +7,12 @@ import {
   type ParamListBase,
 } from "@react-navigation/native";
 import { createURL } from "expo-linking";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { joinParts } from "@/components/ui";
 import { getDependencies } from "@/services/dependencies";
 import { colors } from "@/theme/tokens";
+import { clearPendingLink, getPendingLink, storePendingLink } from "../pending-link";
 import { MENU_ROUTE_NAME, type ScreenDefinition } from "../screen-definition";
 import { isUnusedLink } from "../used-links";
 
@@ -22,6 +23,10 @@ const navigationTheme = {
 
 function getPathsByName(screens: readonly ScreenDefinition[]): Record<string, string> {
   return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+function isSignedOut(screens: readonly ScreenDefinition[]): boolean {
+  return screens.some(({ name }) => name === "SignIn");
 }
 
 function createLinking(
@@ -39,7 +44,14 @@ function createLinking(
   return {
     prefixes: [createURL("/"), getDependencies().serverUrl],
     config,
-    getStateFromPath: (path, options) => (isUnusedLink(path) ? getStateFromPath(path, options) : undefined),
+    getStateFromPath(path, options) {
+      if (!isUnusedLink(path)) return undefined;
+      const state = getStateFromPath(path, options);
+      if (state || !isSignedOut(screens)) return state;
+      storePendingLink(path);
+      const company = new URLSearchParams(path.split("?")[1]).get("company");
+      return company ? { routes: [{ name: "SignIn", params: { company } }] } : undefined;
+    },
   };
 }
 
@@ -49,6 +61,10 @@ type Props = { screens: readonly ScreenDefinition[]; children: ReactNode };
 export function NavigationRoot({ screens, children }: Props): ReactNode {
   const { t } = useTranslation();
   const linking = useMemo(() => createLinking(screens), [screens]);
+  const [initialState] = useState(() => {
+    const pendingPath = !isSignedOut(screens) && getPendingLink();
+    return pendingPath ? getStateFromPath(pendingPath, linking.config) : undefined;
+  });
 
   function formatTitle(_options: unknown, route?: { name: string }): string {
     const screen = screens.find(({ name }) => name === route?.name);
@@ -56,7 +72,13 @@ export function NavigationRoot({ screens, children }: Props): ReactNode {
   }
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={{ formatter: formatTitle }}>
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      onReady={isSignedOut(screens) ? undefined : clearPendingLink}
+      theme={navigationTheme}
+      documentTitle={{ formatter: formatTitle }}
+    >
       {children}
     </NavigationContainer>
   );

@@ -1,8 +1,16 @@
 import type { FileContent, LocalFile } from "@traslia/shared/contract/core/binary";
 
-/** The object URL is valid until the page unloads. */
+const objectUrls: string[] = [];
+
+/** The object URL is valid until the page unloads or the user signs out. */
 export function createTemporaryFile({ bytes, fileName, contentType: type }: FileContent): Promise<LocalFile> {
-  return Promise.resolve({ uri: URL.createObjectURL(new Blob([bytes as BlobPart], { type })), name: fileName, type });
+  const uri = URL.createObjectURL(new Blob([bytes as BlobPart], { type }));
+  objectUrls.push(uri);
+  return Promise.resolve({ uri, name: fileName, type });
+}
+
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
 }
 
 export function presentFile({ uri, name }: LocalFile): Promise<void> {

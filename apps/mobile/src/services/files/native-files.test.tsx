@@ -8,7 +8,7 @@ import { PhotoField } from "@/components/files/photo-field";
 import { SubmitSection } from "@/components/form/submit-section";
 import { useApiForm } from "@/components/form/use-api-form";
 import { initializeTranslations } from "../i18n/translations";
-import { createTemporaryFile, presentFile } from "./device-files";
+import { createTemporaryFile, deleteTemporaryFiles, presentFile } from "./device-files";
 import {
   copyToDurableFile,
   deleteDurableFile,
@@ -42,7 +42,8 @@ it("replaces a stored text, and keeps it when a later write fails", async () => 
 it("keeps a copied photo in the document directory after the cache is emptied", async () => {
   const { uri } = await createTemporaryFile(CONTENT);
   await copyToDurableFile(uri, "photo.jpeg");
-  new File(uri).delete();
+  await deleteTemporaryFiles();
+  expect(new File(uri).exists).toBe(false);
 
   const storedUri = await findDurableFileUri("photo.jpeg");
   expect(storedUri).toContain(Paths.document.uri);

@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { useSessionStore } from "@/store/session-store";
 import { isTransientError } from "../api/api-error";
 import { queryClient } from "../api/query-client";
+import { deleteTemporaryFiles } from "../files/device-files";
 import { getSessionUserId } from "../session/session-state";
 import { clearStoredQueries, readStoredQuery, writeStoredQuery } from "./query-storage";
 import { reportStorageFailure } from "./storage-failure";
@@ -62,7 +63,8 @@ export function persistQueries(): () => void {
   const stopFunctions = [
     queryClient.getQueryCache().subscribe(handleCacheEvent),
     useSessionStore.subscribe(({ user }, { user: previousUser }) => {
-      if (previousUser && previousUser.id !== user?.id) clearStoredQueries().catch(reportStorageFailure);
+      if (previousUser && previousUser.id !== user?.id)
+        Promise.all([clearStoredQueries(), deleteTemporaryFiles()]).catch(reportStorageFailure);
     }),
     () => writeTimersByQuery.forEach((timer) => clearTimeout(timer)),
   ];

@@ -11,7 +11,7 @@ import { toZonedDateTime } from "../time/local-time";
 
 export function buildRouteSheetContent(service: Service, parties: RouteSheetParties): RouteSheetContent {
   const { id: serviceId, contractNumber, contractedAt, start, pickup, dropoff } = service;
-  const passengers = service.passengers.map(({ name, count }) => ({ name, count }));
+  const passengers = parties.retainedPassengers ?? service.passengers.map(({ name, count }) => ({ name, count }));
   return {
     ...parties,
     // Without a client record, the lead passenger is the contracting party.

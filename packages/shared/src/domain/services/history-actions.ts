@@ -13,6 +13,7 @@ export type ServiceHistoryAction =
   | "delete_expense"
   | "refresh_route_sheet"
   | "enter_vtc_reference"
+  | "erase_passenger"
   | "invoice"
   | "rectify"
   | DriverAction["type"];

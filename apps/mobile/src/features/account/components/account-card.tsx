@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FieldRow } from "@/components/form";
 import { LanguageControl } from "@/components/language-control";
 import { Button, Card, Column, joinParts, Text } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useOutboxStore } from "@/services/outbox/outbox-store";
 import { signOut } from "@/services/session/sign-out";
 import { requestConfirmation } from "@/store/feedback-store";
@@ -10,6 +12,7 @@ import { useSessionUser } from "@/store/session-store";
 export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const user = useSessionUser();
+  const openScreen = useOpenScreen();
   const pendingCount = useOutboxStore((state) => state.entries.length);
 
   async function confirmSignOut(): Promise<void> {
@@ -30,6 +33,10 @@ export function AccountCard(): ReactNode {
         </Text>
       </Column>
       <LanguageControl />
+      <FieldRow minFieldWidth={200}>
+        <Button icon="key-outline" label={t("account.changePassword")} onPress={() => openScreen("Password")} />
+        <Button icon="shield-checkmark-outline" label={t("privacy.title")} onPress={() => openScreen("Privacy")} />
+      </FieldRow>
       <Button icon="log-out-outline" label={t("account.signOut")} onPress={() => void confirmSignOut()} />
     </Card>
   );

@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { LanguageControl } from "@/components/language-control";
-import { Card, Column, Text, Wordmark } from "@/components/ui";
+import { Button, Card, Column, Text, Wordmark } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
 import { colors, spacing } from "@/theme/tokens";
 
 type Props = { title: string; children: ReactNode };
 
 export function AuthLayout({ title, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   return (
     <SafeAreaView style={styles.page}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -19,7 +21,10 @@ export function AuthLayout({ title, children }: Props): ReactNode {
             <Text color={colors.muted}>{t("auth.tagline")}</Text>
           </Column>
           <Card title={title}>{children}</Card>
-          <LanguageControl />
+          <Column gap="xs">
+            <LanguageControl />
+            <Button variant="plain" label={t("privacy.title")} onPress={() => openScreen("Privacy")} />
+          </Column>
         </ScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -1,17 +1,24 @@
-import { authEndpoints } from "@traslia/shared/contract/auth";
+import { authEndpoints, type Tenant } from "@traslia/shared/contract/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SubmitContext, SubmitSection, TextField, useApiForm } from "@/components/form";
+import { Button } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
 import { callApi } from "@/services/api/call-api";
-import { useSessionStore } from "@/store/session-store";
+import { useApiQuery } from "@/services/api/queries";
 import { AuthLayout } from "./auth-layout";
 
-export function CompanyCodeForm(): ReactNode {
+type Props = { defaultCode?: string; onSelect: (tenant: Tenant) => void };
+
+export function CompanyCodeForm({ defaultCode, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
+  const { data: options } = useApiQuery(authEndpoints.getOptions, {});
   const form = useApiForm({
     schema: authEndpoints.getTenant.params,
+    defaultValues: { code: defaultCode },
     onSubmit: (params) => callApi(authEndpoints.getTenant, { params }),
-    onSuccess: (tenant) => useSessionStore.setState({ tenant }),
+    onSuccess: onSelect,
   });
 
   return (
@@ -27,6 +34,9 @@ export function CompanyCodeForm(): ReactNode {
         />
       </SubmitContext>
       <SubmitSection form={form} submitLabel={t("common.continue")} />
+      {options?.signupEnabled && (
+        <Button variant="plain" label={t("auth.signupTitle")} onPress={() => openScreen("Signup")} />
+      )}
     </AuthLayout>
   );
 }

@@ -2,16 +2,19 @@ import { authEndpoints } from "@traslia/shared/contract/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { PasswordField, SubmitContext, SubmitSection, TextField, useApiForm } from "@/components/form";
-import { Button } from "@/components/ui";
+import { Button, Column } from "@/components/ui";
+import { useOpenScreen } from "@/navigation/use-open-screen";
 import { callApi } from "@/services/api/call-api";
 import { signIn } from "@/services/session/sign-in";
 import { useSessionStore } from "@/store/session-store";
 import { AuthLayout } from "./auth-layout";
+import { SsoButton } from "./sso-button";
 
 type Props = { tenant: { code: string; name: string } };
 
 export function CredentialsForm({ tenant }: Props): ReactNode {
   const { t } = useTranslation();
+  const openScreen = useOpenScreen();
   const form = useApiForm({
     schema: authEndpoints.login.body,
     defaultValues: { companyCode: tenant.code },
@@ -38,11 +41,15 @@ export function CredentialsForm({ tenant }: Props): ReactNode {
         />
       </SubmitContext>
       <SubmitSection form={form} submitLabel={t("auth.signIn")} />
-      <Button
-        variant="plain"
-        label={t("auth.changeCompany")}
-        onPress={() => useSessionStore.setState({ tenant: null })}
-      />
+      <SsoButton companyCode={tenant.code} />
+      <Column gap="none">
+        <Button variant="plain" label={t("auth.forgotPassword")} onPress={() => openScreen("ForgotPassword")} />
+        <Button
+          variant="plain"
+          label={t("auth.changeCompany")}
+          onPress={() => useSessionStore.setState({ tenant: null })}
+        />
+      </Column>
     </AuthLayout>
   );
 }

@@ -1,15 +1,13 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import { markLinkAsUsed } from "@/navigation/used-links";
 import { signIn } from "@/services/session/sign-in";
+import { useLeaveScreen } from "./use-leave-screen";
 
 type LinkScreen = { leaveScreen: () => void; signInFromLink: typeof signIn };
 
 /** For a screen that a single-use link with `token` opened. */
-export function useLinkScreen(token: string): LinkScreen {
-  const navigation = useNavigation();
+export function useLinkScreen(token: string, company?: string): LinkScreen {
   return {
-    leaveScreen: () =>
-      navigation.dispatch(({ routeNames }) => CommonActions.reset({ routes: [{ name: routeNames[0]! }] })),
+    leaveScreen: useLeaveScreen(company),
     signInFromLink: (requestSession) =>
       signIn(async (transport) => {
         const session = await requestSession(transport);

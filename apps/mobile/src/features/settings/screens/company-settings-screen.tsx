@@ -1,16 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FileField } from "@/components/files";
-import { FieldRow, NumberField, SelectField, TextField } from "@/components/form";
+import { FieldRow, NumberField, TextField } from "@/components/form";
+import { TimeZoneField } from "@/components/form/time-zone-field";
 import { Card } from "@/components/ui";
 import { createSettingsScreen, type SettingsFieldsProps } from "../create-settings-screen";
 
 function CompanyFields({ control }: SettingsFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const timeZoneOptions = [
-    { value: "Europe/Madrid", label: t("settings.mainlandTimeZone") },
-    { value: "Atlantic/Canary", label: t("settings.canaryTimeZone") },
-  ];
   return (
     <Card>
       <TextField control={control} name="name" kind="name" label={t("settings.legalName")} />
@@ -23,13 +20,7 @@ function CompanyFields({ control }: SettingsFieldsProps): ReactNode {
         <TextField control={control} name="phone" kind="phone" label={t("fields.phone")} />
         <TextField control={control} name="email" kind="email" label={t("fields.email")} />
       </FieldRow>
-      <SelectField
-        control={control}
-        name="timeZone"
-        label={t("settings.timeZone")}
-        hint={t("settings.timeZoneHint")}
-        options={timeZoneOptions}
-      />
+      <TimeZoneField control={control} name="timeZone" hint={t("settings.timeZoneHint")} />
       <FileField
         control={control}
         name="logoFileId"

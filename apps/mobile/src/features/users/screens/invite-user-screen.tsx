@@ -1,21 +1,25 @@
 import { userEndpoints, type InvitedUser } from "@traslia/shared/contract/users";
+import type { Language } from "@traslia/shared/domain/languages";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormScreen, useApiForm } from "@/components/form";
+import { CheckboxField, FormScreen, useApiForm } from "@/components/form";
 import { Screen } from "@/components/ui";
 import { mutateApi } from "@/services/api/call-api";
 import { InvitationLinkCard } from "../components/invitation-link-card";
 import { UserFields } from "../components/user-fields";
+import { useMailEnabled } from "../hooks/use-mail-enabled";
 
 type Props = { driverId?: string; name?: string };
 
 export function InviteUserScreen({ driverId, name }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const isMailEnabled = useMailEnabled();
   const [invitedUser, setInvitedUser] = useState<InvitedUser>();
   const form = useApiForm({
     schema: userEndpoints.invite.body,
-    defaultValues: { role: "driver", driverId, name },
-    onSubmit: (values, id) => mutateApi(userEndpoints.invite, { body: { ...values, id } }),
+    defaultValues: { sendEmail: true, language: i18n.language as Language, role: "driver", driverId, name },
+    onSubmit: (values, id) =>
+      mutateApi(userEndpoints.invite, { body: { ...values, id, sendEmail: isMailEnabled && values.sendEmail } }),
     onSuccess: setInvitedUser,
   });
 
@@ -26,6 +30,7 @@ export function InviteUserScreen({ driverId, name }: Props): ReactNode {
   ) : (
     <FormScreen form={form} title={t("users.list.add")} submitLabel={t("users.createInvitation")}>
       <UserFields control={form.control} />
+      {isMailEnabled && <CheckboxField control={form.control} name="sendEmail" label={t("users.sendEmail")} />}
     </FormScreen>
   );
 }

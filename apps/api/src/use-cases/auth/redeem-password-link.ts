@@ -1,47 +1,55 @@
 import type { Session } from "@traslia/shared/contract/auth";
+import type { PasswordLinkPurpose } from "../../db/schema/link-tokens";
 import type { UserRow } from "../../db/schema/users";
 import type { TenantContext } from "../../db/tenant-context";
 import type { Dependencies } from "../../dependencies";
 import { publishEntityChange } from "../../realtime/publish-events";
-import { createInvalidLinkError, deleteLinkTokens, lockLinkSubjectId } from "../../repositories/link-tokens";
+import { setAuditUser } from "../../repositories/audit-log";
+import { createInvalidLinkError, deleteSubjectLinkTokens, lockLinkSubjectId } from "../../repositories/link-tokens";
+import { deleteUserSessions } from "../../repositories/sessions";
 import { userRepository } from "../../repositories/users";
 import { hashPassword } from "../../security/passwords";
 import { issueTokens } from "./issue-tokens";
 import { runInTokenTransaction } from "./run-in-token-transaction";
 
-function runForInvitedUser<Result>(
+type LinkRequest = { purpose: PasswordLinkPurpose; token: string };
+
+function runForLinkedUser<Result>(
   dependencies: Dependencies,
-  token: string,
+  { purpose, token }: LinkRequest,
   work: (context: TenantContext, user: UserRow) => Promise<Result> | Result,
 ): Promise<Result> {
   const invalidTokenError = createInvalidLinkError();
   return runInTokenTransaction(dependencies, { token, invalidTokenError }, async (context) => {
-    const user = await userRepository.get(context, await lockLinkSubjectId(context, "invitation", token));
+    const user = await userRepository.get(context, await lockLinkSubjectId(context, purpose, token));
     if (!user.active) throw invalidTokenError;
     return work(context, user);
   });
 }
 
-export function inspectInvitation(
+export function inspectPasswordLink(
   dependencies: Dependencies,
-  token: string,
+  request: LinkRequest,
 ): Promise<{ name: string; email: string; companyName: string }> {
-  return runForInvitedUser(dependencies, token, ({ company }, { name, email }) => ({
+  return runForLinkedUser(dependencies, request, ({ company }, { name, email }) => ({
     name,
     email,
     companyName: company.name,
   }));
 }
 
-export function acceptInvitation(
+/** Sets the password, revokes the user's links and sessions, and signs in. */
+export function redeemPasswordLink(
   dependencies: Dependencies,
-  { token, password }: { token: string; password: string },
+  request: LinkRequest & { password: string },
 ): Promise<Required<Session>> {
-  return runForInvitedUser(dependencies, token, async (context, { id }) => {
-    await deleteLinkTokens(context, "invitation", id);
+  return runForLinkedUser(dependencies, request, async (context, { id, activatedAt }) => {
+    await setAuditUser(context, id);
+    await deleteSubjectLinkTokens(context, id);
+    if (activatedAt) await deleteUserSessions(context, id);
     const user = await userRepository.update(context, id, {
-      passwordHash: await hashPassword(password),
-      activatedAt: context.now,
+      passwordHash: await hashPassword(request.password),
+      activatedAt: activatedAt ?? context.now,
     });
     publishEntityChange(context, "office", "users", [id]);
     return issueTokens(context, user);

@@ -1,0 +1,1 @@
+export { auditLogScreens } from "./screen-definitions";

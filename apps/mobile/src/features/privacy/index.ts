@@ -1,0 +1,1 @@
+export { privacyScreens } from "./screen-definitions";

@@ -1,0 +1,1 @@
+export { ssoSettingsScreens } from "./screen-definitions";

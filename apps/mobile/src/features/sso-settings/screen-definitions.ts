@@ -1,0 +1,19 @@
+import type { ScreenDefinition } from "@/navigation/screen-definition";
+import { SsoSettingsScreen } from "./screens/sso-settings-screen";
+
+declare module "@/navigation/screen-definition" {
+  interface ScreenParams {
+    SsoSettings: undefined;
+  }
+}
+
+export const ssoSettingsScreens: ScreenDefinition[] = [
+  {
+    name: "SsoSettings",
+    path: "settings/sso",
+    titleKey: "sso.title",
+    component: SsoSettingsScreen,
+    permission: "company:manage",
+    settings: { icon: "log-in-outline", descriptionKey: "sso.description" },
+  },
+];
