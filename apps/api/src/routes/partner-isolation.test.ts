@@ -18,10 +18,8 @@ import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoin
 import { transferRequestEndpoints } from "@traslia/shared/contract/transfer-request-endpoints";
 import { voucherEndpoints } from "@traslia/shared/contract/vouchers";
 import { hasPermission } from "@traslia/shared/domain/permissions";
-import { beforeEach, describe, expect, it, vi } from "vitest";
-import { renderPdf } from "../pdf/render-pdf";
-
-vi.mock("../pdf/render-pdf", { spy: true });
+import { extractText } from "unpdf";
+import { beforeEach, describe, expect, it } from "vitest";
 
 const NOW = "2027-08-07T08:00:00Z";
 /** In every text that the partner must not read. */
@@ -103,14 +101,11 @@ const forbiddenRows = mapTables((rows) =>
 );
 const otherAgencyIds = Object.values(rowsByTable).flatMap((rows) => rows.filter(belongsTo(other)).map(({ id }) => id));
 
-/** The text of a response. For a PDF, the content from which those bytes were laid out. */
 async function readResponse(data) {
   if (!data?.bytes) return JSON.stringify(data ?? null);
   if (data.contentType.includes("spreadsheet")) return JSON.stringify(await readExportedRows(data));
   if (!data.contentType.includes("pdf")) return data.bytes.toString();
-  const { calls, settledResults } = vi.mocked(renderPdf).mock;
-  const [{ content, preamble }] = calls[settledResults.findIndex(({ value }) => value.bytes.equals(data.bytes))];
-  return JSON.stringify([preamble, content]);
+  return (await extractText(new Uint8Array(data.bytes), { mergePages: true })).text;
 }
 
 function findLeaks(text) {
