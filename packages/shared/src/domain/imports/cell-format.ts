@@ -5,6 +5,7 @@ import {
   hasDayFractions,
   hasPartlyConvertedDates,
   hasTimeOfDay,
+  isMonthFirstLikely,
   type DateCellFormat,
 } from "./date-cells";
 import { listFieldValues, type MappedTable } from "./map-tables";
@@ -17,7 +18,7 @@ export type CellFormat = ReadSettings &
     decimalSeparator: DecimalSeparator | undefined;
     /** Some date has two readings, and the other dates do not prove that the day comes first. */
     hasAmbiguousDates: boolean;
-    /** Some date is month-first and the user has chosen no order. */
+    /** The dates seem month-first and the user has chosen no order. */
     isDateOrderRequired: boolean;
     hasPartlyConvertedDates: boolean;
     /** Some date cell has a time other than midnight. */
@@ -44,7 +45,7 @@ export function detectCellFormat(tables: readonly MappedTable[], settings: ReadS
     hasTimesInDates: tripDateCells.some(hasTimeOfDay),
     hasDayFractions: hasDayFractions(timeCells),
     hasAmbiguousDates: !isDayFirstProven && [...evidence].some(Boolean),
-    isDateOrderRequired: !settings.dateOrder && evidence.has("month_first"),
+    isDateOrderRequired: !settings.dateOrder && (evidence.has("month_first") || isMonthFirstLikely(tripDateCells)),
     hasPartlyConvertedDates: hasPartlyConvertedDates(listFieldValues(tables, "date")),
   };
 }

@@ -86,6 +86,13 @@ export function getDateOrderEvidence(cell: CellValue): DateOrder | "either" | nu
   return second > 12 ? "month_first" : "either";
 }
 
+/** Whether dates such as `8/7` and `8/9` fall in one month only if the month comes first. */
+export function isMonthFirstLikely(dateCells: readonly CellValue[]): boolean {
+  const matches = dateCells.map((cell) => NUMERIC_DATE_PATTERN.exec(String(cell))).filter((match) => match !== null);
+  const countDistinct = (groupIndex: number): number => new Set(matches.map((match) => Number(match[groupIndex]))).size;
+  return countDistinct(1) === 1 && countDistinct(2) > 1;
+}
+
 /** A month-first spreadsheet converts the day-first dates that it can into swapped date cells, and leaves the rest as text. */
 export function hasPartlyConvertedDates(dateCells: readonly CellValue[]): boolean {
   const days = dateCells.flatMap((cell) => /^\d{4}-\d\d-(\d\d)/.exec(String(cell))?.[1] ?? []).map(Number);

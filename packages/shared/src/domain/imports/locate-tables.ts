@@ -49,7 +49,7 @@ export function locateTables(kind: ImportKind, sheets: readonly Sheet[]): Locate
     const tables: LocatedTable[] = [];
     for (const row of rows) {
       const detectedFields = recognizeHeadings(kind, tables.length > 0 && hasNumericCell(row) ? [] : row.cells);
-      if (detectedFields.size >= bestScore * MIN_HEADER_SCORE_RATIO)
+      if (detectedFields.size >= Math.max(bestScore * MIN_HEADER_SCORE_RATIO, tables.length > 0 ? 2 : 1))
         tables.push({ sheetName: name, headerCells: row.cells, detectedFields, rows: [] });
       else tables.at(-1)?.rows.push(row);
     }

@@ -6,7 +6,8 @@ import { locateTables, type LocatedTable } from "./locate-tables";
 import { getColumnLetters, listCellValues, type CellValue, type Sheet, type SheetRow } from "./sheet";
 
 const MAX_LABEL_LENGTH = 80;
-const TOTAL_LABEL_PATTERN = /^((sub|grand )?total(e?s)?|suma|summe|gesamt(summe)?)( general)?\b[^a-z]*$/i;
+const TOTAL_LABEL_PATTERN = /^((sub|grand )?total(e?s)?|suma|summe|gesamt(summe)?)\b/i;
+const DATE_OR_TIME_PATTERN = /\d[:/]\d|\d[-.]\d\d?[-.]\d/;
 
 export type MappedColumn = ImportColumn & { columnIndex: number };
 
@@ -19,8 +20,9 @@ export type MappedTable = {
 /** A totals row or, in a booking list, a line of text between or below the bookings. */
 function isAnnotationRow(kind: ImportKind, { cells }: SheetRow): boolean {
   const values = listCellValues(cells).map(String);
-  const labels = values.filter((value) => /\p{L}{4}/u.test(value));
-  return (labels.length === 1 && TOTAL_LABEL_PATTERN.test(labels[0]!)) || (kind === "services" && values.length === 1);
+  if (kind !== "services") return /^total(es)?[^a-z]*$/i.test(values.join(" "));
+  const hasTotalLabel = values.some((value) => TOTAL_LABEL_PATTERN.test(value));
+  return values.length === 1 || (hasTotalLabel && !values.some((value) => DATE_OR_TIME_PATTERN.test(value)));
 }
 
 function truncateLabel(value: CellValue): string {

@@ -13,7 +13,10 @@ type MatchRule = {
 /** Lists do not number their legs, so a leg is recognised by what it has kept, strongest evidence first. */
 const MATCH_RULES: MatchRule[] = [
   { keyNames: ["reference", "trip"] },
+  { keyNames: ["reference", "date", "pickup", "dropoff", "passenger"] },
+  { keyNames: ["reference", "start", "passenger"] },
   { keyNames: ["reference", "date", "pickup", "dropoff"] },
+  { keyNames: ["reference", "pickup", "dropoff", "passenger"] },
   { keyNames: ["reference", "pickup", "dropoff"] },
   { keyNames: ["reference", "start"] },
   { keyNames: ["reference", "date", "pickup"] },
@@ -42,20 +45,17 @@ export function matchBookings<Known extends KnownBooking>(
     ),
   );
 
-  function applyRule(
-    { keyNames, isCompatible }: MatchRule,
-    isEligible: (booking: Booking, known: Known) => boolean,
-  ): void {
+  function applyRule({ keyNames, isCompatible }: MatchRule, isEligible: (known: Known) => boolean, isActiveOnly = false): void {
     const joinKeys = ({ keys }: { keys: BookingKeys }): string => keyNames.map((name) => keys[name]).join("\n");
-    const candidatesByKey = groupBy(candidates, joinKeys);
+    const candidatesByKey = groupBy(candidates.filter(({ known }) => isEligible(known)), joinKeys);
     for (const { booking, keys } of entries) {
-      if (keyNames.includes("reference") && !keys.reference) continue;
-      const match = candidatesByKey
-        .get(joinKeys({ keys }))
-        ?.find(
-          ({ known, keys: knownKeys }) =>
-            !matchedKnownBookings.has(known) && isEligible(booking, known) && (isCompatible?.(keys, knownKeys) ?? true),
-        );
+      if ((isActiveOnly && booking.isCancelled) || (keyNames.includes("reference") && !keys.reference)) continue;
+      const group = candidatesByKey.get(joinKeys({ keys })) ?? [];
+      // Keeps the search linear when a group booking has one reference on every row.
+      while (group.length > 0 && matchedKnownBookings.has(group.at(-1)!.known)) group.pop();
+      const match = group.findLast(
+        (candidate) => !matchedKnownBookings.has(candidate.known) && (isCompatible?.(keys, candidate.keys) ?? true),
+      );
       if (!match) continue;
       matches.set(booking, match.known);
       matchedKnownBookings.add(match.known);
@@ -65,11 +65,9 @@ export function matchBookings<Known extends KnownBooking>(
   }
 
   // A reinstated booking has both a cancelled and an active service, so active ones are paired first.
+  for (const rule of MATCH_RULES) applyRule(rule, ({ current, imported }) => !(imported ?? current).isCancelled, true);
   for (const rule of MATCH_RULES) {
-    applyRule(rule, (booking, { current, imported }) => !booking.isCancelled && !(imported ?? current).isCancelled);
-  }
-  for (const rule of MATCH_RULES) {
-    applyRule(rule, (_booking, { current }) => !current.isCancelled);
+    applyRule(rule, ({ current }) => !current.isCancelled);
     applyRule(rule, () => true);
   }
   return matches;
