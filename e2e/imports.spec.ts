@@ -27,7 +27,9 @@ test("imports a dropped list after corrections, then a newer one from pasted cel
 
   await pressButton(page, "Import");
   await selectOption(page, "Agency", "Sunway");
-  await fillFields(page, { "Or paste the cells": `${header}\nA1;08/08/2027;11:15;Ana Gil;AGP;Nerja;88`.replaceAll(";", "\t") });
+  await fillFields(page, {
+    "Or paste the cells": `${header}\nA1;08/08/2027;11:15;Ana Gil;AGP;Nerja;88`.replaceAll(";", "\t"),
+  });
   await pressButton(page, "Preview");
   await expect(page.getByText(/^Date and time: .*10:00 → .*11:15$/)).toBeVisible();
   await pressButton(page, "Import 1 row");

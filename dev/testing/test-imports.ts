@@ -1,5 +1,10 @@
 import type { EndpointRequest } from "@traslia/shared/contract/core/endpoint";
-import { importEndpoints, type ImportCounts, type ImportOptions, type ImportPreview } from "@traslia/shared/contract/imports";
+import {
+  importEndpoints,
+  type ImportCounts,
+  type ImportOptions,
+  type ImportPreview,
+} from "@traslia/shared/contract/imports";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { Service } from "@traslia/shared/contract/services";
 import { tariffEndpoints, type Tariff } from "@traslia/shared/contract/tariffs";

@@ -10,7 +10,10 @@ function parseList(content, options = {}) {
 
 /** Parses bookings that differ only in the given columns. Each result is `field`'s value, then the issue codes. */
 async function parseColumns(field, [header, ...lines], options) {
-  const { rows } = await parseList([`Pasajero;Origen;Destino;${header}`, ...lines.map((line, index) => `P${index};Nerja;Mijas;${line}`)], options);
+  const { rows } = await parseList(
+    [`Pasajero;Origen;Destino;${header}`, ...lines.map((line, index) => `P${index};Nerja;Mijas;${line}`)],
+    options,
+  );
   return rows.map(({ values, issues }) =>
     [String(values && values[field]).replace(":00.000Z", ""), ...issues.map(({ code }) => code)].join(" "),
   );
@@ -22,8 +25,30 @@ describe("variants of one list", () => {
     "00413|08/08/2027|0:00|Storno|0|Jörg Weiß|—|1|AGP|Hotel Sol; Mijas|",
   ].map((line) => line.split("|"));
   const EXPECTED_BOOKINGS = [
-    { externalReference: "00412", start: "2027-08-07T06:05:00.000Z", isCancelled: false, price: 1150, passengerName: "Iñaki Muñoz", passengerPhone: "600000001", passengerCount: 3, pickup: 'Villa "El Pino", Nerja', dropoff: "AGP", flightNumber: "VY2116" },
-    { externalReference: "00413", start: "2027-08-08T00:00:00.000Z", isCancelled: true, price: 0, passengerName: "Jörg Weiß", passengerPhone: null, passengerCount: 1, pickup: "AGP", dropoff: "Hotel Sol; Mijas", flightNumber: null },
+    {
+      externalReference: "00412",
+      start: "2027-08-07T06:05:00.000Z",
+      isCancelled: false,
+      price: 1150,
+      passengerName: "Iñaki Muñoz",
+      passengerPhone: "600000001",
+      passengerCount: 3,
+      pickup: 'Villa "El Pino", Nerja',
+      dropoff: "AGP",
+      flightNumber: "VY2116",
+    },
+    {
+      externalReference: "00413",
+      start: "2027-08-08T00:00:00.000Z",
+      isCancelled: true,
+      price: 0,
+      passengerName: "Jörg Weiß",
+      passengerPhone: null,
+      passengerCount: 1,
+      pickup: "AGP",
+      dropoff: "Hotel Sol; Mijas",
+      flightNumber: null,
+    },
   ];
 
   describe.each([
@@ -40,19 +65,40 @@ describe("variants of one list", () => {
 
 describe("start", () => {
   it.each([
-    [["Fecha;Hora", "07.08.;1830", "sáb 7 ago;18:30h", "Aug 7, 2027;6:30 pm", "46606;18,30"], Array(4).fill("2027-08-07T18:30")],
-    [["Fecha;Hora", "07/08/2027;0,75", "07/08/2027;0,25", "07/08/2027;0"], ["2027-08-07T18:00", "2027-08-07T06:00", "2027-08-07T00:00"]],
-    [["Fecha;Hora", "07/08/2027;0.25", "05/01;9.30"], ["2027-08-07T00:25", "2028-01-05T09:30"]],
-    [["Fecha", "07/08/2027 00:00", "2027-08-07T10:00:00+02:00"], ["2027-08-07T00:00", "2027-08-07T08:00"]],
-    [["Fecha;Hora", "2027-08-17 00:00:00;", "31/02/2027;10:00", "07/08/2027;25:00"], ["null REQUIRED", "null INVALID_DATE", "null INVALID_TIME"]],
+    [
+      ["Fecha;Hora", "07.08.;1830", "sáb 7 ago;18:30h", "Aug 7, 2027;6:30 pm", "46606;18,30"],
+      Array(4).fill("2027-08-07T18:30"),
+    ],
+    [
+      ["Fecha;Hora", "07/08/2027;0,75", "07/08/2027;0,25", "07/08/2027;0"],
+      ["2027-08-07T18:00", "2027-08-07T06:00", "2027-08-07T00:00"],
+    ],
+    [
+      ["Fecha;Hora", "07/08/2027;0.25", "05/01;9.30"],
+      ["2027-08-07T00:25", "2028-01-05T09:30"],
+    ],
+    [
+      ["Fecha", "07/08/2027 00:00", "2027-08-07T10:00:00+02:00"],
+      ["2027-08-07T00:00", "2027-08-07T08:00"],
+    ],
+    [
+      ["Fecha;Hora", "2027-08-17 00:00:00;", "31/02/2027;10:00", "07/08/2027;25:00"],
+      ["null REQUIRED", "null INVALID_DATE", "null INVALID_TIME"],
+    ],
     [["Fecha;Hora", "08/07/2027;10:00", "08/13/2027;10:00"], Array(2).fill("null AMBIGUOUS_DATE")],
     [["Fecha;Hora", "8/7/2027;10:00", "8/9/2027;10:00"], Array(2).fill("null AMBIGUOUS_DATE")],
-    [["Fecha;Hora", "2027-12-08;10:00", "13/08/2027;10:00"], ["2027-12-08T10:00 DATE_MAY_BE_SWAPPED", "2027-08-13T10:00"]],
+    [
+      ["Fecha;Hora", "2027-12-08;10:00", "13/08/2027;10:00"],
+      ["2027-12-08T10:00 DATE_MAY_BE_SWAPPED", "2027-08-13T10:00"],
+    ],
     [
       ["Fecha;Tipo;Hora vuelo", "07/08/2027;Llegada;9:55", "07/08/2027;Salida;9:55", "07/08/2027;;9:55"],
       ["2027-08-07T09:55 LANDING_TIME_USED", "null PICKUP_TIME_MISSING", "null PICKUP_TIME_MISSING"],
     ],
-    [["Flight date;Type;Pickup time", "08/08/2027 01:05;Departure;22:05", "08/08/2027 09:00;Departure;"], ["2027-08-07T22:05", "null PICKUP_TIME_MISSING"]],
+    [
+      ["Flight date;Type;Pickup time", "08/08/2027 01:05;Departure;22:05", "08/08/2027 09:00;Departure;"],
+      ["2027-08-07T22:05", "null PICKUP_TIME_MISSING"],
+    ],
     [["Booking date;Hora", "01/06/2027;10:00"], ["null COLUMN_MISSING"]],
   ])("reads %j", async (lines, expected) => {
     expect(await parseColumns("start", lines)).toEqual(expected);
@@ -61,7 +107,11 @@ describe("start", () => {
   it.each([
     [{ dateOrder: "month_first" }, ["Fecha;Hora", "08/07/2027;10:00"], "2027-08-07T10:00"],
     [{ defaultDate: "2027-08-09" }, ["Hora", "10:00"], "2027-08-09T10:00"],
-    [{ departureLeadMinutes: 180 }, ["Fecha;Tipo;Hora salida", "08/08/2027;Salida;1:05"], "2027-08-07T22:05 PICKUP_TIME_DERIVED"],
+    [
+      { departureLeadMinutes: 180 },
+      ["Fecha;Tipo;Hora salida", "08/08/2027;Salida;1:05"],
+      "2027-08-07T22:05 PICKUP_TIME_DERIVED",
+    ],
     [{ timeZone: "Europe/Madrid" }, ["Fecha;Hora", "28/03/2027;2:30"], "null NONEXISTENT_TIME"],
     [{ timeZone: "Europe/Madrid" }, ["Fecha;Hora", "31/10/2027;2:30"], "2027-10-31T00:30 REPEATED_TIME"],
   ])("follows %j", async (options, lines, expected) => {
@@ -77,20 +127,30 @@ it.each([
   ["passengerPhone", ["Teléfono", "4,47701E+11"], ["undefined PHONE_UNREADABLE"]],
   ["externalReference", ["Ref;Agent Ref", "7;000731", "8;1,2E+11"], ["000731", "null DIGITS_LOST"]],
   ["passengerName", ["Cliente", "Viajes Sur"], ["P0"]],
-  ["isCancelled", ["Estado;Notas", "CXL;", "No cancelada;", "OK;Vuelo cancelado"], ["true", "false UNKNOWN_STATUS", "false"]],
+  [
+    "isCancelled",
+    ["Estado;Notas", "CXL;", "No cancelada;", "OK;Vuelo cancelado"],
+    ["true", "false UNKNOWN_STATUS", "false"],
+  ],
 ])("reads %s from %j", async (field, [header, ...lines], expected) => {
-  expect(await parseColumns(field, [`Fecha;${header}`, ...lines.map((line) => `07/08/2027 10:00;${line}`)])).toEqual(expected);
+  expect(await parseColumns(field, [`Fecha;${header}`, ...lines.map((line) => `07/08/2027 10:00;${line}`)])).toEqual(
+    expected,
+  );
 });
 
 describe("layouts", () => {
-  const listRoutes = ({ rows }) => rows.map(({ values }) => `${values.start.slice(5, 16)} ${values.pickup}>${values.dropoff}`);
+  const listRoutes = ({ rows }) =>
+    rows.map(({ values }) => `${values.start.slice(5, 16)} ${values.pickup}>${values.dropoff}`);
 
   it("reads date and time cells from every sheet that has a header, and names the others", async () => {
     const header = ["Fecha", "Hora", "Cliente", "Origen", "Destino", "Teléfono"];
     const date = new Date("2027-08-07");
     const file = await parseList(
       await encodeWorkbook({
-        Resumen: [["Hotel", "Importe"], ["TOTAL", 90]],
+        Resumen: [
+          ["Hotel", "Importe"],
+          ["TOTAL", 90],
+        ],
         Sol: [["Hotel Sol"], [], header, [date, new Date("1899-12-30T04:20Z"), "Ana", "Sol", "AGP", 447700900202]],
         Mar: [header, [date, 0.75, "Luis", "AGP", "Mar"]],
       }),
@@ -101,19 +161,26 @@ describe("layouts", () => {
   });
 
   it("splits a return trip into two legs and charges it once", async () => {
-    const file = await parseList(["Fecha;Hora;Cliente;Origen;Destino;Importe;Fecha de vuelta;Hora de vuelta", "7/8/27;10:00;Ana;AGP;Sol;90;14/8/27;8:00"]);
+    const file = await parseList([
+      "Fecha;Hora;Cliente;Origen;Destino;Importe;Fecha de vuelta;Hora de vuelta",
+      "7/8/27;10:00;Ana;AGP;Sol;90;14/8/27;8:00",
+    ]);
     expect(listRoutes(file)).toEqual(["08-07T10:00 AGP>Sol", "08-14T08:00 Sol>AGP"]);
     expect(file.rows.map(({ values }) => values.price)).toEqual([90, 0]);
   });
 
   it("supplies the airport of an arrivals report", async () => {
-    const file = await parseList(["Cliente;Hotel;Fecha llegada;Hora;Vuelo", "Ana;Sol;7/8/27;10:00;FR1"], { impliedAddress: "AGP" });
+    const file = await parseList(["Cliente;Hotel;Fecha llegada;Hora;Vuelo", "Ana;Sol;7/8/27;10:00;FR1"], {
+      impliedAddress: "AGP",
+    });
     expect(listRoutes(file)).toEqual(["08-07T10:00 AGP>Sol"]);
   });
 
   it("maps pasted cells without a header by their column letters", async () => {
     const mapping = { A: "date", B: "passengerName", C: "pickup", D: "dropoff" };
-    expect(listRoutes(await parseList(["7/8/27 10:00\tAna\tAeropuerto\tSol, Nerja"], { mapping }))).toEqual(["08-07T10:00 Aeropuerto>Sol, Nerja"]);
+    expect(listRoutes(await parseList(["7/8/27 10:00\tAna\tAeropuerto\tSol, Nerja"], { mapping }))).toEqual([
+      "08-07T10:00 Aeropuerto>Sol, Nerja",
+    ]);
   });
 });
 

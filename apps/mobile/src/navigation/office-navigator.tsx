@@ -9,6 +9,7 @@ import { dashboardScreens } from "@/features/dashboard";
 import { errorLogScreens } from "@/features/error-logs";
 import { fleetScreens } from "@/features/fleet";
 import { fleetMapScreens } from "@/features/fleet-map";
+import { importScreens } from "@/features/imports";
 import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
 import { privacyScreens } from "@/features/privacy";
 import { quoteScreens } from "@/features/quotes";
@@ -18,6 +19,7 @@ import { serviceScreens } from "@/features/services";
 import { settingsScreens } from "@/features/settings";
 import { officeSettlementScreens } from "@/features/settlements";
 import { ssoSettingsScreens } from "@/features/sso-settings";
+import { tariffScreens } from "@/features/tariffs";
 import { officeRequestScreens } from "@/features/transfer-requests";
 import { userScreens } from "@/features/users";
 import { vtcScreens, vtcSettingsScreens } from "@/features/vtc";
@@ -38,6 +40,8 @@ const OFFICE_SCREENS = [
   ...officeSettlementScreens,
   ...fleetScreens,
   ...customerScreens,
+  ...tariffScreens,
+  ...importScreens,
   ...reportScreens,
   ...settingsScreens,
   ...userScreens,

@@ -23,22 +23,42 @@ beforeEach(async () => {
   company = await createTestCompany(server);
 });
 
-const ARRIVAL = { Ref: "A1", Fecha: "07/08/2027", Hora: "10:00", Pasajero: "Ana Gil", Pax: 2, Origen: "AGP", Destino: "Hotel Sol, Nerja", Precio: "", Estado: "", Notas: "" };
+const ARRIVAL = {
+  Ref: "A1",
+  Fecha: "07/08/2027",
+  Hora: "10:00",
+  Pasajero: "Ana Gil",
+  Pax: 2,
+  Origen: "AGP",
+  Destino: "Hotel Sol, Nerja",
+  Precio: "",
+  Estado: "",
+  Notas: "",
+};
 const DEPARTURE = { Fecha: "14/08/2027", Origen: "Hotel Sol, Nerja", Destino: "AGP" };
 
-const buildList = (rows) => [Object.keys(ARRIVAL), ...rows.map((row) => Object.values({ ...ARRIVAL, ...row }))].map((cells) => cells.join(";"));
+const buildList = (rows) =>
+  [Object.keys(ARRIVAL), ...rows.map((row) => Object.values({ ...ARRIVAL, ...row }))].map((cells) => cells.join(";"));
 const importRows = (rows, options) => importTestList(company, buildList(rows), options);
 const listServices = () => listTestServices(company);
 const updateService = (params, body) => company.admin.call(serviceEndpoints.update, { params, body });
-const addAgency = async (name) => (await company.admin.call(agencyEndpoints.create, { body: { name, commissionRate: 0 } })).id;
+const addAgency = async (name) =>
+  (await company.admin.call(agencyEndpoints.create, { body: { name, commissionRate: 0 } })).id;
 const listIssueCodes = ({ preview }) => preview.rows.flatMap(({ issues }) => issues.map(({ code }) => code));
 
 describe("a first list", () => {
   it("changes nothing until applied, and locates each error", async () => {
-    const preview = await previewTestList(company, buildList([{}, { Ref: "A2", Hora: "tarde" }, {}, { Ref: "A3", Estado: "Anulada" }]));
+    const preview = await previewTestList(
+      company,
+      buildList([{}, { Ref: "A2", Hora: "tarde" }, {}, { Ref: "A3", Estado: "Anulada" }]),
+    );
     expect(preview.rows).toMatchObject([
       { rowNumber: 2, status: "new", trip: { start: "2027-08-07T08:00:00.000Z" } },
-      { rowNumber: 3, status: "invalid", issues: [{ code: "INVALID_TIME", column: "C", heading: "Hora", value: "tarde" }] },
+      {
+        rowNumber: 3,
+        status: "invalid",
+        issues: [{ code: "INVALID_TIME", column: "C", heading: "Hora", value: "tarde" }],
+      },
       { status: "invalid", issues: [{ code: "DUPLICATE_ROW", params: { rowNumber: 2 } }] },
       { status: "cancelled" },
     ]);
@@ -64,15 +84,25 @@ describe("a first list", () => {
 
   it("remembers corrections for their agency only", async () => {
     const agencyId = await addAgency("Sur");
-    const buildLines = (reference) => ["Ref;Fecha;Quién;Origen;Destino;Precio", `${reference};7/8/27 10:00;Ana;AGP;Nerja;55`];
-    await importTestList(company, buildLines("A1"), { agencyId, mapping: { Quién: "passengerName" }, pricesIncludeVat: true });
+    const buildLines = (reference) => [
+      "Ref;Fecha;Quién;Origen;Destino;Precio",
+      `${reference};7/8/27 10:00;Ana;AGP;Nerja;55`,
+    ];
+    await importTestList(company, buildLines("A1"), {
+      agencyId,
+      mapping: { Quién: "passengerName" },
+      pricesIncludeVat: true,
+    });
     expect((await importTestList(company, buildLines("A2"), { agencyId })).createdCount).toBe(1);
     expect(await listServices()).toMatchObject([{ price: 50, agencyId }, { price: 50 }]);
-    expect((await previewTestList(company, buildLines("A3"), { agencyId: await addAgency("Norte") })).errorCount).toBe(1);
+    expect((await previewTestList(company, buildLines("A3"), { agencyId: await addAgency("Norte") })).errorCount).toBe(
+      1,
+    );
   });
 
   it("deletes the file on apply, an unapplied one after two hours, and listed values 30 days after the trip", async () => {
-    const countRows = async (source) => (await pool.query(`select from ${source} and company_id = $1`, [company.id])).rowCount;
+    const countRows = async (source) =>
+      (await pool.query(`select from ${source} and company_id = $1`, [company.id])).rowCount;
     await importRows([{}]);
     await previewTestList(company, buildList([{}]));
     expect(await countRows("imports where content is not null")).toBe(1);
@@ -95,7 +125,13 @@ describe("a newer list", () => {
     expect(result).toMatchObject({ updatedCount: 1, createdCount: 0 });
     expect(result.preview.rows[0].conflicts).toEqual([{ field: "price", from: 70, to: 90 }]);
     expect(await listServices()).toMatchObject([
-      { ...assignment, start: "2027-08-07T09:30:00.000Z", passengers: [{ count: 3 }], price: 70, dropoff: "Hotel Sol, puerta norte" },
+      {
+        ...assignment,
+        start: "2027-08-07T09:30:00.000Z",
+        passengers: [{ count: 3 }],
+        price: 70,
+        dropoff: "Hotel Sol, puerta norte",
+      },
       { externalReference: "A2", state: "draft", version: 1 },
     ]);
   });
@@ -112,7 +148,12 @@ describe("a newer list", () => {
   it("matches without a reference on start, passenger and route, also after the office moved the start", async () => {
     await importRows([{ Ref: "" }]);
     await updateService((await listServices())[0], { start: "2027-08-07T12:00:00Z" });
-    expect(await importRows([{ Ref: "", Pasajero: "ANA GIL", Pax: 4 }, { Ref: "", Pasajero: "Luis" }])).toMatchObject({ updatedCount: 1, createdCount: 1 });
+    expect(
+      await importRows([
+        { Ref: "", Pasajero: "ANA GIL", Pax: 4 },
+        { Ref: "", Pasajero: "Luis" },
+      ]),
+    ).toMatchObject({ updatedCount: 1, createdCount: 1 });
     expect((await listServices())[1]).toMatchObject({ start: "2027-08-07T12:00:00.000Z", passengers: [{ count: 4 }] });
   });
 
@@ -148,7 +189,9 @@ describe("a newer list", () => {
 
     const services = await listServices();
     for (const changes of [{ Precio: 99 }, { Estado: "Cancelada" }])
-      expect(listIssueCodes(await importRows(rows.map((row) => ({ ...row, ...changes }))))).toEqual(Array(3).fill("SERVICE_LOCKED"));
+      expect(listIssueCodes(await importRows(rows.map((row) => ({ ...row, ...changes }))))).toEqual(
+        Array(3).fill("SERVICE_LOCKED"),
+      );
     expect(await listServices()).toEqual(services);
   });
 
@@ -166,7 +209,10 @@ describe("a newer list", () => {
     const listPrices = async () => (await listServices()).map(({ price }) => price);
     const rows = [{}, { Ref: "A2", Hora: "12:00", Precio: 0 }];
     await importRows(rows);
-    await company.admin.call(tariffEndpoints.update, { params: tariff, body: { priceBands: [{ maxPassengerCount: 8, price: 120 }] } });
+    await company.admin.call(tariffEndpoints.update, {
+      params: tariff,
+      body: { priceBands: [{ maxPassengerCount: 8, price: 120 }] },
+    });
     await importRows(rows.map((row) => ({ ...row, Notas: "Con cartel" })));
     expect(await listPrices()).toEqual([80, 0]);
     await importRows(rows.map((row) => ({ ...row, Pax: 6 })));
@@ -178,14 +224,32 @@ describe("a company's first day", () => {
   const listRecords = async (endpoints) => (await company.admin.call(endpoints.list, { query: {} })).items;
 
   it("loads vehicles, then drivers with their usual vehicle and documents", async () => {
-    const vehicleLines = ["Matrícula;Marca;Modelo;Plazas;ITV", "1234-bcd;Mercedes;Vito;8;15/03/2028", "5678 FGH;Skoda;Superb;;"];
-    expect(await importTestList(company, vehicleLines, { kind: "vehicles" })).toMatchObject({ createdCount: 1, errorCount: 1 });
+    const vehicleLines = [
+      "Matrícula;Marca;Modelo;Plazas;ITV",
+      "1234-bcd;Mercedes;Vito;8;15/03/2028",
+      "5678 FGH;Skoda;Superb;;",
+    ];
+    expect(await importTestList(company, vehicleLines, { kind: "vehicles" })).toMatchObject({
+      createdCount: 1,
+      errorCount: 1,
+    });
     const [vehicle] = await listRecords(vehicleEndpoints);
-    expect(vehicle).toMatchObject({ plate: "1234BCD", model: "Mercedes Vito", seats: 8, documentExpiries: { inspection: "2028-03-15" } });
+    expect(vehicle).toMatchObject({
+      plate: "1234BCD",
+      model: "Mercedes Vito",
+      seats: 8,
+      documentExpiries: { inspection: "2028-03-15" },
+    });
 
-    const importDrivers = (...lines) => importTestList(company, ["Nombre;Apellidos;Móvil;Vehículo;Caducidad CAP", ...lines], { kind: "drivers" });
-    expect(listIssueCodes(await importDrivers("Nuria;Campos;600000001;1234 BCD;20/01/2028", "Omar;Benali;;9999ZZZ;"))).toEqual(["UNKNOWN_VEHICLE"]);
-    expect(await importDrivers("Nuria;Campos;;;20/01/2033", "Omar;Benali;;;")).toMatchObject({ updatedCount: 1, unchangedCount: 1 });
+    const importDrivers = (...lines) =>
+      importTestList(company, ["Nombre;Apellidos;Móvil;Vehículo;Caducidad CAP", ...lines], { kind: "drivers" });
+    expect(
+      listIssueCodes(await importDrivers("Nuria;Campos;600000001;1234 BCD;20/01/2028", "Omar;Benali;;9999ZZZ;")),
+    ).toEqual(["UNKNOWN_VEHICLE"]);
+    expect(await importDrivers("Nuria;Campos;;;20/01/2033", "Omar;Benali;;;")).toMatchObject({
+      updatedCount: 1,
+      unchangedCount: 1,
+    });
     expect(await listRecords(driverEndpoints)).toMatchObject([
       { name: "Nuria Campos", phone: "+34600000001", defaultVehicleId: vehicle.id, capExpiry: "2033-01-20" },
       { name: "Omar Benali", defaultVehicleId: null },
@@ -193,8 +257,11 @@ describe("a company's first day", () => {
   });
 
   it("loads clients, checks their tax ids and matches on them", async () => {
-    const importClients = (...lines) => importTestList(company, ["Razón social;CIF;País", ...lines], { kind: "clients" });
-    expect(listIssueCodes(await importClients("Levante;a-12345674;", "Sunway;DE123456788;Alemania", "Mal;A12345675;"))).toEqual(["INVALID_TAX_ID"]);
+    const importClients = (...lines) =>
+      importTestList(company, ["Razón social;CIF;País", ...lines], { kind: "clients" });
+    expect(
+      listIssueCodes(await importClients("Levante;a-12345674;", "Sunway;DE123456788;Alemania", "Mal;A12345675;")),
+    ).toEqual(["INVALID_TAX_ID"]);
     await importClients("Levante S.A.;A12345674;España");
     expect(await listRecords(clientEndpoints)).toMatchObject([
       { name: "Levante S.A.", taxId: "A12345674" },

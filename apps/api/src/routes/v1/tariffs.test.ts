@@ -28,7 +28,12 @@ async function getPrice(trip, user = company.admin) {
 
 function addTariff(price, fields) {
   const { originZoneId, destinationZoneId } = tariff;
-  return createRecord(tariffEndpoints, { originZoneId, destinationZoneId, priceBands: [{ maxPassengerCount: 4, price }], ...fields });
+  return createRecord(tariffEndpoints, {
+    originZoneId,
+    destinationZoneId,
+    priceBands: [{ maxPassengerCount: 4, price }],
+    ...fields,
+  });
 }
 
 async function listSuggestions(search, user = company.admin) {
@@ -58,33 +63,57 @@ it("prefers a client's tariff to an agency's, and gives a partner only their own
   await addTariff(70, { agencyId });
   await addTariff(60, { clientId });
 
-  expect([await getPrice({ agencyId }), await getPrice({ agencyId, clientId }), await getPrice({ agencyId, passengerCount: 6 })]).toEqual([70, 60, 110]);
+  expect([
+    await getPrice({ agencyId }),
+    await getPrice({ agencyId, clientId }),
+    await getPrice({ agencyId, passengerCount: 6 }),
+  ]).toEqual([70, 60, 110]);
   expect([await getPrice({ clientId }, partner), await getPrice({ agencyId }, otherPartner)]).toEqual([70, 80]);
   await expect(addTariff(65, { agencyId })).rejects.toThrow(/DUPLICATE_TARIFF/);
 });
 
 it("fills a new service's price and duration, keeps given ones, and changes no service later", async () => {
   const service = await addTestService(company, ROUTE);
-  expect(await addTestService(company, { ...ROUTE, price: 0, durationMinutes: 90 })).toMatchObject({ price: 0, durationMinutes: 90 });
-  await company.admin.call(tariffEndpoints.update, { params: tariff, body: { priceBands: [{ maxPassengerCount: 4, price: 99 }] } });
-  expect(await company.admin.call(serviceEndpoints.update, { params: service, body: { notes: "Con cartel" } })).toMatchObject({ price: 80, durationMinutes: 65 });
+  expect(await addTestService(company, { ...ROUTE, price: 0, durationMinutes: 90 })).toMatchObject({
+    price: 0,
+    durationMinutes: 90,
+  });
+  await company.admin.call(tariffEndpoints.update, {
+    params: tariff,
+    body: { priceBands: [{ maxPassengerCount: 4, price: 99 }] },
+  });
+  expect(
+    await company.admin.call(serviceEndpoints.update, { params: service, body: { notes: "Con cartel" } }),
+  ).toMatchObject({ price: 80, durationMinutes: 65 });
 });
 
 it("locates and prices an alias by its saved address, whose own zone comes first", async () => {
-  const params = await createRecord(savedAddressEndpoints, { address: "Hotel Marbella Beach", aliases: ["Htl. Mar Bch"], lat: 36.75, lng: -3.87 });
-  expect(await addTestService(company, { pickup: "HTL MAR BCH", dropoff: "AGP" })).toMatchObject({ pickupLat: 36.75, pickupMunicipalityCode: "29075", price: 80 });
+  const params = await createRecord(savedAddressEndpoints, {
+    address: "Hotel Marbella Beach",
+    aliases: ["Htl. Mar Bch"],
+    lat: 36.75,
+    lng: -3.87,
+  });
+  expect(await addTestService(company, { pickup: "HTL MAR BCH", dropoff: "AGP" })).toMatchObject({
+    pickupLat: 36.75,
+    pickupMunicipalityCode: "29075",
+    price: 80,
+  });
 
   const zone = await createRecord(zoneEndpoints, { name: "Burriana" });
   await company.admin.call(savedAddressEndpoints.update, { params, body: { zoneId: zone.id } });
   await addTariff(85, { destinationZoneId: zone.id });
   expect(await getPrice({ dropoff: "hotel marbella beach" })).toBe(85);
-  await expect(createRecord(savedAddressEndpoints, { address: "Otro", aliases: ["htl mar bch"] })).rejects.toThrow(/DUPLICATE_VALUE/);
+  await expect(createRecord(savedAddressEndpoints, { address: "Otro", aliases: ["htl mar bch"] })).rejects.toThrow(
+    /DUPLICATE_VALUE/,
+  );
 });
 
 it("suggests the most used addresses first, and no other customer's to a partner", async () => {
   const partner = await addTestPartner(company);
   await createRecord(savedAddressEndpoints, { address: "Finca Alba", aliases: ["Casa de Ana"] });
-  for (const dropoff of ["Casa de Ana", "Finca Alba", "casa de ana", "Finca Sol", "Finca Sol"]) await addTestService(company, { dropoff });
+  for (const dropoff of ["Casa de Ana", "Finca Alba", "casa de ana", "Finca Sol", "Finca Sol"])
+    await addTestService(company, { dropoff });
   await addTestService(company, { dropoff: "Finca Luna", agencyId: partner.user.agencyId });
 
   expect(await listSuggestions("finca")).toEqual(["Finca Alba", "Finca Sol", "Finca Luna"]);

@@ -9,6 +9,8 @@ import { useParsedField } from "./use-parsed-field";
 
 type Props<Values extends FieldValues> = FieldProps<Values> & {
   isDecimal?: boolean;
+  /** Shows the full keyboard, because the iOS number pads have no minus sign. */
+  isSigned?: boolean;
   /** Shown after the number, such as `€` or `km`. */
   unit?: string;
   autoFocus?: boolean;
@@ -18,10 +20,12 @@ export function NumberField<Values extends FieldValues>({
   control,
   name,
   isDecimal,
+  isSigned,
   unit,
   ...props
 }: Props<Values>): ReactNode {
   const { formatNumberInput } = useFormatter();
+  const unsignedInputMode = isDecimal ? "decimal" : "numeric";
   const parseNumber = isDecimal ? parseDecimal : parseInteger;
   const { inputRef, draft, error, setDraft, normalizeDraft } = useParsedField<Values, number, string>(
     { control, name },
@@ -38,7 +42,7 @@ export function NumberField<Values extends FieldValues>({
       onChangeText={setDraft}
       onBlur={normalizeDraft}
       error={error}
-      inputMode={isDecimal ? "decimal" : "numeric"}
+      inputMode={isSigned ? "text" : unsignedInputMode}
       selectTextOnFocus
       accessory={unit !== undefined && <Text variant="detail">{unit}</Text>}
     />

@@ -16,15 +16,21 @@ type Props<Item> = Pick<DataListProps<Item>, "columns" | "getCardContent"> & {
   getSearchValues: (item: Item) => (string | null | undefined)[];
   /** Receives `NEW_RECORD_ID` from the add button. */
   onOpen: (id: string) => void;
+  /** Adds an Import button. */
+  onImport?: () => void;
+  /** Above the list, for a page that has several. */
+  tabs?: ReactNode;
 };
 
-/** The searchable list of a resource whose records can be archived. */
-export function RecordListScreen<Item extends { id: string; active: boolean }>({
+/** The searchable list of a resource, with a filter if some records are archived. */
+export function RecordListScreen<Item extends { id: string; active?: boolean }>({
   query,
   icon,
   texts,
   getSearchValues,
   onOpen,
+  onImport,
+  tabs,
   ...listProps
 }: Props<Item>): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +59,7 @@ export function RecordListScreen<Item extends { id: string; active: boolean }>({
         />
       );
     }
-    const hasArchivedItems = items.some((item) => !item.active);
+    const hasArchivedItems = items.some((item) => item.active === false);
     return (
       <>
         <FieldRow minFieldWidth={260}>
@@ -86,8 +92,16 @@ export function RecordListScreen<Item extends { id: string; active: boolean }>({
     <Screen
       hasOwnScroll
       title={texts.title}
-      actions={query.data?.length !== 0 && <Button {...addButtonProps} isIconOnly={!isWide} />}
+      actions={
+        <>
+          {onImport && (
+            <Button icon="cloud-upload-outline" label={t("imports.import")} isIconOnly={!isWide} onPress={onImport} />
+          )}
+          {query.data?.length !== 0 && <Button {...addButtonProps} isIconOnly={!isWide} />}
+        </>
+      }
     >
+      {tabs}
       <QueryBoundary query={query}>{renderItems}</QueryBoundary>
     </Screen>
   );

@@ -8,10 +8,11 @@ export type TextInputProps = Omit<ComponentProps<typeof NativeTextInput>, "style
   icon?: IconName;
   accessory?: ReactNode;
   isInvalid?: boolean;
+  onFocus?: () => void;
   onBlur?: () => void;
 };
 
-export function TextInput({ label, icon, accessory, isInvalid, onBlur, ...props }: TextInputProps): ReactNode {
+export function TextInput({ label, icon, accessory, isInvalid, onFocus, onBlur, ...props }: TextInputProps): ReactNode {
   const [isFocused, setFocused] = useState(false);
   return (
     <View
@@ -28,7 +29,10 @@ export function TextInput({ label, icon, accessory, isInvalid, onBlur, ...props 
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
         {...props}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => {
           setFocused(false);
           onBlur?.();

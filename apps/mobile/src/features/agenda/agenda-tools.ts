@@ -20,6 +20,7 @@ export const AGENDA_TOOLS: readonly AgendaTool[] = [
     isProminent: true,
     isIconOnly: true,
   },
+  { screen: "Import", icon: "cloud-upload-outline", labelKey: "imports.import", isProminent: true },
   { screen: "ServiceSelection", icon: "checkbox-outline", labelKey: "serviceTools.selectMany" },
   { screen: "VtcDay", icon: "shield-checkmark-outline", labelKey: "vtc.title" },
   { screen: "FlightDelay", icon: "airplane-outline", labelKey: "serviceTools.delayFlight" },

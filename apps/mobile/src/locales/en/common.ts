@@ -13,6 +13,7 @@ export const common = {
   refresh: "Refresh",
   share: "Share",
   show: "Show",
+  showMore: "Show more ({{hiddenCount}})",
   hide: "Hide",
   search: "Search",
   select: "Choose…",

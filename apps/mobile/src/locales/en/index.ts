@@ -18,6 +18,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { imports } from "./imports";
 import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
@@ -35,6 +36,7 @@ import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
 import { sso } from "./sso";
+import { tariffs } from "./tariffs";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
@@ -60,6 +62,7 @@ export const en: typeof es = {
   fields,
   files,
   fleet,
+  imports,
   invoices,
   live,
   maintenance,
@@ -77,6 +80,7 @@ export const en: typeof es = {
   settings,
   settlements,
   sso,
+  tariffs,
   users,
   validation,
   verifactu,

@@ -55,7 +55,6 @@ export const invoices = {
   base: "Base",
   total: "Total",
   outstanding: "Outstanding",
-  showMore: "Show more ({{hiddenCount}})",
   downloadPdf: "Download PDF",
   sharePdf: "Share PDF",
   send: "Send",

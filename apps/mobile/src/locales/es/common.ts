@@ -13,6 +13,7 @@ export const common = {
   refresh: "Actualizar",
   share: "Compartir",
   show: "Mostrar",
+  showMore: "Mostrar más ({{hiddenCount}})",
   hide: "Ocultar",
   search: "Buscar",
   select: "Elegir…",

@@ -17,6 +17,7 @@ import { errors } from "./errors";
 import { fields } from "./fields";
 import { files } from "./files";
 import { fleet } from "./fleet";
+import { imports } from "./imports";
 import { invoices } from "./invoices";
 import { live } from "./live";
 import { maintenance } from "./maintenance";
@@ -34,6 +35,7 @@ import { services } from "./services";
 import { settings } from "./settings";
 import { settlements } from "./settlements";
 import { sso } from "./sso";
+import { tariffs } from "./tariffs";
 import { users } from "./users";
 import { validation } from "./validation";
 import { verifactu } from "./verifactu";
@@ -59,6 +61,7 @@ export const es = {
   fields,
   files,
   fleet,
+  imports,
   invoices,
   live,
   maintenance,
@@ -76,6 +79,7 @@ export const es = {
   settings,
   settlements,
   sso,
+  tariffs,
   users,
   validation,
   verifactu,

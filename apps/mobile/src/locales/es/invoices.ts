@@ -55,7 +55,6 @@ export const invoices = {
   base: "Base",
   total: "Total",
   outstanding: "Pendiente",
-  showMore: "Mostrar más ({{hiddenCount}})",
   downloadPdf: "Descargar PDF",
   sharePdf: "Compartir PDF",
   send: "Enviar",

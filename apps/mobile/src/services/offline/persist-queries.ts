@@ -11,7 +11,8 @@ import { reportStorageFailure } from "./storage-failure";
 const WRITE_DELAY_MS = 500;
 
 /** Of no use offline, or, as the driver's schedule, stored elsewhere. */
-const EXCLUDED_PATH_PATTERN = /^\/(files|error-logs|operations|driver-schedule)\b/;
+const EXCLUDED_PATH_PATTERN =
+  /^\/(files|imports|address-suggestions|tariffs\/price|error-logs|operations|driver-schedule)\b/;
 
 /** Includes the app's version, because another version may expect other fields. */
 function getStorageName(query: Query): string {

@@ -3,7 +3,10 @@ import { normalizeSearchText } from "../input/normalize-text";
 import { getLocalDate } from "../time/local-time";
 import { getRouteDirection } from "./booking-cells";
 
-export type BookingKeys = Record<"reference" | "passenger" | "trip" | "start" | "date" | "pickup" | "dropoff" | "direction", string>;
+export type BookingKeys = Record<
+  "reference" | "passenger" | "trip" | "start" | "date" | "pickup" | "dropoff" | "direction",
+  string
+>;
 
 /** What bookings are compared by, ignoring case and accents. `trip` joins start, passenger and route. */
 export function getBookingKeys(booking: Booking, timeZone: string): BookingKeys {

@@ -45,9 +45,16 @@ export function matchBookings<Known extends KnownBooking>(
     ),
   );
 
-  function applyRule({ keyNames, isCompatible }: MatchRule, isEligible: (known: Known) => boolean, isActiveOnly = false): void {
+  function applyRule(
+    { keyNames, isCompatible }: MatchRule,
+    isEligible: (known: Known) => boolean,
+    isActiveOnly = false,
+  ): void {
     const joinKeys = ({ keys }: { keys: BookingKeys }): string => keyNames.map((name) => keys[name]).join("\n");
-    const candidatesByKey = groupBy(candidates.filter(({ known }) => isEligible(known)), joinKeys);
+    const candidatesByKey = groupBy(
+      candidates.filter(({ known }) => isEligible(known)),
+      joinKeys,
+    );
     for (const { booking, keys } of entries) {
       if ((isActiveOnly && booking.isCancelled) || (keyNames.includes("reference") && !keys.reference)) continue;
       const group = candidatesByKey.get(joinKeys({ keys })) ?? [];

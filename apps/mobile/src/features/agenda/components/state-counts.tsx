@@ -3,9 +3,8 @@ import { groupBy } from "@traslia/shared/domain/collections";
 import { SERVICE_STATES, type ServiceState } from "@traslia/shared/domain/services/service-states";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { StatusBadge, TONE_BY_SERVICE_STATE, Touchable } from "@/components/ui";
-import { sizes, spacing } from "@/theme/tokens";
+import { FilterBadges } from "@/components/filter-badges";
+import { TONE_BY_SERVICE_STATE } from "@/components/ui";
 
 type Props = {
   services: readonly Service[];
@@ -17,28 +16,10 @@ type Props = {
 export function StateCounts({ services, filter, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const servicesByState = groupBy(services, (service) => service.state);
-  return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.badges}>
-      {SERVICE_STATES.filter((state) => (filter ? state === filter : servicesByState.has(state))).map((state) => (
-        <Touchable
-          key={state}
-          role="checkbox"
-          aria-checked={state === filter}
-          onPress={() => onChange(filter ? undefined : state)}
-          style={styles.badge}
-        >
-          <StatusBadge
-            tone={TONE_BY_SERVICE_STATE[state]}
-            icon={filter && "close"}
-            label={t(`agenda.stateCounts.${state}`, { count: servicesByState.get(state)?.length ?? 0 })}
-          />
-        </Touchable>
-      ))}
-    </ScrollView>
-  );
+  const options = SERVICE_STATES.filter((state) => state === filter || servicesByState.has(state)).map((state) => ({
+    value: state,
+    tone: TONE_BY_SERVICE_STATE[state],
+    label: t(`agenda.stateCounts.${state}`, { count: servicesByState.get(state)?.length ?? 0 }),
+  }));
+  return <FilterBadges options={options} value={filter} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  badges: { gap: spacing.sm },
-  badge: { justifyContent: "center", minHeight: sizes.touchTarget },
-});

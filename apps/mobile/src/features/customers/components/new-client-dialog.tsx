@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog } from "@/components/form";
+import type { CreationDialogProps } from "@/components/records/record-select-field";
 import { useClientForm } from "../hooks/use-customer-forms";
 import { ClientFields } from "./client-fields";
-import type { CreationDialogProps } from "./customer-select-field";
 
 export function NewClientDialog({ onCreate, onDismiss }: CreationDialogProps): ReactNode {
   const { t } = useTranslation();

@@ -14,6 +14,7 @@ export function ClientsScreen(): ReactNode {
       icon="person-outline"
       texts={t("customers.clients", { returnObjects: true })}
       onOpen={(id) => openScreen("Client", { id })}
+      onImport={() => openScreen("Import", { kind: "clients" })}
       getSearchValues={({ name, taxId, email, phone }) => [name, taxId, email, phone]}
       getCardContent={({ name, taxId, email }) => ({ title: name, subtitle: joinParts(taxId, email) })}
       columns={[

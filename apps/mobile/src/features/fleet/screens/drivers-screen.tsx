@@ -23,6 +23,7 @@ export function DriversScreen(): ReactNode {
       icon="people-outline"
       texts={t("fleet.drivers", { returnObjects: true })}
       onOpen={(id) => openScreen("Driver", { id })}
+      onImport={() => openScreen("Import", { kind: "drivers" })}
       getSearchValues={(driver) => [driver.name, driver.phone, getPlate(driver)]}
       getCardContent={(driver) => ({
         title: driver.name,

@@ -19,6 +19,7 @@ export function VehiclesScreen(): ReactNode {
       icon="car-outline"
       texts={t("fleet.vehicles", { returnObjects: true })}
       onOpen={(id) => openScreen("Vehicle", { id })}
+      onImport={() => openScreen("Import", { kind: "vehicles" })}
       getSearchValues={({ plate, model }) => [plate, model]}
       getCardContent={(vehicle) => ({
         title: formatPlate(vehicle.plate),

@@ -2,10 +2,10 @@ import type { InvoiceContent } from "@traslia/shared/contract/invoices";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PagedRows } from "@/components/paged-rows";
 import { Card, Column, joinParts, Row, Text } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors, spacing } from "@/theme/tokens";
-import { PagedRows } from "./paged-rows";
 
 type Props = { content: Pick<InvoiceContent, "lines" | "taxType" | "taxBreakdown" | "total"> };
 

@@ -2,12 +2,12 @@ import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
 import type { Invoice } from "@traslia/shared/contract/invoices";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PagedRows } from "@/components/paged-rows";
 import { Button, Card, joinParts, ListRow } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { mutateApi } from "@/services/api/call-api";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { requestConfirmation } from "@/store/feedback-store";
-import { PagedRows } from "../components/paged-rows";
 import { PaymentDialog } from "./payment-dialog";
 
 type Props = { invoice: Invoice };

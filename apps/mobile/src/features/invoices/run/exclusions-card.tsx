@@ -1,10 +1,10 @@
 import type { InvoiceRunPreview } from "@traslia/shared/contract/invoice-runs";
 import { Fragment, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PagedRows } from "@/components/paged-rows";
 import { Card, ListRow, Text } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { PagedRows } from "../components/paged-rows";
 
 type Props = { exclusions: InvoiceRunPreview["exclusions"] };
 

@@ -2,9 +2,9 @@ import type { PlannedInvoice } from "@traslia/shared/domain/invoices/plan-invoic
 import { sumAmounts } from "@traslia/shared/domain/money/amounts";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { PagedRows } from "@/components/paged-rows";
 import { Card, EmptyState, joinParts, ListRow, Text } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { PagedRows } from "../components/paged-rows";
 import { PlannedInvoiceDialog } from "./planned-invoice-dialog";
 
 type Props = { invoices: readonly PlannedInvoice[] };

@@ -3,6 +3,7 @@ import { SERVICE_KINDS } from "@traslia/shared/contract/services";
 import { addDays } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AddressField } from "@/components/addresses";
 import {
   DateField,
   DateTimeField,
@@ -17,6 +18,7 @@ import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Card, Notice } from "@/components/ui";
 import { AgencySelectField, ClientSelectField } from "@/features/customers";
 import { FareFields } from "@/features/services";
+import { TariffSuggestion } from "@/features/tariffs";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 
@@ -60,8 +62,8 @@ function QuoteEditor({ record }: Props): ReactNode {
           options={kindOptions}
         />
         <DateTimeField control={control} name="start" label={t("fields.date")} timeLabel={t("fields.time")} />
-        <TextField control={control} name="pickup" label={t("services.fields.pickup")} />
-        <TextField control={control} name="dropoff" label={t("services.fields.dropoff")} />
+        <AddressField control={control} name="pickup" label={t("services.fields.pickup")} />
+        <AddressField control={control} name="dropoff" label={t("services.fields.dropoff")} />
         <FieldRow>
           <TextField
             control={control}
@@ -77,6 +79,7 @@ function QuoteEditor({ record }: Props): ReactNode {
         <FareFields form={form}>
           <DateField control={control} name="validUntil" label={t("quotes.validUntil")} />
         </FareFields>
+        <TariffSuggestion form={form} isNewRecord={!record} />
         <TextField
           control={control}
           name="notes"

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/form";
 import { Card, Notice } from "@/components/ui";
+import { TariffSuggestion } from "@/features/tariffs";
 import { FareFields } from "./fare-fields";
 import type { SectionProps } from "./service-form";
 
@@ -25,6 +26,7 @@ export function PriceFields({ form, service }: SectionProps): ReactNode {
           options={paymentOptions}
         />
       </FareFields>
+      {!service?.invoiceId && <TariffSuggestion form={form} isNewRecord={!service} />}
     </Card>
   );
 }

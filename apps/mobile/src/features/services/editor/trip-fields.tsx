@@ -1,6 +1,7 @@
 import { SERVICE_KINDS } from "@traslia/shared/contract/services";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AddressField } from "@/components/addresses";
 import { DateTimeField, FieldRow, NumberField, SelectField, TextField } from "@/components/form";
 import { Card } from "@/components/ui";
 import type { SectionProps } from "./service-form";
@@ -20,8 +21,8 @@ export function TripFields({ form: { control }, defaultDate }: Props): ReactNode
         timeLabel={t("fields.time")}
         defaultDate={defaultDate}
       />
-      <TextField control={control} name="pickup" label={t("services.fields.pickup")} />
-      <TextField control={control} name="dropoff" label={t("services.fields.dropoff")} />
+      <AddressField control={control} name="pickup" label={t("services.fields.pickup")} />
+      <AddressField control={control} name="dropoff" label={t("services.fields.dropoff")} />
       <FieldRow>
         <TextField control={control} name="flightNumber" kind="code" label={t("services.fields.flightNumber")} />
         <NumberField control={control} name="durationMinutes" unit="min" label={t("services.fields.durationMinutes")} />

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { AddressField } from "@/components/addresses";
 import { DateTimeField, FieldRow, NumberField, TextField } from "@/components/form";
 import { Button, Card } from "@/components/ui";
+import { TariffEstimate } from "@/features/tariffs";
 import { useToday } from "@/hooks/use-now";
 import { LeadTimeNotice } from "../partner/lead-time-notice";
 import type { RequestForm } from "./request-form";
@@ -37,12 +39,13 @@ export function RequestFields({ form: { control, getValues, setValue }, children
           defaultDate={today}
         />
         {typeof start === "string" && <LeadTimeNotice start={start} />}
-        <TextField control={control} name="pickup" label={t("requests.fields.pickup")} />
-        <TextField control={control} name="dropoff" label={t("requests.fields.dropoff")} />
+        <AddressField control={control} name="pickup" label={t("requests.fields.pickup")} />
+        <AddressField control={control} name="dropoff" label={t("requests.fields.dropoff")} />
         <FieldRow>
           <NumberField control={control} name="passengerCount" label={t("requests.fields.passengerCount")} />
           <TextField control={control} name="flightNumber" kind="code" label={t("requests.fields.flightNumber")} />
         </FieldRow>
+        <TariffEstimate control={control} />
         {children}
       </Card>
       <Card title={t("requests.leadPassenger")} icon="person-outline">

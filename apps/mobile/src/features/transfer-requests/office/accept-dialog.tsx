@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { FormDialog, SelectField } from "@/components/form";
 import { Column, joinParts, Text } from "@/components/ui";
 import { FareFields } from "@/features/services";
+import { TariffSuggestion } from "@/features/tariffs";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useRequestActionForm, type RequestDialogProps } from "../hooks/use-request-action-form";
 import { useRequestLabels } from "../hooks/use-request-labels";
@@ -45,6 +46,7 @@ export function AcceptDialog(props: RequestDialogProps): ReactNode {
           options={paymentOptions}
         />
       </FareFields>
+      <TariffSuggestion form={form} trip={request} isNewRecord />
     </FormDialog>
   );
 }

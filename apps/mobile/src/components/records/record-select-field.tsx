@@ -1,19 +1,19 @@
 import { useState, type ComponentType, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { SelectField } from "@/components/form";
-import type { FieldProps } from "@/components/form/field-frame";
-import { toRecordOptions } from "@/components/records";
-import { Button } from "@/components/ui";
+import { SelectField } from "../form";
+import type { FieldProps } from "../form/field-frame";
+import { toRecordOptions } from "./record-options";
+import { Button } from "../ui";
 
 export type CreationDialogProps = { onCreate: (record: { id: string }) => void; onDismiss: () => void };
 
-export type CustomerFieldProps<Values extends FieldValues> = Omit<FieldProps<Values>, "label"> & {
+export type RecordFieldProps<Values extends FieldValues> = Omit<FieldProps<Values>, "label"> & {
   label?: string;
   /** Adds a first option that sets the field to null. */
   emptyLabel?: string;
 };
 
-type Props<Values extends FieldValues> = CustomerFieldProps<Values> & {
+type Props<Values extends FieldValues> = RecordFieldProps<Values> & {
   label: string;
   addLabel: string;
   records: { id: string; active: boolean; name: string; taxId?: string | null }[] | undefined;
@@ -21,7 +21,7 @@ type Props<Values extends FieldValues> = CustomerFieldProps<Values> & {
 };
 
 /** Selects one of `records`, or creates one without leaving the editor. */
-export function CustomerSelectField<Values extends FieldValues>({
+export function RecordSelectField<Values extends FieldValues>({
   records,
   addLabel,
   CreationDialog,

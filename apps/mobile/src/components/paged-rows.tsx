@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/components/ui";
+import { Button } from "./ui";
 
 const INITIAL_ROW_COUNT = 10;
 const PAGE_SIZE = 100;
@@ -18,7 +18,7 @@ export function PagedRows<Item>({ items, renderRow }: Props<Item>): ReactNode {
       {hiddenCount > 0 && (
         <Button
           variant="plain"
-          label={t("invoices.showMore", { hiddenCount })}
+          label={t("common.showMore", { hiddenCount })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

@@ -1,0 +1,3 @@
+export { TariffEstimate } from "./components/tariff-estimate";
+export { TariffSuggestion } from "./components/tariff-suggestion";
+export { tariffScreens } from "./screen-definitions";
