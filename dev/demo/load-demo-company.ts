@@ -15,6 +15,7 @@ import { loadDemoInvoices } from "./demo-invoices";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS, DEMO_PASSWORD } from "./demo-logins";
 import { loadDemoPings } from "./demo-pings";
 import { addDemoLogo } from "./demo-logo";
+import { loadDemoPlan } from "./demo-plan";
 import { loadDemoQuotes } from "./demo-quotes";
 import { loadDemoRequests } from "./demo-requests";
 import { loadDemoDay } from "./demo-services";
@@ -68,6 +69,7 @@ export async function loadDemoCompany(
     await loadDemoDeliveries(context);
     await loadDemoPings(context);
     if (isFirstLoad) await loadDemoDriverRecords(context);
+    if (isFirstLoad) await loadDemoPlan(context, addDays(today, 1));
     await loadDemoQuotes(context);
     await loadDemoSettlements(context, dayRange);
   });

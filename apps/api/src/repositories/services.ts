@@ -18,12 +18,24 @@ const getByIdsQuery = definePreparedQuery((tx, isLocking: boolean) => {
   return isLocking ? query.for("update") : query;
 });
 
+export const SCHEDULE_COLUMNS = {
+  id: services.id,
+  state: services.state,
+  driverId: services.driverId,
+  vehicleId: services.vehicleId,
+  start: services.start,
+  durationMinutes: services.durationMinutes,
+  pickupLat: services.pickupLat,
+  pickupLng: services.pickupLng,
+  dropoffLat: services.dropoffLat,
+  dropoffLng: services.dropoffLng,
+};
+
 const getScheduleQuery = definePreparedQuery((tx) => {
-  const { id, state, driverId, vehicleId, start, durationMinutes, pickupLat, pickupLng, dropoffLat, dropoffLng } =
-    services;
+  const { driverId, vehicleId, start, durationMinutes } = services;
   const isInRange = between(start, sql.placeholder("earliestStart"), sql.placeholder("to"));
   return tx
-    .select({ id, state, driverId, vehicleId, start, durationMinutes, pickupLat, pickupLng, dropoffLat, dropoffLng })
+    .select(SCHEDULE_COLUMNS)
     .from(services)
     .where(
       whereInCompany(

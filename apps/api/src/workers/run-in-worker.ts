@@ -1,3 +1,4 @@
+import { MessageChannel } from "node:worker_threads";
 import { Piscina } from "piscina";
 
 const MAX_THREAD_COUNT = 4;
@@ -7,12 +8,14 @@ let pool: Piscina | undefined;
 
 /**
  * Runs the default export of the module at `moduleUrl` on a worker thread, so that CPU-bound work delays no request.
- * `input` and the result are copied by structured clone. Aborting `signal` ends the thread.
+ * `input` and the result are copied by structured clone. Aborting `signal` ends the thread and throws its reason.
+ * The task's second argument is a function whose calls reach `onProgress`.
  */
-export function runInWorker<Task extends (input: never) => unknown>(
+export async function runInWorker<Task extends (input: never) => unknown>(
   moduleUrl: URL,
   input: Parameters<Task>[0],
   signal?: AbortSignal,
+  onProgress?: (progress: number) => void,
 ): Promise<Awaited<ReturnType<Task>>> {
   pool ??= new Piscina({
     filename: new URL("worker-entry.js", import.meta.url).href,
@@ -21,5 +24,12 @@ export function runInWorker<Task extends (input: never) => unknown>(
     idleTimeout: IDLE_TIMEOUT_MS,
     execArgv: [],
   });
-  return pool.run({ moduleUrl: moduleUrl.href, input }, { signal });
+  const { port1: listenerPort, port2: progressPort } = new MessageChannel();
+  if (onProgress) listenerPort.on("message", onProgress);
+  try {
+    return await pool.run({ moduleUrl: moduleUrl.href, input, progressPort }, { signal, transferList: [progressPort] });
+  } finally {
+    listenerPort.close();
+    signal?.throwIfAborted();
+  }
 }

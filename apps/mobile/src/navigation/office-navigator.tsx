@@ -12,6 +12,7 @@ import { fleetMapScreens } from "@/features/fleet-map";
 import { importScreens } from "@/features/imports";
 import { invoiceScreens, invoiceSettingsScreens } from "@/features/invoices";
 import { privacyScreens } from "@/features/privacy";
+import { plannerScreens } from "@/features/planner";
 import { quoteScreens } from "@/features/quotes";
 import { reportScreens } from "@/features/reports";
 import { serviceToolScreens } from "@/features/service-tools";
@@ -33,6 +34,7 @@ const OFFICE_SCREENS = [
   ...alertScreens,
   ...serviceScreens,
   ...serviceToolScreens,
+  ...plannerScreens,
   ...actionReviewScreens,
   ...vtcScreens,
   ...quoteScreens,

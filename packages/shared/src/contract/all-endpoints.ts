@@ -27,6 +27,7 @@ import { maintenanceEntryEndpoints, maintenanceWindowEndpoints, vehicleUsageEndp
 import { municipalityEndpoints } from "./municipalities";
 import { operationEndpoints } from "./operations";
 import { privacyEndpoints } from "./privacy";
+import { planEndpoints } from "./plans";
 import { reminderEndpoints } from "./reminders";
 import { routeSheetEndpoints } from "./route-sheets";
 import { quoteEndpoints } from "./quotes";
@@ -75,6 +76,7 @@ const endpointGroups: Record<string, Endpoint>[] = [
   maintenanceEntryEndpoints,
   maintenanceWindowEndpoints,
   municipalityEndpoints,
+  planEndpoints,
   reminderEndpoints,
   quoteEndpoints,
   reportEndpoints,

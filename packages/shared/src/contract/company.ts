@@ -31,6 +31,13 @@ const dispatchSettingsSchema = z.object({
   minRestMinutes: z.int().min(60).max(1440),
 });
 
+/** Without both coordinates, `address` must name a municipality or an airport. */
+const depotInputSchema = z.object({
+  address: addressField.nullish(),
+  lat: z.number().min(-90).max(90).optional(),
+  lng: z.number().min(-180).max(180).optional(),
+});
+
 const companySchema = z.object({
   id: z.string(),
   version: z.number(),
@@ -47,6 +54,7 @@ const companySchema = z.object({
   defaultVat: z.number(),
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.number(),
+  depot: z.object({ address: z.string().nullable(), lat: z.number(), lng: z.number() }).nullable(),
   passengerRetentionMonths: z.number().nullable(),
   ...dispatchSettingsSchema.shape,
   ...invoicingSettingsShape,
@@ -67,6 +75,7 @@ const companyFieldsSchema = z.object({
   defaultVat: percentageField,
   allowOfficeClose: z.boolean(),
   locationRetentionDays: z.int().min(1).max(730),
+  depot: depotInputSchema.nullable(),
   passengerRetentionMonths: z.int().min(13).max(120).nullable(),
   ...dispatchSettingsSchema.shape,
   ...invoicingSettingsShape,
@@ -86,6 +95,7 @@ export const newCompanySchema = z.object({
 
 export type Company = z.output<typeof companySchema>;
 export type NewCompany = z.output<typeof newCompanySchema>;
+export type DepotInput = z.output<typeof depotInputSchema>;
 export type DispatchSettings = z.output<typeof dispatchSettingsSchema>;
 
 export const companyEndpoints = {

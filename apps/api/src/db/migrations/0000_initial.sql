@@ -107,6 +107,7 @@ CREATE TABLE "companies" (
 	"turnaround_minutes" integer DEFAULT 10 NOT NULL,
 	"max_duty_minutes" integer DEFAULT 720 NOT NULL,
 	"min_rest_minutes" integer DEFAULT 540 NOT NULL,
+	"depot" jsonb,
 	"reminder_days" integer DEFAULT 30 NOT NULL,
 	"final_reminder_days" integer DEFAULT 7 NOT NULL,
 	"service_reminder_minutes" integer DEFAULT 60 NOT NULL,
@@ -471,6 +472,23 @@ CREATE TABLE "pending_deliveries" (
 );
 --> statement-breakpoint
 ALTER TABLE "pending_deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "plans" (
+	"company_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"state" text DEFAULT 'proposed' NOT NULL,
+	"replan_unconfirmed" boolean NOT NULL,
+	"seed" integer NOT NULL,
+	"assignments" jsonb NOT NULL,
+	"unassigned_services" jsonb NOT NULL,
+	"empty_km" double precision NOT NULL,
+	"baseline" jsonb NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "plans__pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "plans__state__check" CHECK ("plans"."state" in ('proposed', 'applied', 'undone'))
+);
+--> statement-breakpoint
+ALTER TABLE "plans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "processed_requests" (
 	"company_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -916,6 +934,7 @@ ALTER TABLE "operations" ADD CONSTRAINT "operations_company_id_companies_id_fk" 
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__driver_id__fk" FOREIGN KEY ("company_id","driver_id") REFERENCES "public"."drivers"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_deliveries" ADD CONSTRAINT "pending_deliveries__service_id__fk" FOREIGN KEY ("company_id","service_id") REFERENCES "public"."services"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_requests" ADD CONSTRAINT "processed_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes__client_id__fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -1076,6 +1095,7 @@ CREATE POLICY "tenant_isolation" ON "maintenance_entries" AS PERMISSIVE FOR ALL 
 CREATE POLICY "tenant_isolation" ON "maintenance_windows" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "operations" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "pending_deliveries" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
+CREATE POLICY "tenant_isolation" ON "plans" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "processed_requests" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "quotes" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint
 CREATE POLICY "tenant_isolation" ON "reminders" AS PERMISSIVE FOR ALL TO public USING (company_id = nullif(current_setting('app.company_id', true), '')::uuid);--> statement-breakpoint

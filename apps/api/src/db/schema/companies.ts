@@ -1,8 +1,9 @@
+import type { Company } from "@traslia/shared/contract/company";
 import { INVOICING_REGIMES, TAX_TYPES } from "@traslia/shared/domain/invoices/invoice-types";
 import { DEFAULT_VAT_RATE } from "@traslia/shared/domain/money/vat";
 import { DEFAULT_TIME_ZONE } from "@traslia/shared/domain/time/local-time";
 import { sql } from "drizzle-orm";
-import { boolean, integer, pgPolicy, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, integer, jsonb, pgPolicy, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { CURRENT_COMPANY_ID, percentage, recordVersion } from "../columns";
 
 export const companies = pgTable(
@@ -37,6 +38,7 @@ export const companies = pgTable(
     turnaroundMinutes: integer().notNull().default(10),
     maxDutyMinutes: integer().notNull().default(720),
     minRestMinutes: integer().notNull().default(540),
+    depot: jsonb().$type<Company["depot"]>(),
     reminderDays: integer().notNull().default(30),
     finalReminderDays: integer().notNull().default(7),
     serviceReminderMinutes: integer().notNull().default(60),

@@ -18,6 +18,7 @@ import { municipalityRoutes } from "./municipalities";
 import { operationRoutes } from "./operations";
 import { portalRoutes } from "./portal";
 import { privacyRoutes } from "./privacy";
+import { planRoutes } from "./plans";
 import { quoteRoutes } from "./quotes";
 import { reportRoutes } from "./reports";
 import { serviceBatchRoutes } from "./service-batches";
@@ -46,6 +47,7 @@ export function createRoutes(dependencies: Dependencies): Route[] {
     ...locationRoutes,
     ...municipalityRoutes,
     ...portalRoutes,
+    ...planRoutes,
     ...quoteRoutes,
     ...reportRoutes,
     ...invoiceRoutes,

@@ -21,6 +21,7 @@ export const AGENDA_TOOLS: readonly AgendaTool[] = [
     isIconOnly: true,
   },
   { screen: "Import", icon: "cloud-upload-outline", labelKey: "imports.import", isProminent: true },
+  { screen: "Planner", icon: "flash-outline", labelKey: "planner.title", isProminent: true },
   { screen: "ServiceSelection", icon: "checkbox-outline", labelKey: "serviceTools.selectMany" },
   { screen: "VtcDay", icon: "shield-checkmark-outline", labelKey: "vtc.title" },
   { screen: "FlightDelay", icon: "airplane-outline", labelKey: "serviceTools.delayFlight" },

@@ -1,1 +1,2 @@
 export { agendaScreens } from "./screen-definitions";
+export { Timeline } from "./timeline/timeline";

@@ -35,6 +35,8 @@ export const errors = {
   QUOTE_EXPIRED: "The quote has expired. Extend its validity to send or accept it.",
   NOTHING_TO_SETTLE: "Nothing is left to settle in that period.",
   SETTLEMENT_CHANGED: "The amounts changed while you were reviewing them. Check them and issue again.",
+  PLAN_OUTDATED: "The day has changed since this proposal, so nothing was applied. Plan again.",
+  PLAN_TOO_LARGE: "A day with more than {{limit}} services cannot be planned.",
   OPERATION_CANCELLED: "It was cancelled.",
   CERTIFICATE_MISSING: "The company's digital certificate is missing. An admin can upload it in Settings.",
   CERTIFICATE_EXPIRED: "The digital certificate has expired. A valid one must be uploaded in Settings.",

@@ -25,6 +25,7 @@ import { maintenance } from "./maintenance";
 import { outbox } from "./outbox";
 import { period } from "./period";
 import { privacy } from "./privacy";
+import { planner } from "./planner";
 import { quotes } from "./quotes";
 import { records } from "./records";
 import { reports } from "./reports";
@@ -69,6 +70,7 @@ export const en: typeof es = {
   outbox,
   period,
   privacy,
+  planner,
   quotes,
   records,
   reports,

@@ -28,6 +28,7 @@ export const validation = {
   WRONG_PASSWORD: "Incorrect password",
   ISSUER_NOT_ALLOWED: "Must be a public address that starts with https://",
   ISSUER_UNREACHABLE: "No OpenID Connect provider answers at this address",
+  UNKNOWN_ADDRESS: "This address is not recognised. Add its town.",
   UNKNOWN_REFERENCE: "It no longer exists. Choose another.",
   INVALID_SERIES_END: "Choose a date after the service, at most a year later.",
   UNKNOWN_VTC_REFERENCE: "The register does not know this reference.",

@@ -35,6 +35,8 @@ export const errors = {
   QUOTE_EXPIRED: "El presupuesto ha caducado. Amplía su validez para enviarlo o aceptarlo.",
   NOTHING_TO_SETTLE: "No queda nada por liquidar en ese periodo.",
   SETTLEMENT_CHANGED: "Los importes han cambiado mientras los revisabas. Compruébalos y vuelve a emitir.",
+  PLAN_OUTDATED: "El día ha cambiado desde esta propuesta y no se ha aplicado nada. Vuelve a planificar.",
+  PLAN_TOO_LARGE: "No se puede planificar un día con más de {{limit}} servicios.",
   OPERATION_CANCELLED: "Se ha cancelado.",
   CERTIFICATE_MISSING: "Falta el certificado digital de la empresa. Un administrador puede subirlo en Ajustes.",
   CERTIFICATE_EXPIRED: "El certificado digital ha caducado. Hace falta subir uno vigente en Ajustes.",

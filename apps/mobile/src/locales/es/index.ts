@@ -24,6 +24,7 @@ import { maintenance } from "./maintenance";
 import { outbox } from "./outbox";
 import { period } from "./period";
 import { privacy } from "./privacy";
+import { planner } from "./planner";
 import { quotes } from "./quotes";
 import { records } from "./records";
 import { reports } from "./reports";
@@ -68,6 +69,7 @@ export const es = {
   outbox,
   period,
   privacy,
+  planner,
   quotes,
   records,
   reports,

@@ -28,6 +28,7 @@ export const validation = {
   WRONG_PASSWORD: "La contraseña no es correcta",
   ISSUER_NOT_ALLOWED: "Debe ser una dirección pública que empiece por https://",
   ISSUER_UNREACHABLE: "En esta dirección no responde ningún proveedor de OpenID Connect",
+  UNKNOWN_ADDRESS: "No reconocemos esta dirección. Añade el municipio.",
   UNKNOWN_REFERENCE: "Ya no existe. Elige otro.",
   INVALID_SERIES_END: "Elige una fecha posterior al servicio, como mucho un año después.",
   UNKNOWN_VTC_REFERENCE: "El registro no conoce esta referencia.",

@@ -13,6 +13,7 @@ export const ENTITY_NAMES = [
   "agencies",
   "clients",
   "services",
+  "plans",
   "expenses",
   "zones",
   "savedAddresses",

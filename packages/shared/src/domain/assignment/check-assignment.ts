@@ -7,7 +7,7 @@ import { DomainError } from "../errors";
 import { countPassengers } from "../services/passengers";
 import { isFinishedState } from "../services/service-states";
 import { checkFleetRecord, isVehicleAuthorized } from "./check-fleet-record";
-import { getDutyMinutes } from "./duty";
+import { exceedsDuty } from "./duty";
 import { findConflict } from "./find-conflict";
 import { createScheduleEntry, type Schedule, type ScheduledService, type ScheduleEntry } from "./schedule";
 
@@ -40,10 +40,12 @@ export function checkDriver(service: AssignedService, driver: Driver, context: A
 
   const issues = checkFleetRecord(driver, entry, context);
   if (conflict) issues.push({ code: "DRIVER_CONFLICT", conflictStart: conflict.service.start });
-  if (getDutyMinutes(entry, otherEntries, settings.minRestMinutes) > settings.maxDutyMinutes) {
-    issues.push({ code: "DUTY_EXCEEDED" });
-  }
+  if (exceedsDuty(entry, otherEntries, settings)) issues.push({ code: "DUTY_EXCEEDED" });
   return issues;
+}
+
+export function hasEnoughSeats(vehicle: Vehicle, service: AssignedService): boolean {
+  return countPassengers(service.passengers) <= vehicle.seats;
 }
 
 export function checkVehicle(
@@ -58,7 +60,7 @@ export function checkVehicle(
   const issues = checkFleetRecord(vehicle, entry, context);
   if (!isVehicleAuthorized(vehicle, service.kind)) issues.push({ code: "VEHICLE_NOT_AUTHORIZED" });
   if (conflict) issues.push({ code: "VEHICLE_CONFLICT", conflictStart: conflict.service.start });
-  if (countPassengers(service.passengers) > vehicle.seats) issues.push({ code: "SEATS_EXCEEDED" });
+  if (!hasEnoughSeats(vehicle, service)) issues.push({ code: "SEATS_EXCEEDED" });
   return issues;
 }
 

@@ -3,9 +3,14 @@ import { MINUTE_MS } from "../time/clock";
 import type { ScheduleEntry } from "./schedule";
 import { getEmptyKm, getTravelMinutes } from "./travel";
 
-function areInConflict(earlier: ScheduleEntry, later: ScheduleEntry, settings: DispatchSettings): boolean {
+export function areInConflict(
+  earlier: ScheduleEntry,
+  later: ScheduleEntry,
+  settings: DispatchSettings,
+  emptyKm = getEmptyKm(earlier.service, later.service),
+): boolean {
   if (later.startMs - earlier.startMs <= settings.conflictWindowMinutes * MINUTE_MS) return true;
-  const transferMinutes = getTravelMinutes(getEmptyKm(earlier.service, later.service)) + settings.turnaroundMinutes;
+  const transferMinutes = getTravelMinutes(emptyKm) + settings.turnaroundMinutes;
   return later.startMs < earlier.endMs + transferMinutes * MINUTE_MS;
 }
 

@@ -19,26 +19,31 @@ const ICON_BY_STATE: Record<Service["state"], IconName> = {
   cancelled: "close",
 };
 
-type Props = { service: Service; warningLabel?: string };
+type Props = { service: Service; isProposed?: boolean; warningLabel?: string };
 
 /** A service in two short lines, for the timeline and the week. */
-export const ServiceBlock = memo(function ServiceBlock({ service, warningLabel }: Props): ReactNode {
+export const ServiceBlock = memo(function ServiceBlock({ service, isProposed, warningLabel }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { describeRoute } = useServiceLabels();
   const openScreen = useOpenScreen();
-  const { text: color, fill } = tones[TONE_BY_SERVICE_STATE[service.state]];
+  const { text: color, fill } = tones[isProposed ? "proposed" : TONE_BY_SERVICE_STATE[service.state]];
   const time = formatTime(service.start);
   const route = describeRoute(service);
 
   return (
     <Touchable
-      aria-label={joinParts(time, route, t(`services.states.${service.state}`), warningLabel)}
+      aria-label={joinParts(
+        time,
+        route,
+        t(isProposed ? "planner.proposed" : `services.states.${service.state}`),
+        warningLabel,
+      )}
       onPress={() => openScreen("Service", { id: service.id })}
-      style={[styles.block, { backgroundColor: fill, borderColor: color }]}
+      style={[styles.block, isProposed && styles.proposed, { backgroundColor: fill, borderColor: color }]}
     >
       <Text variant="captionStrong" color={color} numberOfLines={1}>
-        <Icon name={ICON_BY_STATE[service.state]} size={11} color={color} /> {time} ·{" "}
+        <Icon name={isProposed ? "flash" : ICON_BY_STATE[service.state]} size={11} color={color} /> {time} ·{" "}
         {countPassengers(service.passengers)} pax
       </Text>
       <Text variant="caption" color={color} numberOfLines={1}>
@@ -61,6 +66,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sm,
   },
+  proposed: { borderStyle: "dashed" },
   warning: {
     position: "absolute",
     top: -6,

@@ -17,7 +17,7 @@ import type { TimelineRow } from "./timeline-layout";
 type Props = { row: TimelineRow; context: AssignmentContext };
 
 /** A row's driver or vehicle. While a service is dragged, it shows whether the service fits. */
-export function TimelineLabel({ row: { resource, top, height }, context }: Props): ReactNode {
+export function TimelineLabel({ row: { resource, top, height, blocks }, context }: Props): ReactNode {
   const openScreen = useOpenScreen();
   const draggedService = useDragStore((state) => state.draggedItem?.service);
   const driver = context.driversById.get(resource.id);
@@ -33,7 +33,7 @@ export function TimelineLabel({ row: { resource, top, height }, context }: Props
         ) : (
           <Text variant="detail" numberOfLines={1} style={styles.text}>
             {driver
-              ? describeAssignment({ vehicleId: driver.defaultVehicleId }, context)
+              ? describeAssignment({ vehicleId: blocks.at(-1)?.service.vehicleId ?? driver.defaultVehicleId }, context)
               : context.vehiclesById.get(resource.id)?.model}
           </Text>
         )}

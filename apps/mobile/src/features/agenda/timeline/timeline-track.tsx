@@ -7,9 +7,19 @@ import { colors } from "@/theme/tokens";
 import { ServiceBlock } from "../components/service-block";
 import type { TimelineRow } from "./timeline-layout";
 
-type Props = { row: TimelineRow; context: AssignmentContext; isVisible: (left: number, width: number) => boolean };
+type Props = {
+  row: TimelineRow;
+  context: AssignmentContext;
+  proposedIds?: ReadonlySet<string>;
+  isVisible: (left: number, width: number) => boolean;
+};
 
-export function TimelineTrack({ row: { resource, top, height, blocks }, context, isVisible }: Props): ReactNode {
+export function TimelineTrack({
+  row: { resource, top, height, blocks },
+  context,
+  proposedIds,
+  isVisible,
+}: Props): ReactNode {
   const formatter = useFormatter();
   return (
     <DragItemView isTarget item={{ resource }} style={[styles.track, { top, height }]}>
@@ -20,7 +30,11 @@ export function TimelineTrack({ row: { resource, top, height, blocks }, context,
             const [issue] = checkAssignment(service, context);
             return (
               <DragItemView key={service.id} isSource isTarget item={{ service }} style={[styles.block, position]}>
-                <ServiceBlock service={service} warningLabel={issue && getIssueLabel(issue, formatter)} />
+                <ServiceBlock
+                  service={service}
+                  isProposed={proposedIds?.has(service.id)}
+                  warningLabel={issue && getIssueLabel(issue, formatter)}
+                />
               </DragItemView>
             );
           })}

@@ -13,9 +13,14 @@ import { TimelineNotice } from "./timeline-notice";
 import { TimelineTrack } from "./timeline-track";
 import { useVisibleRange } from "./use-visible-range";
 
-type Props = { plan: DayPlan; resourceType: ResourceType };
+type Props = {
+  plan: DayPlan;
+  resourceType: ResourceType;
+  /** Marks these services as a proposal, and disables dragging. */
+  proposedIds?: ReadonlySet<string>;
+};
 
-export function Timeline({ plan, resourceType }: Props): ReactNode {
+export function Timeline({ plan, resourceType, proposedIds }: Props): ReactNode {
   const layout = useMemo(() => layOutTimeline(plan, resourceType), [plan, resourceType]);
   const scrollX = useSharedValue(0);
   const horizontalRange = useVisibleRange("x", (offset) => scrollX.set(offset));
@@ -23,7 +28,8 @@ export function Timeline({ plan, resourceType }: Props): ReactNode {
   const rows = layout.rows.filter(({ top, height }) => verticalRange.isVisible(top, height));
 
   const scrollToFirstOpenService = useEffectEvent(() => {
-    const service = plan.services.find(({ state }) => !isFinishedState(state)) ?? plan.services[0];
+    const service =
+      plan.services.find(({ id, state }) => proposedIds?.has(id) ?? !isFinishedState(state)) ?? plan.services[0];
     if (service) horizontalRange.scrollTo(getOffsetX(Date.parse(service.start), layout.startMs) - HOUR_WIDTH);
   });
   useEffect(() => scrollToFirstOpenService(), [plan.date]);
@@ -37,7 +43,7 @@ export function Timeline({ plan, resourceType }: Props): ReactNode {
         scrollX={scrollX}
         onScrollBy={horizontalRange.scrollBy}
       />
-      <DropRegion scrollBy={verticalRange.scrollBy}>
+      <DropRegion isDisabled={proposedIds !== undefined} scrollBy={verticalRange.scrollBy}>
         <ScrollView
           {...verticalRange.scrollViewProps}
           contentContainerStyle={[styles.body, { minHeight: layout.height }]}
@@ -54,6 +60,7 @@ export function Timeline({ plan, resourceType }: Props): ReactNode {
                 key={row.resource.id}
                 row={row}
                 context={plan.context}
+                proposedIds={proposedIds}
                 isVisible={horizontalRange.isVisible}
               />
             ))}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CheckboxField, NumberField } from "@/components/form";
 import { Card } from "@/components/ui";
+import { DepotField } from "../components/depot-field";
 import { createSettingsScreen, type SettingsFieldsProps } from "../create-settings-screen";
 
 const MINUTE_SETTINGS = ["conflictWindowMinutes", "turnaroundMinutes", "maxDutyMinutes", "minRestMinutes"] as const;
@@ -20,6 +21,7 @@ function DispatchFields({ control }: SettingsFieldsProps): ReactNode {
           hint={t(`settings.${name}Hint`)}
         />
       ))}
+      <DepotField control={control} />
       <CheckboxField
         control={control}
         name="allowOfficeClose"

@@ -1,0 +1,1 @@
+export { planDay as default } from "@traslia/shared/domain/planner/plan-day";

@@ -1,0 +1,1 @@
+export { plannerScreens } from "./screen-definitions";
