@@ -5,7 +5,7 @@ import { readEmailedLink } from "@traslia/dev/testing/mail-links";
 import { addTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDriver } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, getField, pressButton, saveForm } from "./support/actions";
+import { fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("a company signs up, invites a colleague by email and reads its audit log", async ({ openApp, server }) => {
@@ -26,7 +26,7 @@ test("a company signs up, invites a colleague by email and reads its audit log",
   await expect(page.getByText("First steps")).toBeVisible();
 
   await page.goto("/settings/users/new");
-  await page.getByRole("radio", { name: "Dispatcher" }).click();
+  await selectOption(page, "Role", "Dispatcher");
   await fillFields(page, { Name: "Leo Marín", Email: "leo@sur.example" });
   await expect(page.getByRole("checkbox", { name: "Send the invitation by email" })).toBeChecked();
   await pressButton(page, "Create invitation");

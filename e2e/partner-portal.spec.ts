@@ -39,11 +39,14 @@ test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a 
   const driver = await addTestDriver(company);
   const office = await openApp(`/agencies/${agency.id}`, admin);
   await pressButton(office, /^Invite to the portal/);
-  await expect(office.getByRole("button", { name: /invitation/ })).toBeVisible();
+  await expect(office.getByRole("checkbox", { name: "Send the invitation by email" })).toBeChecked();
   await fillFields(office, { Name: "Elena Prieto", Email: "elena@miramar.example" });
   await pressButton(office, /invitation/);
 
-  const portal = await openApp(await office.getByText(/\/invitation\?/).innerText(), { width: PHONE_WIDTH });
+  await expectText(office, /\/invitation\?/);
+  await runDueJobs(server);
+  const [invitation] = server.smtp.listMessages("elena@miramar.example");
+  const portal = await openApp(/http\S+/.exec(invitation.text)[0], { width: PHONE_WIDTH });
   await office.goto("/requests");
   await fillFields(portal, { Password: "concierge-2027" });
   await portal.keyboard.press("Enter");

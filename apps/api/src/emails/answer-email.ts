@@ -47,7 +47,7 @@ export function buildAnswerEmail({
   const paragraphs = [
     title,
     rows.flatMap(([label, value]) => (value ? `${label[language]}: ${value}` : [])).join("\n"),
-    `${TEXTS.link[language]}: ${publicUrl}/requests/${request.id}`,
+    `${TEXTS.link[language]}: ${publicUrl}/requests/${request.id}?company=${company.code}`,
     [company.name, company.phone].filter(Boolean).join("\n"),
   ];
   return {

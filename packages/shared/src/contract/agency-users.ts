@@ -1,10 +1,15 @@
-import { z } from "zod";
+import type { z } from "zod";
 import { defineEndpoint } from "./core/endpoint";
-import { emailField, nameField } from "./core/fields";
-import { idParamsSchema, requestIdShape } from "./core/resource";
+import { idParamsSchema } from "./core/resource";
 import { userEndpoints } from "./users";
 
-const newAgencyUserSchema = z.object({ ...requestIdShape, name: nameField, email: emailField });
+const newAgencyUserSchema = userEndpoints.invite.body.pick({
+  id: true,
+  name: true,
+  email: true,
+  language: true,
+  sendEmail: true,
+});
 
 export type NewAgencyUser = z.output<typeof newAgencyUserSchema>;
 

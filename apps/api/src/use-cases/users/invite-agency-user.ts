@@ -4,7 +4,7 @@ import type { UserContext } from "../../db/tenant-context";
 import { agencyRepository } from "../../repositories/customers";
 import { findUserByEmail } from "../../repositories/users";
 import { inviteUser } from "./invite-user";
-import { issueInvitation } from "./issue-invitation";
+import { renewInvitation } from "./issue-invitation";
 
 /**
  * A repeat is recognised by `email`. The body's `id` is not passed on, because the id of an invited admin
@@ -13,12 +13,12 @@ import { issueInvitation } from "./issue-invitation";
 export async function inviteAgencyUser(
   context: UserContext,
   agencyId: string,
-  { name, email }: NewAgencyUser,
+  { name, email, language, sendEmail }: NewAgencyUser,
 ): Promise<InvitedUser> {
   await agencyRepository.lock(context, agencyId);
   const user = await findUserByEmail(context, email);
   const isInvited = user?.agencyId === agencyId && user.active && !user.activatedAt;
   return isInvited
-    ? issueInvitation(context, user.id)
-    : inviteUser(context, { name, email, role: "partner", agencyId });
+    ? renewInvitation(context, user.id, sendEmail)
+    : inviteUser(context, { name, email, language, sendEmail, role: "partner", agencyId });
 }

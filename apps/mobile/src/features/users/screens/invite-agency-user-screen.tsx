@@ -1,25 +1,32 @@
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { agencyUserEndpoints } from "@traslia/shared/contract/agency-users";
 import type { InvitedUser } from "@traslia/shared/contract/users";
+import type { Language } from "@traslia/shared/domain/languages";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormScreen, TextField, useApiForm } from "@/components/form";
+import { CheckboxField, FormScreen, TextField, useApiForm } from "@/components/form";
 import { Card, Screen } from "@/components/ui";
 import { mutateApi } from "@/services/api/call-api";
 import { useApiQuery } from "@/services/api/queries";
 import { InvitationLinkCard } from "../components/invitation-link-card";
+import { useMailEnabled } from "../hooks/use-mail-enabled";
 
 type Props = { agencyId: string; name?: string; email?: string };
 
 export function InviteAgencyUserScreen({ agencyId, name, email }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const isMailEnabled = useMailEnabled();
   const params = { id: agencyId };
   const agencyName = useApiQuery(agencyEndpoints.get, { params }).data?.name;
   const [invitedUser, setInvitedUser] = useState<InvitedUser>();
   const form = useApiForm({
     schema: agencyUserEndpoints.invite.body,
-    defaultValues: { name, email },
-    onSubmit: (values, id) => mutateApi(agencyUserEndpoints.invite, { params, body: { ...values, id } }),
+    defaultValues: { name, email, sendEmail: true, language: i18n.language as Language },
+    onSubmit: (values, id) =>
+      mutateApi(agencyUserEndpoints.invite, {
+        params,
+        body: { ...values, id, sendEmail: isMailEnabled && values.sendEmail },
+      }),
     onSuccess: setInvitedUser,
   });
 
@@ -44,6 +51,7 @@ export function InviteAgencyUserScreen({ agencyId, name, email }: Props): ReactN
           hint={t("users.roleHints.partner")}
         />
       </Card>
+      {isMailEnabled && <CheckboxField control={form.control} name="sendEmail" label={t("users.sendEmail")} />}
     </FormScreen>
   );
 }
