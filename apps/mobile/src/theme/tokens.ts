@@ -17,7 +17,7 @@ export const colors = {
 export const tones = {
   warning: { text: "#7A5A00", fill: "#FFF7DD", border: "#EBD48A" },
   pending: { text: "#6B21A8", fill: "#F8F2FF", border: "#E2CEF8" },
-  proposed: { text: colors.primary, fill: colors.tint, border: colors.borderStrong },
+  proposed: { text: colors.primary, fill: colors.card, border: colors.borderStrong },
   confirmed: { text: "#0F6B64", fill: "#E9FAF8", border: "#A5E5DE" },
   active: { text: "#1D4ED8", fill: "#EDF4FF", border: "#BBD3FB" },
   success: { text: "#166534", fill: "#EBFAF0", border: "#A9E5BD" },

@@ -16,7 +16,7 @@ export const companyRoutes: Route[] = [
     await assertInvoicingSettingsChange(context, body);
     await requestReminderPass(context);
     await assertAttachableFile(context, body.logoFileId, "logo");
-    const company = await updateCompany(context, { ...body, depot: depot && locateDepot(context.company, depot) });
+    const company = await updateCompany(context, { ...body, depot: depot && (await locateDepot(context, depot)) });
     await refreshRouteSheets({ ...context, company });
     if (company.isVtcAutomatic !== context.company.isVtcAutomatic)
       await resumeVtcCommunication({ ...context, company });

@@ -38,12 +38,23 @@ type EligibilityContext = AssignmentContext & {
   horizonMs: number;
   vehicleIndexById: Map<string | null, number>;
   defaultVehicleIds: Set<string | null>;
+  /** A cache, by job index: many drivers have the same shifts. */
+  availabilityByCalendar: Map<string, boolean[]>;
 };
 
 /** Blocks depend on the date alone, so one job decides for the whole day. */
 function listAvailableJobs(resource: Driver | Vehicle, jobs: readonly Job[], context: EligibilityContext): Job[] {
   if (!jobs[0] || checkFleetRecord(resource, jobs[0], context).some(isBlockingIssue)) return [];
-  return jobs.filter((job) => !job.isFixed && !findUnavailabilityCause(resource, job, context.timeZone));
+  const calendar =
+    "shifts" in resource
+      ? { shifts: resource.shifts, absences: resource.absences }
+      : { maintenanceWindows: resource.maintenanceWindows };
+  const key = JSON.stringify(calendar);
+  const availability =
+    context.availabilityByCalendar.get(key) ??
+    context.jobs.map((job) => !job.isFixed && !findUnavailabilityCause(calendar, job, context.timeZone));
+  context.availabilityByCalendar.set(key, availability);
+  return jobs.filter(({ index }) => availability[index]);
 }
 
 function hasConflict(job: Job, entries: readonly ScheduleEntry[], context: EligibilityContext): boolean {
@@ -89,10 +100,11 @@ function buildDriver(driver: Driver, context: EligibilityContext): PlannerDriver
 
 /** Evaluates once the assignment rules that do not depend on the other proposed services. */
 export function buildFleet(input: PlannerInput, jobs: readonly Job[]): Fleet {
-  const context = {
+  const context: EligibilityContext = {
     ...buildAssignmentContext(input),
     jobs,
     day: getDayInterval(input.date, input.timeZone),
+    availabilityByCalendar: new Map(),
     horizonMs: getConflictHorizonMs(input),
     vehicleIndexById: new Map(input.vehicles.map(({ id }, index) => [id, index])),
     defaultVehicleIds: new Set(input.drivers.filter(({ active }) => active).map((driver) => driver.defaultVehicleId)),

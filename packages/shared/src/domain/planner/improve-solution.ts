@@ -5,12 +5,13 @@ import { listUnassignedJobs, restoreSnapshots, sumRouteCosts, takeSnapshots, typ
 
 // The budget counts iterations rather than time, so that a seed gives the same plan on any machine.
 const ITERATIONS_PER_JOB = 650;
-const MAX_ITERATION_COUNT = 650_000;
+const MAX_ITERATION_COUNT = 500_000;
 
 // The first rounds penalise jobs that stay unassigned; the last descend from the best solution and even out the work.
 const PENALTY_ROUND_COUNT = 23;
 const ANNEALING_ROUND_COUNT = 45;
 const ROUND_COUNT = 50;
+const FULL_INSERTION_INTERVAL = 5;
 
 const PENALTY_INCREMENT_METERS = 3000;
 const INITIAL_TEMPERATURE_METERS = 30_000;
@@ -54,7 +55,7 @@ export function improveSolution(solution: Solution, seed: number, reportProgress
       temperature: getTemperature(round),
     };
     for (let iteration = 0; iteration < iterationsPerRound; iteration += 1) runIteration(search);
-    insertUnassignedJobs(solution);
+    if ((round + 1) % FULL_INSERTION_INTERVAL === 0) insertUnassignedJobs(solution);
     reportProgress((round + 1) / ROUND_COUNT);
   }
 }

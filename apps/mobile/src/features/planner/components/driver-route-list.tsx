@@ -1,16 +1,18 @@
 import { groupBy } from "@traslia/shared/domain/collections";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, CardList, joinParts, ListRow, ServiceStateBadge, StatusBadge } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Card, CardList, Column, joinParts, ListRow, ServiceStateBadge, StatusBadge } from "@/components/ui";
 import { describeAssignment } from "@/features/assignment";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
+import { spacing } from "@/theme/tokens";
 import type { PlanPreview } from "../build-preview";
 
-type Props = { preview: PlanPreview; header: ReactElement };
+type Props = { preview: PlanPreview; children: ReactNode };
 
-/** The whole day of each driver to whom the plan gives a service. */
-export function DriverRouteList({ preview: { services, context, proposedIds }, header }: Props): ReactNode {
+/** Below `children`, the whole day of each driver to whom the plan gives a service. */
+export function DriverRouteList({ preview: { services, context, proposedIds }, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { describeTrip, describeParty } = useServiceLabels();
   const openScreen = useOpenScreen();
@@ -24,7 +26,7 @@ export function DriverRouteList({ preview: { services, context, proposedIds }, h
   return (
     <CardList
       items={routes}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<Column style={styles.header}>{children}</Column>}
       renderCard={(route) => (
         <Card isFlush title={route.name} icon="person-outline">
           {route.services.map((service) => (
@@ -50,3 +52,7 @@ export function DriverRouteList({ preview: { services, context, proposedIds }, h
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

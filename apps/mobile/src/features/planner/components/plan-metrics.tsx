@@ -10,11 +10,9 @@ export function PlanMetrics({ plan: { assignments, emptyKm } }: Props): ReactNod
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const serviceCount = assignments.length;
-  const driverCount = new Set(assignments.map(({ driverId }) => driverId)).size;
   return (
     <Row isWrapping>
       <MetricCard value={formatNumber(serviceCount)} label={t("planner.proposedCount", { count: serviceCount })} />
-      <MetricCard value={formatNumber(driverCount)} label={t("planner.driverCount", { count: driverCount })} />
       <MetricCard value={formatNumber(Math.round(emptyKm))} label={t("planner.emptyKm")} />
     </Row>
   );

@@ -1,9 +1,9 @@
 import type { PlanDetail } from "@traslia/shared/contract/plans";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { QueryBoundary } from "@/components/feedback";
-import { Column, EmptyState } from "@/components/ui";
+import { EmptyState } from "@/components/ui";
 import { Timeline } from "@/features/agenda";
 import { useDayPlan } from "@/features/assignment";
 import { useScreenFrame } from "@/theme/screen-frame";
@@ -33,17 +33,17 @@ export function PlanReview({ plan }: Props): ReactNode {
   }
 
   function renderPreview(preview: PlanPreview): ReactNode {
-    const summary = (
-      <Column style={styles.summary}>
+    const routeList = (
+      <DriverRouteList preview={preview}>
         <PlanMetrics plan={plan} />
         <UnassignedServicesCard plan={plan} services={preview.services} />
-      </Column>
+      </DriverRouteList>
     );
-    if (!isSidePanel) return <DriverRouteList preview={preview} header={summary} />;
+    if (!isSidePanel) return routeList;
     return (
       <View style={styles.board}>
         <Timeline plan={preview} resourceType="driver" proposedIds={preview.proposedIds} />
-        <ScrollView style={styles.sidebar}>{summary}</ScrollView>
+        <View style={styles.sidebar}>{routeList}</View>
       </View>
     );
   }
@@ -53,6 +53,5 @@ export function PlanReview({ plan }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   board: { flex: 1, flexDirection: "row", gap: spacing.lg, paddingBottom: spacing.lg },
-  sidebar: { flexGrow: 0, width: 360 },
-  summary: { paddingBottom: spacing.md },
+  sidebar: { width: 360 },
 });
