@@ -16,7 +16,7 @@ test("a company signs up, invites a colleague by email and reads its audit log",
   await pressButton(page, "Register your company");
   await fillFields(page, {
     "Legal name": "Taxis del Sur S.L.",
-    "Tax id": "b-12345674",
+    "Tax ID": "b-12345674",
     "Company code": "taxissur",
     "Your name": "Eva Ruiz",
     Email: "eva@sur.example",

@@ -7,18 +7,18 @@ import { showToast } from "@/store/feedback-store";
 import { FieldRow } from "./form";
 import { Button, Text } from "./ui";
 
-type Props = { url: string; /** The text for the share sheet, including `url`. */ message: string };
+type Props = { url: string; /** The text for the share sheet, including `url`. */ message?: string };
 
 export function ShareableLink({ url, message }: Props): ReactNode {
   const { t } = useTranslation();
-  const isSharingAvailable = Platform.OS !== "web" || "share" in navigator;
+  const isSharingAvailable = message !== undefined && (Platform.OS !== "web" || "share" in navigator);
   const copy = useAction(async () =>
     showToast(t((await setStringAsync(url)) ? "users.linkCopied" : "users.linkNotCopied")),
   );
 
   function shareLink(): void {
     // Browsers reject the promise when the user closes the share sheet.
-    Share.share({ message }).catch(() => undefined);
+    Share.share({ message: message! }).catch(() => undefined);
   }
 
   return (

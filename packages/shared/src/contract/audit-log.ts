@@ -23,6 +23,7 @@ export const CATEGORY_BY_AUDITED_ENTITY = {
   sso: "settings",
   services: "money",
   quotes: "money",
+  tariffs: "money",
   invoices: "money",
   payments: "money",
   settlements: "money",

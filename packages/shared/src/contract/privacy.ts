@@ -92,7 +92,7 @@ export const privacyEndpoints = {
     ...adminPost,
     summary: "Erase the personal data of a passenger",
     path: "/passengers/erasure",
-    entities: ["services", "quotes", "clients"],
+    entities: ["services", "quotes", "clients", "transferRequests"],
     body: passengerIdentitySchema,
     response: passengerSummarySchema,
   }),

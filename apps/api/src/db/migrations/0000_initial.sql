@@ -51,7 +51,7 @@ CREATE TABLE "audit_entries" (
 	"subject" text,
 	"category" text GENERATED ALWAYS AS (case
   when entity = 'services' and (action in ('create', 'close', 'add_expense') or not changes ?| '{price,vatRate,paymentMethod,cancellationFee,collectedAmount,amount,paidBy}') then null
-   when entity = 'users' then 'users' when entity = 'company' then 'settings' when entity = 'certificate' then 'settings' when entity = 'sso' then 'settings' when entity = 'services' then 'money' when entity = 'quotes' then 'money' when entity = 'invoices' then 'money' when entity = 'payments' then 'money' when entity = 'settlements' then 'money' when entity = 'agencies' then 'money' when entity = 'drivers' then 'money' when entity = 'privacy' then 'privacy'
+   when entity = 'users' then 'users' when entity = 'company' then 'settings' when entity = 'certificate' then 'settings' when entity = 'sso' then 'settings' when entity = 'services' then 'money' when entity = 'quotes' then 'money' when entity = 'tariffs' then 'money' when entity = 'invoices' then 'money' when entity = 'payments' then 'money' when entity = 'settlements' then 'money' when entity = 'agencies' then 'money' when entity = 'drivers' then 'money' when entity = 'privacy' then 'privacy'
   end) STORED,
 	"action" text NOT NULL,
 	"user_id" uuid,

@@ -3,7 +3,7 @@ CREATE OR REPLACE FUNCTION is_secret_column(column_name text) RETURNS boolean LA
   SELECT column_name ~ 'encrypted|password|secret|token'
 $$;
 
--- Arguments: the entity, the column that names the record, and the audited columns. Without the third, all are audited.
+-- Arguments: the entity, an expression that names the record, and the audited columns (all by default).
 CREATE OR REPLACE FUNCTION record_audit_entry() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   changed_at timestamptz := nullif(current_setting('app.now', true), '');
@@ -30,11 +30,7 @@ BEGIN
   WHERE (TG_NARGS < 3 OR name = ANY (TG_ARGV[2]::text[])) AND old_value <> new_value;
   IF changes IS NULL THEN RETURN NULL; END IF;
 
-  subject := current_row ->> TG_ARGV[1];
-  IF TG_ARGV[1] = 'invoice_id' THEN
-    SELECT full_number INTO subject FROM invoices
-    WHERE company_id = (current_row ->> 'company_id')::uuid AND id = subject::uuid;
-  END IF;
+  EXECUTE format('SELECT %s FROM (SELECT ($1).*) AS changed', TG_ARGV[1]) INTO subject USING coalesce(NEW, OLD);
 
   INSERT INTO audit_entries (company_id, entity, entity_id, subject, action, user_id, at, changes)
   VALUES (
@@ -49,21 +45,24 @@ DECLARE
   audited record;
 BEGIN
   FOR audited IN SELECT * FROM (VALUES
-    ('companies', 'company', '', NULL),
-    ('sso_connections', 'sso', '', NULL),
+    ('companies', 'company', 'NULL', NULL),
+    ('sso_connections', 'sso', 'NULL', NULL),
     ('certificates', 'certificate', 'subject_name', 'subject_name,issuer_name,expires_at,encrypted_private_key'),
     ('users', 'users', 'name', 'name,email,phone,role,active,driver_id,agency_id,password_hash,sso_issuer'),
     ('agencies', 'agencies', 'name', 'commission_rate'),
     ('drivers', 'drivers', 'name', 'pay_type,pay_percentage,pay_per_service'),
+    ('tariffs', 'tariffs',
+      '(SELECT name FROM zones WHERE id = origin_zone_id) || '' – '' || (SELECT name FROM zones WHERE id = destination_zone_id)',
+      'price_bands,night_surcharge_rate,night_start_time,night_end_time,child_seat_price,extra_luggage_price,agency_id,active'),
     ('quotes', 'quotes', 'number', 'price,vat_rate'),
     ('invoices', 'invoices', 'full_number', 'total,state,annulment_reason'),
-    ('invoice_payments', 'payments', 'invoice_id', 'amount,date,method'),
+    ('invoice_payments', 'payments', '(SELECT full_number FROM invoices WHERE id = invoice_id)', 'amount,date,method'),
     ('settlements', 'settlements', 'number', 'total,state,paid_date,void_reason')
-  ) AS definitions (table_name, entity, subject_column, column_names) LOOP
+  ) AS definitions (table_name, entity, subject_expression, column_names) LOOP
     EXECUTE format(
       'CREATE OR REPLACE TRIGGER record_audit_entry AFTER INSERT OR DELETE OR UPDATE %s ON %I
          FOR EACH ROW EXECUTE FUNCTION record_audit_entry(%L, %L %s)',
-      'OF ' || audited.column_names, audited.table_name, audited.entity, audited.subject_column,
+      'OF ' || audited.column_names, audited.table_name, audited.entity, audited.subject_expression,
       ', ' || quote_literal('{' || audited.column_names || '}'));
   END LOOP;
 END $$;

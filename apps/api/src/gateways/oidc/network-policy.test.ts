@@ -3,7 +3,7 @@ import { expect, it, vi } from "vitest";
 import { createPublicLookup, createPublicNetworkPolicy, ForbiddenUrlError } from "./network-policy";
 import { discoverProvider } from "./oidc-client";
 
-// The resolver is injected and `fetch` is replaced, so no test opens a connection.
+// The resolver is injected and `fetch` is replaced or receives no address, so no test opens a connection.
 
 const PUBLIC_ADDRESS = "93.184.216.34";
 const ISSUER = "https://login.invalid";
@@ -60,4 +60,9 @@ it("refuses at connection time a host whose DNS answer has become private", asyn
   const lookUpHost = promisify(createPublicLookup(resolveHost));
   expect(await lookUpHost("login.invalid", { all: true })).toEqual([{ address: PUBLIC_ADDRESS, family: 4 }]);
   await expect(lookUpHost("login.invalid", { all: true })).rejects.toThrow(ForbiddenUrlError);
+});
+
+it("resolves the host of each connection through the guard", async () => {
+  const policy = createPublicNetworkPolicy(createResolver());
+  await expect(policy.fetch(ISSUER, {})).rejects.toMatchObject({ cause: expect.any(ForbiddenUrlError) });
 });

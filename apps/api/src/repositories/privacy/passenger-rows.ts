@@ -1,13 +1,15 @@
 import { ERASED_NAME } from "@traslia/shared/domain/privacy/passenger-data";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
-import { and, eq, lt, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { and, eq, isNotNull, lt, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { auditEntries } from "../../db/schema/audit-entries";
 import { clients } from "../../db/schema/customers";
+import { importedBookings, imports } from "../../db/schema/imports";
+import { operations } from "../../db/schema/operations";
 import { services, type ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import type { TenantTable } from "../../db/tenant-table";
 import { isAnyId, whereInCompany } from "../core/tenant-filter";
-import { TEMPORARY_SOURCES, type BookingSource } from "./passenger-sources";
+import type { BookingSource } from "./passenger-sources";
 
 const RETENTION_BATCH_SIZE = 500;
 
@@ -60,9 +62,18 @@ export function lockClientsByName(context: TenantContext, name: string): Promise
   return lockRows(context, clients, and(eq(clients.kind, "person"), containsName([clients.name], name)));
 }
 
+/** An uploaded spreadsheet cannot be searched in SQL, so every import that awaits review is discarded. */
 export async function deleteTemporaryCopies(context: TenantContext, name: string): Promise<void> {
-  for (const { table, nameColumns } of TEMPORARY_SOURCES)
-    await context.tx.delete(table).where(whereInCompany(context, table, containsName(nameColumns, name)));
+  await context.tx.delete(imports).where(whereInCompany(context, imports, isNotNull(imports.content)));
+  await context.tx
+    .delete(operations)
+    .where(whereInCompany(context, operations, containsName([operations.input, operations.result], name)));
+}
+
+export async function deleteImportedBookings(context: TenantContext, serviceIds: string[]): Promise<void> {
+  await context.tx
+    .delete(importedBookings)
+    .where(whereInCompany(context, importedBookings, isAnyId(importedBookings.id, serviceIds)));
 }
 
 function lockFinishedServices(context: TenantContext, before: string, condition: SQL): Promise<ServiceRow[]> {

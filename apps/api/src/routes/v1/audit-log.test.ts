@@ -70,15 +70,15 @@ it("records prices, commission rates and invoices, and omits operational changes
   expect(entries[2].changes).toEqual({ price: { from: 50, to: 60 } });
 });
 
-it("names the demo company's payments, settlements, quotes and pay terms", async () => {
-  server.clock.setTime("2027-08-03T08:00:00Z");
-  await loadDemoCompany(server.dependencies, { dayRange: 6 });
+it("names the demo company's payments, settlements, quotes, tariffs and pay terms", async () => {
+  server.clock.setTime("2027-08-02T08:00:00Z");
+  await loadDemoCompany(server.dependencies, { dayRange: 3 });
   const entries = await listEntries(
     { admin: await signInTestUser(server, DEMO_COMPANY_CODE, DEMO_EMAILS.admin) },
     "money",
   );
   expect([...new Set(entries.map(({ entity }) => entity))]).toEqual(
-    expect.arrayContaining(["payments", "settlements", "quotes", "drivers"]),
+    expect.arrayContaining(["payments", "settlements", "quotes", "tariffs", "drivers"]),
   );
   expect(entries.filter(({ subject }) => !subject)).toEqual([]);
 });

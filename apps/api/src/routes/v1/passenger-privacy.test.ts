@@ -4,8 +4,10 @@ import { findTablesContaining } from "@traslia/dev/testing/search-database";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
 import { addBillingClient, setUpInvoicing } from "@traslia/dev/testing/test-invoices";
 import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
+import { addAcceptedTestRequest, addTestPartner, addTestRequest } from "@traslia/dev/testing/test-requests";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { companyEndpoints } from "@traslia/shared/contract/company";
+import { importEndpoints } from "@traslia/shared/contract/imports";
 import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
 import { privacyEndpoints } from "@traslia/shared/contract/privacy";
 import { quoteEndpoints } from "@traslia/shared/contract/quotes";
@@ -88,6 +90,32 @@ it("erases every copy, keeps the invoice, and keeps the route sheet until its re
   await runRetentionAt("2028-08-20T12:00:00Z");
   expect(await findTablesContaining(company, PERSONAL_DATA_PATTERN)).toEqual(["invoices"]);
   expect(await findTablesContaining(otherCompany, PERSONAL_DATA_PATTERN)).toContain("services");
+});
+
+it("erases requests and imported lists", async () => {
+  server.clock.setTime("2027-08-06T12:00:00Z");
+  const company = await createTestCompany(server);
+  const { admin } = company;
+  const partner = await addTestPartner(company);
+  const request = { passengerName: PASSENGER.name, passengerPhone: PASSENGER.phone, notes: "Wheelchair" };
+  await addTestRequest(partner, request);
+  await addAcceptedTestRequest(company, partner, request);
+  const file = new File(
+    [`Referencia;Fecha;Hora;Origen;Destino;Pasajero;Pax\nR1;09/08/2027;10:00;Nerja;Ronda;${PASSENGER.name};1`],
+    "list.csv",
+  );
+  const uploadList = () => admin.call(importEndpoints.create, { body: { file, agencyId: partner.user.agencyId } });
+  await admin.call(importEndpoints.apply, { params: { id: (await uploadList()).id }, body: {} });
+  await uploadList();
+  for (const { id } of (await admin.call(privacyEndpoints.findPassenger, { body: IDENTITY })).services)
+    await admin.call(serviceEndpoints.cancel, { params: { id }, body: { reason: `${PASSENGER.name} is ill` } });
+  expect(await findTablesContaining(company, PERSONAL_DATA_PATTERN)).toEqual(
+    expect.arrayContaining(["imported_bookings", "transfer_requests"]),
+  );
+
+  await admin.call(privacyEndpoints.erasePassenger, { body: IDENTITY });
+  const binaryPattern = Buffer.from("Zubizarreta").toString("hex");
+  expect(await findTablesContaining(company, `${PERSONAL_DATA_PATTERN}|${binaryPattern}`)).toEqual([]);
 });
 
 it("erases all passengers after the company's retention period", async () => {

@@ -5,7 +5,7 @@ import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import type { TenantTable } from "../../db/tenant-table";
 import { isAnyId } from "../../repositories/core/tenant-filter";
-import { lockRows, type StoredRow } from "../../repositories/privacy/passenger-rows";
+import { deleteImportedBookings, lockRows, type StoredRow } from "../../repositories/privacy/passenger-rows";
 import { DEPENDENT_SOURCES } from "../../repositories/privacy/passenger-sources";
 import { applyServiceChanges } from "../services/apply-service-changes";
 
@@ -16,6 +16,7 @@ export async function eraseDependentRows(
 ): Promise<void> {
   if (parents.length === 0) return;
   const parentIds = parents.map(({ id }) => id);
+  await deleteImportedBookings(context, parentIds);
   for (const { table, parentColumn } of DEPENDENT_SOURCES) {
     const rows = await lockRows(context, table, isAnyId(parentColumn, parentIds));
     await updateRows(context.tx, table, rows, (row) => erasePassengerData(row, filter));

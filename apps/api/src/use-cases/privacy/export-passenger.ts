@@ -31,8 +31,8 @@ function pickFields(row: object, fields: string[]): object {
 
 export async function exportPassenger(context: TenantContext, identity: PassengerIdentity): Promise<OutgoingFile> {
   const { filter, services, formerServices, bookings, clients } = await findPassengerRecords(context, identity);
-  const describeBooking = (row: { id: string; template?: object }): object => ({
-    ...pickFields({ ...row, ...row.template }, BOOKING_FIELDS),
+  const describeBooking = (row: object): object => ({
+    ...pickFields(row, BOOKING_FIELDS),
     passengers: findPassengers(row, filter),
   });
   const content = {

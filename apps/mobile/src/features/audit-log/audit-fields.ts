@@ -2,12 +2,12 @@ import type { ParseKeys } from "i18next";
 
 /** `hidden` says only that the value changed. `options` is the prefix of the translation keys of an enum. */
 export type ValueFormat =
-  "amount" | "date" | "party" | "timeZone" | "hidden" | { unit: ParseKeys } | { options: string };
+  "amount" | "date" | "party" | "priceBands" | "timeZone" | "hidden" | { unit: ParseKeys } | { options: string };
 
-const percent = { unit: "auditLog.percent" } as const;
-const minutes = { unit: "alerts.settings.units.minutes" } as const;
-const hours = { unit: "alerts.settings.units.hours" } as const;
-const days = { unit: "alerts.settings.units.days" } as const;
+const percent = { unit: "auditLog.units.percent" } as const;
+const minutes = { unit: "auditLog.units.minutes" } as const;
+const hours = { unit: "auditLog.units.hours" } as const;
+const days = { unit: "auditLog.units.days" } as const;
 
 export const AUDIT_FIELDS: Record<string, [labelKey: ParseKeys, format?: ValueFormat]> = {
   name: ["fields.name"],
@@ -45,6 +45,9 @@ export const AUDIT_FIELDS: Record<string, [labelKey: ParseKeys, format?: ValueFo
   finalReminderDays: ["alerts.settings.finalReminderDays", days],
   dispatchAlertHours: ["alerts.settings.dispatchAlertHours", hours],
   deliveryAlertHours: ["alerts.settings.deliveryAlertHours", hours],
+  municipalityCode: ["vtc.values.contractMunicipalityCode", "hidden"],
+  isVtcAutomatic: ["vtc.settings.isVtcAutomatic"],
+  sendsVtcStartOnDeparture: ["vtc.settings.sendsVtcStartOnDeparture"],
   locationRetentionDays: ["privacy.retention.locations", days],
   passengerRetentionMonths: ["privacy.retention.passengers", { unit: "privacy.retention.months" }],
 
@@ -62,6 +65,12 @@ export const AUDIT_FIELDS: Record<string, [labelKey: ParseKeys, format?: ValueFo
   cancellationFee: ["services.fields.cancellationFee", "amount"],
   collectedAmount: ["services.fields.collectedAmount", "amount"],
   paidBy: ["services.fields.paidBy", { options: "services.expensePayers" }],
+  priceBands: ["services.fields.price", "priceBands"],
+  nightSurchargeRate: ["tariffs.nightSurcharge", percent],
+  nightStartTime: ["tariffs.nightStartTime"],
+  nightEndTime: ["tariffs.nightEndTime"],
+  childSeatPrice: ["tariffs.childSeat", "amount"],
+  extraLuggagePrice: ["tariffs.extraLuggage", "amount"],
   commissionRate: ["auditLog.fields.commission", percent],
   payType: ["settlements.payType", { options: "settlements.payTypes" }],
   payPercentage: ["settlements.payPercentage", percent],

@@ -23,6 +23,7 @@ export const auditLog = {
     certificate: { create: "Certificate installed", update: "Certificate replaced", delete: "Certificate deleted" },
     sso: { create: "Single sign-on turned on", update: "Single sign-on changed", delete: "Single sign-on turned off" },
     quotes: { create: "Quote created", update: "Quote changed", delete: "Quote deleted" },
+    tariffs: { create: "Tariff created", update: "Tariff changed", delete: "Tariff deleted" },
     invoices: { create: "Invoice issued", update: "Invoice corrected" },
     payments: { create: "Payment recorded", update: "Payment changed", delete: "Payment deleted" },
     settlements: { create: "Settlement issued", update: "Settlement updated" },
@@ -64,5 +65,5 @@ export const auditLog = {
   valueRemoved: "value removed",
   yes: "Yes",
   no: "No",
-  percent: "%",
+  units: { percent: "%", minutes: "min", hours: "h", days: "days" },
 };

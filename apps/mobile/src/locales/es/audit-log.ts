@@ -27,6 +27,7 @@ export const auditLog = {
       delete: "Inicio de sesión único desactivado",
     },
     quotes: { create: "Presupuesto creado", update: "Presupuesto modificado", delete: "Presupuesto eliminado" },
+    tariffs: { create: "Tarifa creada", update: "Tarifa modificada", delete: "Tarifa eliminada" },
     invoices: { create: "Factura emitida", update: "Factura corregida" },
     payments: { create: "Cobro registrado", update: "Cobro modificado", delete: "Cobro eliminado" },
     settlements: { create: "Liquidación emitida", update: "Liquidación actualizada" },
@@ -68,5 +69,5 @@ export const auditLog = {
   valueRemoved: "valor eliminado",
   yes: "Sí",
   no: "No",
-  percent: "%",
+  units: { percent: "%", minutes: "min", hours: "h", days: "días" },
 };

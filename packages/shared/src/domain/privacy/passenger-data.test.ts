@@ -13,8 +13,8 @@ it.each([
     { changes: { passengers: { from: null, to: [erased] } } },
   ],
   [
-    { template: { passengerName: passenger.name, notes: "Wheelchair" } },
-    { template: { passengerName: "***", notes: null } },
+    { amendment: { passengerName: passenger.name, notes: "Wheelchair" } },
+    { amendment: { passengerName: "***", notes: null } },
   ],
   [{ text: "José (Pepe)  Muñoz (+34 600 111 222) olvidó algo" }, { text: "*** (***) olvidó algo" }],
   [{ text: "José (Pepe) Muñozas" }, { text: "José (Pepe) Muñozas" }],

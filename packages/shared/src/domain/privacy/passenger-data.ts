@@ -12,8 +12,8 @@ export type PassengerFilter = {
 
 type Fields = Record<string, unknown>;
 
-const BOOKING_DETAIL_KEYS = ["passengerPhone", "passengerEmail", "flightNumber", "notes", "officeNotes", "sentTo"];
-const FREE_TEXT_KEY_PATTERN = /^(reason|text|description|message|pickup|dropoff)$|(Reason|Message|Note)$/;
+const BOOKING_DETAIL_KEYS = ["passengerPhone", "flightNumber", "notes", "officeNotes", "sentTo"];
+const FREE_TEXT_KEY_PATTERN = /^(reason|text|description)$|Reason$/;
 
 export const ALL_PASSENGERS: PassengerFilter = { matches: () => true, redactText: (text) => text };
 
@@ -61,7 +61,7 @@ function readPassenger(value: unknown, key: string, parent: Fields): PassengerId
   return { name: value, phone: parent.passengerPhone as string | undefined };
 }
 
-/** The passengers of a row, template or history entry that `filter` matches. */
+/** The passengers of a row or history entry that `filter` matches. */
 export function findPassengers(record: object, filter: PassengerFilter): PassengerIdentity[] {
   const passengers: PassengerIdentity[] = [];
   mapFields(record, (value, key, parent) => {

@@ -21,8 +21,8 @@ export function eraseServicePassengers<Item extends SheetService>(
   now: string,
 ): Item {
   const erasedService = erasePassengerData(service, filter);
-  const { routeSheetParties, passengers, pickup, dropoff } = service;
+  const { routeSheetParties, passengers } = service;
   if (!getRetentionEnd(service, now)) return erasedService;
   const retainedPassengers = passengers.map(({ name, count }) => ({ name, count }));
-  return { ...erasedService, pickup, dropoff, routeSheetParties: { retainedPassengers, ...routeSheetParties } };
+  return { ...erasedService, routeSheetParties: { retainedPassengers, ...routeSheetParties } };
 }

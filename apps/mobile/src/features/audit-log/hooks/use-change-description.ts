@@ -1,4 +1,5 @@
 import type { AuditLogEntry } from "@traslia/shared/contract/audit-log";
+import type { Tariff } from "@traslia/shared/contract/tariffs";
 import type { ParseKeys } from "i18next";
 import { useTranslation } from "react-i18next";
 import { TIME_ZONE_LABEL_KEYS } from "@/components/form/time-zone-field";
@@ -18,12 +19,15 @@ export function useChangeDescription(): (entry: AuditLogEntry) => string[] {
   function formatValue(value: unknown, format?: ValueFormat): string {
     if (value === null || value === undefined) return "—";
     if (typeof value === "boolean") return t(value ? "auditLog.yes" : "auditLog.no");
-    if (typeof value === "number")
-      return format === "amount"
-        ? formatAmount(value)
-        : formatNumber(value) + (typeof format === "object" && "unit" in format ? ` ${translateKey(format.unit)}` : "");
-    if (typeof format === "object" && "options" in format)
-      return translateKey(`${format.options}.${value}` as ParseKeys);
+    if (typeof format === "object")
+      return "unit" in format
+        ? `${formatNumber(Number(value))} ${translateKey(format.unit)}`
+        : translateKey(`${format.options}.${value}` as ParseKeys);
+    if (format === "amount") return formatAmount(Number(value));
+    if (format === "priceBands")
+      return (value as Tariff["priceBands"])
+        .map(({ maxPassengerCount, price }) => t("tariffs.band", { maxPassengerCount, amount: formatAmount(price) }))
+        .join(", ");
     if (format === "date") return formatDate(String(value));
     if (format === "party") return [...drivers, ...agencies].find(({ id }) => id === value)?.name ?? "—";
     const timeZoneKey = format === "timeZone" && TIME_ZONE_LABEL_KEYS[value as keyof typeof TIME_ZONE_LABEL_KEYS];

@@ -1,7 +1,7 @@
 import { ssoEndpoints, type SsoSettings } from "@traslia/shared/contract/sso";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CopyableLink } from "@/components/copyable-link";
+import { ShareableLink } from "@/components/shareable-link";
 import { FormScreen, PasswordField, TextField, useApiForm } from "@/components/form";
 import { useCloseAfterSave } from "@/components/records";
 import { Button, Card, StatusBadge, Text } from "@/components/ui";
@@ -39,7 +39,7 @@ export function SsoSettingsForm({ settings: { connection, callbackUrl } }: Props
     >
       <Card title={t("sso.registration")} icon="link-outline">
         <Text>{t("sso.registrationHint")}</Text>
-        <CopyableLink url={callbackUrl} />
+        <ShareableLink url={callbackUrl} />
         <Text variant="detail">{t("sso.entraHint")}</Text>
       </Card>
       <Card title={t("sso.provider")} icon="key-outline">

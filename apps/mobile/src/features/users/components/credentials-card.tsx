@@ -1,7 +1,7 @@
 import { userEndpoints, type PasswordLink, type User } from "@traslia/shared/contract/users";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CopyableLink } from "@/components/copyable-link";
+import { ShareableLink } from "@/components/shareable-link";
 import { Button, Card, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { mutateApi } from "@/services/api/call-api";
@@ -25,7 +25,7 @@ export function CredentialsCard({ user: { id, name } }: Props): ReactNode {
       {resetLink ? (
         <>
           <Text>{t("users.invitationInstructions", { name, expiry: formatDateTime(resetLink.expiresAt) })}</Text>
-          <CopyableLink url={resetLink.url} shareMessage={`${t("auth.resetTitle")}: ${resetLink.url}`} />
+          <ShareableLink url={resetLink.url} message={`${t("auth.resetTitle")}: ${resetLink.url}`} />
         </>
       ) : (
         <Button icon="link-outline" label={t("users.issueResetLink")} isLoading={reset.isPending} onPress={reset.run} />

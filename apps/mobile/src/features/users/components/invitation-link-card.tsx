@@ -1,7 +1,7 @@
 import type { InvitedUser } from "@traslia/shared/contract/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CopyableLink } from "@/components/copyable-link";
+import { ShareableLink } from "@/components/shareable-link";
 import { Card, Notice, Text } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useSessionUser } from "@/store/session-store";
@@ -18,7 +18,7 @@ export function InvitationLinkCard({ user: { name, email, invitation } }: Props)
     <Card title={t("users.invitationLink")} icon="link-outline">
       {isEmailed && <Notice tone="success" icon="mail-outline" message={t("users.invitationEmailed", { email })} />}
       <Text>{t(isEmailed ? "users.emailedInstructions" : "users.invitationInstructions", { name, expiry })}</Text>
-      <CopyableLink url={url} shareMessage={t("users.shareMessage", { companyName: company.name, url })} />
+      <ShareableLink url={url} message={t("users.shareMessage", { companyName: company.name, url })} />
     </Card>
   );
 }
