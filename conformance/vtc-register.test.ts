@@ -35,13 +35,7 @@ function findSignatureError(xml) {
     "--enabled-reference-uris",
     "same-doc",
   ];
-  // Version 1.3 ignores a key that KeyInfo does not name, and it cannot read a SecurityTokenReference.
-  const hasLaxSearch = execFileSync("xmlsec1", ["--help-all"], { encoding: "utf8" }).includes("--lax-key-search");
-  const { status, stderr } = spawnSync(
-    "xmlsec1",
-    ["--verify", ...options, ...(hasLaxSearch ? ["--lax-key-search"] : []), "-"],
-    { input: xml, encoding: "utf8" },
-  );
+  const { status, stderr } = spawnSync("xmlsec1", ["--verify", ...options, "-"], { input: xml, encoding: "utf8" });
   return status === 0 ? null : stderr;
 }
 

@@ -32,6 +32,7 @@ test("acceptance check 11: an unreachable register blocks the start and offers a
 
   await server.vtcRegister.setMode("accept");
   await pressButton(page, "Retry");
+  await expect(page.getByText("Communicated to the VTC register", { exact: true })).toBeVisible();
   await expect(getButton(page, "Start service")).toBeEnabled();
 
   await page.context().setOffline(true);
@@ -89,7 +90,7 @@ test("the office completes a service, communicates the day, resends a lost one a
     "The register may hold a duplicate.",
     "2 of 2 communicated",
   ]) {
-    await expect(page.getByText(text)).toBeVisible();
+    await expect(page.getByText(text).last()).toBeVisible();
   }
 
   await pressButton(page, "Edit service");
@@ -97,7 +98,7 @@ test("the office completes a service, communicates the day, resends a lost one a
   await saveForm(page);
   await pressButton(page, "Communicate to VTC register");
   await expect(page.getByText("Modification", { exact: true })).toBeVisible();
-  await expect(page.getByText("Frigiliana (Málaga)")).toBeHidden();
+  await expect(page.getByText("Frigiliana (Málaga)")).toHaveCount(0);
 });
 
 test("a company without a certificate copies the values and enters the reference", async ({ openApp, company }) => {

@@ -17,7 +17,7 @@ type DemoUpdate = { service: ServiceRow; state: VtcState; attempts: (typeof vtcA
 /** Tomorrow's evening services have failed, so that the day's run has work to do. */
 function getRegistrationResponse({ now, company }: TenantContext, { start, contractNumber }: ServiceRow): VtcResponse {
   const { timeZone } = company;
-  return getLocalDate(start, timeZone) > getLocalDate(now, timeZone) && getLocalTime(start, timeZone) >= "21:30"
+  return getLocalDate(start, timeZone) > getLocalDate(now, timeZone) && getLocalTime(start, timeZone) >= "20:00"
     ? { type: "refused", resultCode: "69", errorId: "3169" }
     : { type: "accepted", reference: `7${contractNumber.replace(/^\d\d|\D/g, "")}` };
 }
