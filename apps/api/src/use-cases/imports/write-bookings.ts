@@ -3,7 +3,7 @@ import { indexById } from "@traslia/shared/domain/collections";
 import { toServiceFields } from "@traslia/shared/domain/imports/merge-booking";
 import type { TenantContext } from "../../db/tenant-context";
 import { saveImportedBookings } from "../../repositories/imported-bookings";
-import { applyServiceChanges } from "../services/apply-service-changes";
+import { cancelServices } from "../services/cancel-service";
 import { createServices } from "../services/create-services";
 import { editServices } from "../services/edit-services";
 import type { BookingWrite } from "./plan-booking";
@@ -28,16 +28,10 @@ export async function writeBookings(
     context,
     writes.flatMap(({ service, changes }) => (service && changes ? { service, changes, action: "update" } : [])),
   );
-  await applyServiceChanges(
+  await cancelServices(
     context,
-    writes
-      .filter(({ booking }) => booking.isCancelled)
-      .map(({ id, service = createdServices.get(id)! }) => ({
-        service,
-        changes: { state: "cancelled", cancelReason: CANCEL_REASON },
-        action: "cancel",
-        reason: CANCEL_REASON,
-      })),
+    writes.filter(({ booking }) => booking.isCancelled).map(({ id, service }) => service ?? createdServices.get(id)!),
+    { reason: CANCEL_REASON },
   );
   await saveImportedBookings(context, writes);
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Column, joinParts, Row, StatusBadge, Text } from "@/components/ui";
+import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors, spacing, tones, type Tone } from "@/theme/tokens";
 import { useRowTexts } from "../hooks/use-row-texts";
@@ -23,6 +24,8 @@ export function PreviewRow({ row }: Props): ReactNode {
   const { formatAmount, formatDate, formatTime } = useFormatter();
   const { describeChange, describeIssue } = useRowTexts();
   const { sheetName, rowNumber, status, label, trip, issues, changes = [], conflicts = [] } = row;
+  const currentYear = useToday().slice(0, 4);
+  const dateStyle = trip?.start.startsWith(currentYear) ? "short" : "numeric";
   const notes = [
     ...changes.map((change) => ({ tone: tones.active, text: describeChange(change, "change") })),
     ...conflicts.map((conflict) => ({ tone: tones.warning, text: describeChange(conflict, "conflict") })),
@@ -36,7 +39,7 @@ export function PreviewRow({ row }: Props): ReactNode {
     <Column gap="xs" style={styles.row}>
       <Row>
         <Text variant="strong" style={styles.title}>
-          {joinParts(trip && `${formatDate(trip.start, "short")} ${formatTime(trip.start)}`, label) ||
+          {joinParts(trip && `${formatDate(trip.start, dateStyle)} ${formatTime(trip.start)}`, label) ||
             t("imports.row", { rowNumber })}
         </Text>
         <StatusBadge tone={TONE_BY_ROW_STATUS[status]} label={t(`imports.statuses.${status}`)} />
