@@ -26,7 +26,7 @@ test("goes from an agency's file to an applied plan to the driver's Today", asyn
 
   await pressButton(page, "Plan day");
   const planner = page.getByRole("dialog", { name: "Plan day" });
-  await expect(planner.getByRole("button", { name: /Proposed$/ })).toHaveCount(4);
+  await expect(planner.getByRole("group").getByRole("button", { name: /Proposed$/ })).toHaveCount(4);
   await expect(planner.getByText("20 pax · No vehicle has that many seats")).toBeVisible();
   expect(await listStates(company)).toEqual(Array(5).fill("draft"));
 

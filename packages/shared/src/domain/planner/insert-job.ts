@@ -48,13 +48,7 @@ export function canInsertJob(solution: Solution, route: Route, job: Job): boolea
 }
 
 export function insertJob(solution: Solution, route: Route, job: Job): void {
-  const position = findPosition(route.jobs, job);
-  const jobs = new Array<Job>(route.jobs.length + 1);
-  for (let index = 0; index < route.jobs.length; index += 1) {
-    jobs[index < position ? index : index + 1] = route.jobs[index]!;
-  }
-  jobs[position] = job;
-  route.jobs = jobs;
+  route.jobs = route.jobs.toSpliced(findPosition(route.jobs, job), 0, job);
   solution.routeByJob[job.index] = route;
 }
 
