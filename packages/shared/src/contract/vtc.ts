@@ -63,7 +63,6 @@ export type VtcReferenceEntry = z.output<typeof referenceEntrySchema>;
 export type VtcAttempt = z.output<typeof attemptSchema>;
 export type VtcCommunication = z.output<typeof communicationSchema>;
 export type VtcRun = z.output<typeof runSchema>;
-export type VtcRunResult = z.output<typeof runResultSchema>;
 
 const common = { permission: "services:manage", entities: ["services"] } as const;
 
