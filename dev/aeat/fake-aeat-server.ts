@@ -18,8 +18,8 @@ type Exchange = FakeAeatRequest & { requestXml: string; responseXml: string };
 
 /** The tax agency's VERI*FACTU service on loopback. It demands a client certificate from the test authority. */
 export class FakeAeatServer {
-  /** With `drop_response`, the records are stored and the connection closes unanswered. */
-  mode: "accept" | "server_fault" | "drop_response" | "suspended" = "accept";
+  /** With `drop_response`, the records are stored and the connection closes unanswered; with `hang`, it stays open. */
+  mode: "accept" | "server_fault" | "drop_response" | "hang" | "suspended" = "accept";
   waitSeconds = 60;
   readonly registry = new FakeAeatRegistry();
   private readonly exchanges: Exchange[] = [];
@@ -87,6 +87,7 @@ export class FakeAeatServer {
     const submission = parseRequestXml(requestXml);
     const responseXml = this.answerSubmission(submission, subject);
     this.exchanges.push({ ...submission, requestXml, responseXml });
+    if (this.mode === "hang") return;
     if (this.mode === "drop_response") response.destroy();
     else response.setHeader("Content-Type", "text/xml; charset=utf-8").end(responseXml);
   }

@@ -10,7 +10,11 @@ type DemoFile = { purpose: FilePurpose; issuerName: string; title: string; lines
 export async function addDemoFile(context: TenantContext, file: DemoFile): Promise<string> {
   const { purpose, issuerName, title, lines } = file;
   const id = randomUUID();
-  const pdf = await renderPdf({ company: { name: issuerName, taxId: "B12345674" }, title, content: lines });
+  const pdf = await renderPdf({
+    company: { id: issuerName, name: issuerName, taxId: "B12345674" },
+    title,
+    content: lines,
+  });
   await insertFile(context, { ...pdf, id, purpose, thumbnailUrl: null });
   return id;
 }

@@ -40,27 +40,34 @@ async function readFile(response: Response): Promise<FileContent> {
   };
 }
 
+/** A redirect, and Node's own refusal of oversized headers, have no envelope. */
+async function readEnvelope(endpoint: Endpoint, response: Response): Promise<object> {
+  if (response.ok && hasFileResponse(endpoint)) return { data: await readFile(response) };
+  const text = await response.text();
+  return response.headers.has("Location") || response.status === 431 ? {} : (JSON.parse(text) as object);
+}
+
 export function createApiClient(serverUrl: string, getAccessToken?: () => string): ApiClient {
   const send: ApiClient["send"] = async (endpoint, request = {}) => {
     const response = await fetch(serverUrl + buildRequestPath(endpoint, request), {
       method: endpoint.method,
+      redirect: "manual",
       headers: {
         ...(!endpoint.maxUploadBytes && { "Content-Type": "application/json" }),
         ...(getAccessToken && { Authorization: `Bearer ${getAccessToken()}` }),
       },
       body: endpoint.maxUploadBytes ? buildFormData(request.body ?? {}) : JSON.stringify(request.body),
     });
-    const envelope: object =
-      response.ok && hasFileResponse(endpoint) ? { data: await readFile(response) } : await response.json();
-    return { status: response.status, headers: response.headers, ...envelope };
+    return { status: response.status, headers: response.headers, ...(await readEnvelope(endpoint, response)) };
   };
-  return {
-    send,
-    async call<E extends Endpoint>(endpoint: E, request?: EndpointRequest<E>) {
-      const { status, data, error } = await send(endpoint, request);
-      if (error)
-        throw new Error(`${endpoint.method} ${endpoint.path} returned ${status} ${error.code}: ${error.message}`);
-      return data as EndpointResponse<E>;
-    },
+  return { send, call: createTypedCall(send) };
+}
+
+export function createTypedCall(send: ApiClient["send"]): ApiClient["call"] {
+  return async <E extends Endpoint>(endpoint: E, request?: EndpointRequest<E>) => {
+    const { status, data, error } = await send(endpoint, request);
+    if (error)
+      throw new Error(`${endpoint.method} ${endpoint.path} returned ${status} ${error.code}: ${error.message}`);
+    return data as EndpointResponse<E>;
   };
 }

@@ -3,9 +3,9 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import { buildSampleValue, listVariants, toJsonSchema, type JsonSchema } from "./sample-value";
 
 type Fields = Record<string, unknown>;
-type RowsByTable = Record<string, Fields[]>;
+export type RowsByTable = Record<string, Fields[]>;
 type RequestPart = "params" | "query" | "body";
-type Request = Partial<Record<RequestPart, Fields>>;
+export type Request = Partial<Record<RequestPart, Fields>>;
 type IdSource = (fieldName: string) => string;
 
 /** A valid request in which exactly one id, at `field` of `part`, belongs to another company. */
@@ -28,7 +28,7 @@ const COMPANION_FIELDS: Record<string, Fields> = {
   "invoices clientId": { lines: [{ concept: "Sample", unitPrice: 1 }] },
 };
 
-function findRecordId(rowsByTable: RowsByTable, name: string): string {
+export function findRecordId(rowsByTable: RowsByTable, name: string): string {
   const pluralName = toSnakeCase(name.replace(/yIds?$/, "ies").replace(/Ids?$/, "s"));
   const tableName =
     TABLE_BY_NAME[name] ??

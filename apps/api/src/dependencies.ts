@@ -2,9 +2,10 @@ import { systemClock, type Clock } from "@traslia/shared/domain/time/clock";
 import type { Pool } from "pg";
 import type { PgBoss } from "pg-boss";
 import type { Logger } from "pino";
+import type { CompanyLimiter } from "./concurrency/company-limiter";
 import type { Config } from "./config/environment";
 import { createLogger } from "./config/logger";
-import { createPool } from "./db/pool";
+import { createPool, createTransactionLimiter } from "./db/pool";
 import { createAeatClient } from "./gateways/aeat/aeat-client";
 import type { AeatGateway } from "./gateways/aeat/aeat-gateway";
 import { createMailGateway, type MailGateway } from "./gateways/mail";
@@ -19,6 +20,7 @@ export type Dependencies = {
   config: Config;
   logger: Logger;
   pool: Pool;
+  transactionLimiter: CompanyLimiter;
   clock: Clock;
   accessTokens: AccessTokenCodec;
   jobQueue: PgBoss;
@@ -37,6 +39,7 @@ export function createDependencies(config: Config): Dependencies {
     config,
     logger,
     pool,
+    transactionLimiter: createTransactionLimiter(),
     clock: systemClock,
     accessTokens: createAccessTokenCodec(config.jwtSecret),
     jobQueue: createJobQueue(config.databaseUrl, logger),

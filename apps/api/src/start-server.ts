@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import { createApp } from "./app";
 import { migrateDatabase } from "./db/migrate-database";
 import type { Dependencies } from "./dependencies";
+import { drainHttpServer } from "./drain-http-server";
 import { JOB_BINDINGS } from "./jobs";
 import { startJobs } from "./jobs/core/start-jobs";
 import { startHub } from "./realtime/start-hub";
@@ -26,7 +27,7 @@ export async function startServer(dependencies: Dependencies): Promise<RunningSe
   return {
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await Promise.all([once(httpServer.close(), "close"), stopHub()]);
+      await Promise.all([drainHttpServer(httpServer), stopHub()]);
       await dependencies.hubPublisher.flush();
       await dependencies.jobQueue.stop();
       await pool.end();

@@ -9,8 +9,22 @@ const UNIQUE_VIOLATION = "23505";
 /** SQLSTATE classes for connection failure, rollback by deadlock, exhausted resources and shutdown. */
 const TRANSIENT_STATE_PATTERN = /^(08|40|53|57)/;
 
+/** node-postgres reports a lost or refused connection without a SQLSTATE. */
+const CONNECTION_FAILURE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|timeout exceeded when trying to connect)/;
+
+function getDriverError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+function isConnectionFailure(error: unknown): boolean {
+  return (
+    error instanceof Error && CONNECTION_FAILURE_PATTERN.test("code" in error ? String(error.code) : error.message)
+  );
+}
+
 export function getDatabaseError(error: unknown): DatabaseError | undefined {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  const cause = getDriverError(error);
   return cause instanceof DatabaseError ? cause : undefined;
 }
 
@@ -30,5 +44,7 @@ export function translateDatabaseError(error: unknown): DomainError | undefined 
   if (TRANSIENT_STATE_PATTERN.test(code)) {
     return new DomainError("SERVICE_UNAVAILABLE", `Database is temporarily unavailable (SQLSTATE ${code})`);
   }
+  if (isConnectionFailure(getDriverError(error)))
+    return new DomainError("SERVICE_UNAVAILABLE", "Database connection failed");
   return undefined;
 }

@@ -1,8 +1,12 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import { Pool, type PoolClient } from "pg";
 import type { Logger } from "pino";
+import { CompanyLimiter } from "../concurrency/company-limiter";
 
-const MAX_CONNECTION_COUNT = 10;
+/** Two more than the tenant transactions, for sign-in, health checks and hub notifications. */
+const MAX_CONNECTION_COUNT = 12;
+const MAX_TRANSACTION_COUNT = 10;
+const MAX_TRANSACTION_COUNT_PER_COMPANY = 7;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
 export type Database = NodePgDatabase;
@@ -21,6 +25,10 @@ export function createPool(connectionString: string, logger: Logger): Pool {
   pool.on("acquire", (client) => client.on("error", logConnectionError));
   pool.on("release", (_, client) => client.off("error", logConnectionError));
   return pool;
+}
+
+export function createTransactionLimiter(): CompanyLimiter {
+  return new CompanyLimiter(MAX_TRANSACTION_COUNT, MAX_TRANSACTION_COUNT_PER_COMPANY);
 }
 
 /** One Drizzle instance per connection, so that prepared queries can be cached on it. */

@@ -28,6 +28,10 @@ const getScopeQuery = definePreparedQuery((tx) =>
 /** Row-level security reads `companyId`, and the audit triggers read the others. */
 type TransactionSettings = { companyId: string; userId?: string; now?: string };
 
+function rejectAsUnavailable(cause: unknown): never {
+  throw Object.assign(new DomainError("SERVICE_UNAVAILABLE", "No database connection is available"), { cause });
+}
+
 /** Runs `work` in a transaction under the tenant role. Without the role switch, the table owner bypasses every policy. */
 export async function runWithTenantRole<Result>(
   pool: Pool,
@@ -35,9 +39,7 @@ export async function runWithTenantRole<Result>(
   work: (tx: Database) => Promise<Result>,
   onCommit?: () => void,
 ): Promise<Result> {
-  const client = await pool.connect().catch((cause: unknown) => {
-    throw Object.assign(new DomainError("SERVICE_UNAVAILABLE", "No database connection is available"), { cause });
-  });
+  const client = await pool.connect().catch(rejectAsUnavailable);
   try {
     await client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)};
       SET LOCAL app.user_id = ${escapeLiteral(userId)}; SET LOCAL app.now = ${escapeLiteral(now)}`);
@@ -46,7 +48,7 @@ export async function runWithTenantRole<Result>(
     onCommit?.();
     return result;
   } catch (error) {
-    await client.query(error instanceof CommittedRefusal ? "COMMIT" : "ROLLBACK");
+    await client.query(error instanceof CommittedRefusal ? "COMMIT" : "ROLLBACK").catch(rejectAsUnavailable);
     if (error instanceof CommittedRefusal) onCommit?.();
     throw error;
   } finally {
@@ -71,14 +73,18 @@ export function runInTenantTransaction<Result>(
     }
     return work({ ...scope, tx, companyId, dependencies, pendingEvents, now });
   }
-  return runWithTenantRole(dependencies.pool, { companyId, userId, now }, runWork, publishEvents);
+  return dependencies.transactionLimiter.runTask(companyId, () =>
+    runWithTenantRole(dependencies.pool, { companyId, userId, now }, runWork, publishEvents),
+  );
 }
 
-export function runInUserTransaction<Result>(
+/** Unlike a job's transaction, which waits for a connection, this one is refused under overload. */
+export async function runInUserTransaction<Result>(
   dependencies: Dependencies,
   session: { companyId: string; sessionId: string; sub: string },
   work: (context: UserContext) => Promise<Result>,
 ): Promise<Result> {
+  dependencies.transactionLimiter.assertCapacity(session.companyId);
   return runInTenantTransaction(dependencies, { ...session, userId: session.sub }, ({ actor, ...context }) => {
     if (!actor) throw createEndedSessionError();
     return work({ ...context, actor });

@@ -2,7 +2,7 @@ import type { Content } from "pdfmake/interfaces";
 import type { CompanyRow } from "../db/schema/companies";
 
 export type Letterhead = {
-  company: Pick<CompanyRow, "name" | "taxId"> & Partial<Pick<CompanyRow, "address" | "phone" | "email">>;
+  company: Pick<CompanyRow, "id" | "name" | "taxId"> & Partial<Pick<CompanyRow, "address" | "phone" | "email">>;
   /** The bytes of a stored file with purpose `logo`, which are PNG. */
   logo?: Uint8Array | null;
   title: string;

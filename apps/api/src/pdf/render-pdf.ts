@@ -6,6 +6,10 @@ import type { default as layOutPdf, PdfDocument, RenderedPdf } from "./lay-out-p
  * It is laid out on a worker thread, so `document` must hold no function.
  */
 export async function renderPdf(document: PdfDocument): Promise<RenderedPdf> {
-  const pdf = await runInWorker<typeof layOutPdf>(new URL("lay-out-pdf.ts", import.meta.url), document);
+  const pdf = await runInWorker<typeof layOutPdf>(
+    document.company.id,
+    new URL("lay-out-pdf.ts", import.meta.url),
+    document,
+  );
   return { ...pdf, bytes: Buffer.from(pdf.bytes) };
 }

@@ -1,9 +1,12 @@
 import { MessageChannel } from "node:worker_threads";
 import { Piscina } from "piscina";
+import { CompanyLimiter } from "../concurrency/company-limiter";
 
 const MAX_THREAD_COUNT = 4;
+const MAX_THREAD_COUNT_PER_COMPANY = 3;
 const IDLE_TIMEOUT_MS = 60_000;
 
+const limiter = new CompanyLimiter(MAX_THREAD_COUNT, MAX_THREAD_COUNT_PER_COMPANY);
 let pool: Piscina | undefined;
 
 /**
@@ -12,6 +15,7 @@ let pool: Piscina | undefined;
  * The task's second argument is a function whose calls reach `onProgress`.
  */
 export async function runInWorker<Task extends (input: never) => unknown>(
+  companyId: string,
   moduleUrl: URL,
   input: Parameters<Task>[0],
   signal?: AbortSignal,
@@ -27,7 +31,9 @@ export async function runInWorker<Task extends (input: never) => unknown>(
   const { port1: listenerPort, port2: progressPort } = new MessageChannel();
   if (onProgress) listenerPort.on("message", onProgress);
   try {
-    return await pool.run({ moduleUrl: moduleUrl.href, input, progressPort }, { signal, transferList: [progressPort] });
+    return await limiter.runTask(companyId, () =>
+      pool!.run({ moduleUrl: moduleUrl.href, input, progressPort }, { signal, transferList: [progressPort] }),
+    );
   } finally {
     listenerPort.close();
     signal?.throwIfAborted();

@@ -37,6 +37,7 @@ export function defineJob<Data>(name: string, options: JobOptions = {}): JobDefi
         // A delay in seconds, because pg-boss compares instants with the database's clock.
         startAfter: String(Math.max(0, Date.parse(runAt) - Date.parse(now)) / 1000),
         singletonKey: companyId + singletonKey,
+        group: { id: companyId },
       }));
       await dependencies.jobQueue.insert(name, jobs, { db: fromDrizzle(tx, sql) });
     },

@@ -2,8 +2,8 @@ import type { Dependencies } from "../../dependencies";
 import type { JobBinding } from "./bind-job";
 import type { JobPayload } from "./define-job";
 
-/** Per queue and API instance. */
-const WORKER_COUNT = 3;
+/** Per queue and API instance. A group is a company, which thus cannot occupy every worker. */
+const WORK_OPTIONS = { localConcurrency: 3, localGroupConcurrency: 2, burstWhenBatchFull: true };
 
 /** The tenant role can insert jobs but not read their data. Concurrent grants on one table fail without the lock. */
 const GRANT_JOB_INSERTION = `
@@ -20,7 +20,7 @@ export async function startWorkers(
   await jobQueue.createQueue(name, { policy, notify: true });
   await jobQueue.updateQueue(name, options);
   if (cron) await jobQueue.schedule(name, cron, {});
-  await jobQueue.work<JobPayload>(name, { localConcurrency: WORKER_COUNT, burstWhenBatchFull: true }, async ([job]) => {
+  await jobQueue.work<JobPayload>(name, WORK_OPTIONS, async ([job]) => {
     await handlePayload(dependencies, job!.data).catch((err: unknown) => {
       logger.error({ err, jobName: name, jobId: job!.id, companyId: job!.data.companyId }, "Job failed");
       // pg-boss stores the rejection, and the error of a failed query holds the query's parameters.

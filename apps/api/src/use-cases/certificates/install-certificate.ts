@@ -42,7 +42,7 @@ export async function uploadCertificate(
   password: string,
 ): Promise<Certificate> {
   const moduleUrl = new URL("../../security/pkcs12.ts", import.meta.url);
-  const result = await runInWorker<typeof readPkcs12>(moduleUrl, { bytes, password });
+  const result = await runInWorker<typeof readPkcs12>(session.companyId, moduleUrl, { bytes, password });
   if (!("errorCode" in result)) return session.runInTransaction((context) => installCertificate(context, result));
   throw createValidationError(
     result.errorCode === "INVALID_CERTIFICATE"

@@ -42,9 +42,11 @@ export async function readImport(
 
   const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
   const input = { kind, bytes, settings: { ...options, ...calendar } };
-  const file = await runInWorker<typeof parseImportFile>(PARSER_URL, input, signal).catch((error: unknown) => {
-    throw signal.aborted ? createLimitError(PARSE_TIMEOUT_MS, "ms of parsing") : error;
-  });
+  const file = await runInWorker<typeof parseImportFile>(session.companyId, PARSER_URL, input, signal).catch(
+    (error: unknown) => {
+      throw signal.aborted ? createLimitError(PARSE_TIMEOUT_MS, "ms of parsing") : error;
+    },
+  );
   if ("refusal" in file) throw new DomainError(file.refusal.code, file.refusal.message, file.refusal.details);
   return { file, options };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
-import { DomainError } from "@traslia/shared/domain/errors";
+import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
 import { addMilliseconds, DAY_MS } from "@traslia/shared/domain/time/clock";
 import type { OperationRow } from "../../db/schema/operations";
 import type { TenantSession, UserContext, UserSession } from "../../db/tenant-context";
@@ -40,6 +40,12 @@ export async function startOperation(
   await deleteOperationsBefore(context, addMilliseconds(context.now, -RETENTION_MS));
   if (await insertOperation(context, { id, name, input })) {
     await operationJob.enqueueJobs(context, [{ data: { operationId: id } }]);
+  } else if ((await getOperation(context, id)).name !== name) {
+    throw createValidationError({
+      field: "id",
+      code: "DUPLICATE",
+      message: "Belongs to an operation of another endpoint",
+    });
   }
   return id;
 }

@@ -30,9 +30,9 @@ export async function savePlan(
 }
 
 export const planOperation = defineOperation(planEndpoints.create, {
-  async run({ runInTransaction, signal, reportProgress }, { body }) {
+  async run({ companyId, runInTransaction, signal, reportProgress }, { body }) {
     const { input, baseline } = await runInTransaction((context) => loadPlannerInput(context, body));
-    const proposal = await runInWorker<typeof planDay>(TASK_URL, input, signal, reportProgress);
+    const proposal = await runInWorker<typeof planDay>(companyId, TASK_URL, input, signal, reportProgress);
     return runInTransaction((context) => savePlan(context, body, baseline, proposal));
   },
 });
