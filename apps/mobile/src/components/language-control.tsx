@@ -1,6 +1,7 @@
 import type { Language } from "@traslia/shared/domain/languages";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useAction } from "@/hooks/use-action";
 import { setLanguage } from "@/services/i18n/translations";
 import { SegmentedControl, type Option } from "./ui";
 
@@ -11,12 +12,13 @@ export const LANGUAGE_OPTIONS: Option<Language>[] = [
 
 export function LanguageControl(): ReactNode {
   const { t, i18n } = useTranslation();
+  const changeLanguage = useAction(setLanguage);
   return (
     <SegmentedControl
       label={t("account.language")}
       options={LANGUAGE_OPTIONS}
       value={i18n.language as Language}
-      onChange={setLanguage}
+      onChange={changeLanguage.run}
     />
   );
 }

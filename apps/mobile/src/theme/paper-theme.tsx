@@ -2,7 +2,7 @@ import { IBMPlexSans_400Regular } from "@expo-google-fonts/ibm-plex-sans/400Regu
 import { IBMPlexSans_600SemiBold } from "@expo-google-fonts/ibm-plex-sans/600SemiBold";
 import { IBMPlexSans_700Bold } from "@expo-google-fonts/ibm-plex-sans/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { configureFonts, MD3LightTheme, type MD3Theme, type ProviderProps } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme, type ProviderProps } from "react-native-paper";
 import { colors, fonts, tones } from "./tokens";
 
 export const FONT_SOURCES = { IBMPlexSans_400Regular, IBMPlexSans_600SemiBold, IBMPlexSans_700Bold, ...Ionicons.font };
@@ -27,11 +27,12 @@ export const paperSettings: ProviderProps["settings"] = {
   ),
 };
 
+// Paper's Babel plugin maps `DefaultTheme` but not its alias `MD3LightTheme`, which would import the whole library.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fonts.regular, letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.tint,
     onPrimaryContainer: colors.primary,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FailureMessage } from "../feedback";
+import { FailureMessage } from "../feedback/failure-message";
 import { Button } from "../ui";
 import type { FormSubmission } from "./use-api-form";
 

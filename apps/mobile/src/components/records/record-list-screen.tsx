@@ -5,7 +5,8 @@ import type { QueryState } from "@/services/api/combine-queries";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { QueryBoundary } from "../feedback";
 import { FieldRow } from "../form";
-import { Button, DataList, EmptyState, Screen, SearchInput, SegmentedControl, type IconName } from "../ui";
+import { Button, EmptyState, Screen, SearchInput, SegmentedControl, type IconName } from "../ui";
+import { DataList } from "../ui/data-list";
 import type { DataListProps } from "../ui/data-list";
 import { NEW_RECORD_ID } from "./create-record-screen";
 

@@ -1,9 +1,8 @@
+// The sign-in screen loads all of these, so the lists, which need FlashList, are imported by path instead.
 export { Button } from "./button";
 export { Card } from "./card";
-export { CardList } from "./card-list";
 export { ContactButtons } from "./contact-buttons";
-export { DataList } from "./data-list";
-export { DataTable, type TableColumn } from "./data-table";
+export type { TableColumn } from "./data-table";
 export { DetailRow } from "./detail-row";
 export { Dialog } from "./dialog";
 export { EmptyState } from "./empty-state";

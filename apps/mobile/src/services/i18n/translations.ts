@@ -1,11 +1,9 @@
-// Hermes has no Intl.PluralRules, which i18next requires.
-import "intl-pluralrules";
+import "./plural-rules";
 import { LANGUAGES, type Language } from "@traslia/shared/domain/languages";
 import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import { en } from "@/locales/en";
-import { es } from "@/locales/es";
+import type { es } from "@/locales/es";
 import { usePreferencesStore } from "@/store/preferences-store";
 
 declare module "i18next" {
@@ -13,6 +11,12 @@ declare module "i18next" {
     resources: { translation: typeof es };
   }
 }
+
+/** On the web, each language is a chunk of its own, which the service worker precaches. */
+const LOADER_BY_LANGUAGE: Record<Language, () => Promise<typeof es>> = {
+  es: async () => (await import("@/locales/es")).es,
+  en: async () => (await import("@/locales/en")).en,
+};
 
 function getDeviceLanguage(): Language {
   return (
@@ -24,15 +28,17 @@ export async function initializeTranslations(): Promise<void> {
   if (i18next.isInitialized) return;
   // Screen readers on the web choose their voice from this attribute.
   i18next.on("languageChanged", (language) => globalThis.document?.documentElement.setAttribute("lang", language));
+  const initialLanguage = usePreferencesStore.getState().language ?? getDeviceLanguage();
   await i18next.use(initReactI18next).init({
-    lng: usePreferencesStore.getState().language ?? getDeviceLanguage(),
-    resources: { es: { translation: es }, en: { translation: en } },
+    lng: initialLanguage,
+    resources: { [initialLanguage]: { translation: await LOADER_BY_LANGUAGE[initialLanguage]() } },
     // React renders every value as text.
     interpolation: { escapeValue: false },
   });
 }
 
-export function setLanguage(language: Language): void {
+export async function setLanguage(language: Language): Promise<void> {
+  i18next.addResourceBundle(language, "translation", await LOADER_BY_LANGUAGE[language]());
   usePreferencesStore.setState({ language });
-  void i18next.changeLanguage(language);
+  await i18next.changeLanguage(language);
 }

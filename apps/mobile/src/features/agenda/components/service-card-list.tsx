@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import type { Service } from "@traslia/shared/contract/services";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
 import { useCallback, useRef, useState, type ReactNode } from "react";
-import { CardList } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
 import { DropRegion, type DayPlan } from "@/features/assignment";
 import { ServiceCard } from "./service-card";
 import { UnassignedServiceCard } from "./unassigned-service-card";

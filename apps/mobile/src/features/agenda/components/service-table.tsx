@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, DataTable, joinParts } from "@/components/ui";
+import { Column, joinParts } from "@/components/ui";
+import { DataTable } from "@/components/ui/data-table";
 import { describeAssignment, DragItemView, DropRegion, type DayPlan } from "@/features/assignment";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";

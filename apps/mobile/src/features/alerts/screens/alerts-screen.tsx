@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { Card, CardList, EmptyState, Screen } from "@/components/ui";
+import { Card, EmptyState, Screen } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
 import { useSessionUser } from "@/store/session-store";
 import { AlertRow } from "../components/alert-row";
 import { NotificationPrompt } from "../components/notification-prompt";

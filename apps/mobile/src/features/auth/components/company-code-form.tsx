@@ -1,7 +1,10 @@
 import { authEndpoints, type Tenant } from "@traslia/shared/contract/auth";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SubmitContext, SubmitSection, TextField, useApiForm } from "@/components/form";
+import { SubmitContext } from "@/components/form/submit-context";
+import { SubmitSection } from "@/components/form/submit-section";
+import { TextField } from "@/components/form/text-field";
+import { useApiForm } from "@/components/form/use-api-form";
 import { Button } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { callApi } from "@/services/api/call-api";

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, CardList, Column, EmptyState, ListRow, SegmentedControl, Text } from "@/components/ui";
+import { Card, Column, EmptyState, ListRow, SegmentedControl, Text } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
 import { ExpenseRow } from "@/features/service-records";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";

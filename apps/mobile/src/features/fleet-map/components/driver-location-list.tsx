@@ -1,7 +1,8 @@
 import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, CardList, EmptyState, SearchInput } from "@/components/ui";
+import { Button, EmptyState, SearchInput } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import type { MapDriver } from "../hooks/use-driver-locations";
 import { usePositionStatus } from "../hooks/use-position-status";

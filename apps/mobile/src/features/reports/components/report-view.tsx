@@ -8,7 +8,9 @@ import {
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Card, CardList, Column, DataTable, joinParts, ListRow, MetricCard, Row, Text } from "@/components/ui";
+import { Card, Column, joinParts, ListRow, MetricCard, Row, Text } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
+import { DataTable } from "@/components/ui/data-table";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { spacing } from "@/theme/tokens";
 import { useReportLabels } from "../hooks/use-report-labels";

@@ -5,7 +5,8 @@ import { buildServiceSearchText } from "@traslia/shared/domain/services/search-t
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { Button, CardList, EmptyState, Screen, SearchInput } from "@/components/ui";
+import { Button, EmptyState, Screen, SearchInput } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
 import { describeAssignment, useDayPlan } from "@/features/assignment";
 import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";

@@ -3,7 +3,9 @@ import type { TransferRequest } from "@traslia/shared/contract/transfer-requests
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { CardList, DataTable, type TableColumn } from "@/components/ui";
+import type { TableColumn } from "@/components/ui";
+import { CardList } from "@/components/ui/card-list";
+import { DataTable } from "@/components/ui/data-table";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiPages } from "@/services/api/queries";

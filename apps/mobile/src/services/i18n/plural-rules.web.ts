@@ -1,0 +1,2 @@
+// Browsers provide Intl.PluralRules.
+export {};
