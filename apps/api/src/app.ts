@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import compression from "compression";
 import cors from "cors";
@@ -19,6 +20,9 @@ const CONTENT_SECURITY_DIRECTIVES = {
   upgradeInsecureRequests: null,
 };
 
+/** At the default levels, compressing a long list takes longer than querying it. */
+const FASTEST_COMPRESSION = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
   const app = express();
@@ -30,12 +34,12 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createMapRouter(config));
   if (config.corsOrigins.length > 0)
     app.use(cors({ origin: config.corsOrigins, credentials: true, exposedHeaders: "Content-Disposition" }));
-  app.use(compression());
+  app.use(API_BASE_PATH, compression(FASTEST_COMPRESSION));
 
   app.use(API_BASE_PATH, createApiRouter(dependencies));
   app.use(createHubRouter(dependencies));
   app.use(createStatusPageRouter(dependencies));
-  app.use(createWebAppRouter(config.webBuildDirectory));
+  app.use(compression(), createWebAppRouter(config.webBuildDirectory));
   app.use(rejectUnknownRoute);
   app.use(handleError);
   return app;
