@@ -21,7 +21,11 @@ const CONTENT_SECURITY_DIRECTIVES = {
 };
 
 /** At the default levels, compressing a long list takes longer than querying it. */
-const FASTEST_COMPRESSION = { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+const FASTEST_COMPRESSION = {
+  level: constants.Z_BEST_SPEED,
+  chunkSize: 128 * 1024,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export function createApp(dependencies: Dependencies): Express {
   const { config, logger } = dependencies;
