@@ -75,8 +75,8 @@ export async function loadDemoDay(
   date: string,
   shouldAssign = isDueForAssignment,
 ): Promise<void> {
-  const listDay = async (): Promise<ServiceRow[]> =>
-    (await listServices(context, { from: date, to: date, limit: MAX_PAGE_SIZE })).items;
+  const listDay = async (from = date): Promise<ServiceRow[]> =>
+    (await listServices(context, { from, to: date, limit: MAX_PAGE_SIZE })).items;
   const storedServices = await listDay();
   const services =
     storedServices.length > 0
@@ -87,7 +87,7 @@ export async function loadDemoDay(
   const drafts = services.filter(
     (service, index) => service.state === "draft" && service.version === 1 && shouldAssign(context, service, index),
   );
-  await assignServices(backdateContext(context, addDays(date, -1), 18), services, drafts);
+  await assignServices(backdateContext(context, addDays(date, -1), 18), await listDay(addDays(date, -1)), drafts);
   await registerDemoServices(context, await listDay());
   await advanceDemoServices(context, await listDay());
 }

@@ -1,3 +1,4 @@
+import { findExpiredDocument } from "@traslia/shared/domain/fleet/documents";
 import { setTimeout as delay } from "node:timers/promises";
 import { HubConnectionState, type HubConnection } from "@microsoft/signalr";
 import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
@@ -93,14 +94,19 @@ export class FakePingEmitter {
 
   private async bookTrip(now: string): Promise<void> {
     const random = createRandom(now);
+    const date = now.slice(0, 10);
     const candidates = (await this.admin.call(driverEndpoints.list)).items.filter(
-      ({ id, status, defaultVehicleId }) => status === "available" && defaultVehicleId && this.emailsByDriverId.has(id),
+      ({ id, status, defaultVehicleId, documentExpiries }) =>
+        status === "available" &&
+        !findExpiredDocument(documentExpiries, date, date) &&
+        defaultVehicleId &&
+        this.emailsByDriverId.has(id),
     );
     if (candidates.length === 0) return;
 
     const { id: driverId, defaultVehicleId: vehicleId } = random.pickItem(candidates);
     const start = addMilliseconds(now, -random.pickInteger(1, 15) * MINUTE_MS);
-    const booking = { ...generateBooking(random, now.slice(0, 10)), kind: "taxi" as const, start, driverId, vehicleId };
+    const booking = { ...generateBooking(random, date), kind: "taxi" as const, start, driverId, vehicleId };
     await this.addTrip(driverId, async (driver) => {
       const service = await this.admin.call(serviceEndpoints.create, { body: booking });
       const { performAction } = serviceEndpoints;
