@@ -9,7 +9,6 @@ import { clearSession, storeSession } from "@/services/session/session-state";
 import { FakeHubConnection } from "../fake-api/fake-hub-connection";
 import { FAKE_SESSIONS } from "../fake-api/fake-sessions";
 
-// The first render of a role transforms its screens.
 configure({ asyncUtilTimeout: 30_000 });
 
 /** Saturday 7 August 2027, 10:00 in Madrid. */

@@ -8,6 +8,9 @@ import { routeSheetSchema } from "@traslia/shared/contract/route-sheets";
 import { serializeRouteSheet } from "@traslia/shared/domain/route-sheets/route-sheet";
 import { AxiosError } from "axios";
 import * as SecureStore from "expo-secure-store";
+// Imported here, so that transforming the lazy screens does not count against a query timeout.
+import "./navigation/driver-navigator";
+import "./navigation/office-navigator";
 
 const SERVICE = {
   start: "2027-08-07T10:00:00.000Z",
