@@ -12,6 +12,7 @@ export const FAKE_COMPANY = {
   name: "Fake Transfers S.L.",
   timeZone: DEFAULT_TIME_ZONE,
   phone: null,
+  taxType: "iva" as const,
 };
 
 function createFakeSession(role: Role, sequenceNumber: number): Required<Session> {

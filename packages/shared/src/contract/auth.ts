@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { TAX_TYPES } from "../domain/invoices/invoice-types";
 import { ROLES } from "../domain/permissions";
 import { defineEndpoint } from "./core/endpoint";
 import { createNormalizedField, emailField } from "./core/fields";
@@ -32,7 +33,13 @@ const sessionUserSchema = z.object({
   email: z.string(),
   driverId: z.string().nullable(),
   agencyId: z.string().nullable(),
-  company: z.object({ code: z.string(), name: z.string(), timeZone: z.string(), phone: z.string().nullable() }),
+  company: z.object({
+    code: z.string(),
+    name: z.string(),
+    timeZone: z.string(),
+    phone: z.string().nullable(),
+    taxType: z.enum(TAX_TYPES),
+  }),
 });
 
 export const sessionSchema = z.object({

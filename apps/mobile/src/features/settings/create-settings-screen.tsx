@@ -25,9 +25,9 @@ function SettingsForm({
     endpoints: companyEndpoints,
     schema: companyEndpoints.update.body,
     record: company,
-    onSuccess({ name, timeZone, phone }) {
+    onSuccess({ name, timeZone, phone, taxType }) {
       useSessionStore.setState(({ user }) => ({
-        user: user && { ...user, company: { ...user.company, name, timeZone, phone } },
+        user: user && { ...user, company: { ...user.company, name, timeZone, phone, taxType } },
       }));
       closeAfterSave();
     },

@@ -49,7 +49,7 @@ export const common = {
     time: "hh:mm",
   },
   priceBasis: {
-    net: "{{label}} excl. VAT",
-    gross: "{{label}} incl. VAT",
+    net: "{{label}} excl. $t(invoices.taxName)",
+    gross: "{{label}} incl. $t(invoices.taxName)",
   },
 };

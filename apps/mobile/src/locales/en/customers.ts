@@ -29,5 +29,5 @@ export const customers = {
   billingClient: "Bill to",
   billingClientHint: "Receives the invoice for this agency's services that have no client of their own.",
   commissionRate: "Commission",
-  commissionRateHint: "On the price excluding VAT of each closed service.",
+  commissionRateHint: "On the price excluding $t(invoices.taxName) of each closed service.",
 };

@@ -41,6 +41,7 @@ export const invoices = {
     replaced: "Replaced",
     annulled: "Annulled",
   },
+  taxName: "$t(invoices.taxTypes.{{taxType}})",
   taxTypes: {
     iva: "VAT",
     igic: "IGIC",

@@ -8,7 +8,8 @@ export const reports = {
   dimensions: { month: "Month", client: "Client", agency: "Agency", driver: "Driver", vehicle: "Vehicle" },
   withoutRecord: { client: "No client", agency: "No agency", driver: "No driver", vehicle: "No vehicle" },
   metrics: { revenue: "Revenue", serviceCount: "Services", km: "Km", expenses: "Expenses" },
-  revenueNote: "Revenue excludes VAT and covers closed services and cancellation fees, invoiced or not.",
+  revenueNote:
+    "Revenue excludes $t(invoices.taxName) and covers closed services and cancellation fees, invoiced or not.",
   emptyTitle: "No activity in this period",
   emptyMessage: "Reports add up closed services. Try another period.",
 };

@@ -83,7 +83,7 @@ export const requests = {
   pastStart: "That time has passed. Check the date.",
   shortLeadTime: "It is less than two hours away. If no answer comes soon, call the office.",
   requestedBy: "Requested by",
-  amount: "{{gross}} ({{net}} excl. VAT)",
+  amount: "{{gross}} ({{net}} excl. $t(invoices.taxName))",
   cancellationFee: "Cancellation fee",
   askChange: "Ask for a change",
   sendChange: "Send the change",

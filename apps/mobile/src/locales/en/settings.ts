@@ -1,11 +1,11 @@
 export const settings = {
   title: "Settings",
   company: "Company data",
-  companyDescription: "Legal name, tax ID, contact, VAT and time zone",
+  companyDescription: "Legal name, tax ID, contact, $t(invoices.taxName) and time zone",
   logo: "Logo",
   logoHint: "Printed on quotes, invoices, settlements and route sheets. PNG, JPEG or WebP.",
   legalName: "Legal name",
-  defaultVat: "Default VAT",
+  defaultVat: "Default $t(invoices.taxName)",
   timeZone: "Time zone",
   timeZoneHint: "Every time is shown in this zone, on any device.",
   mainlandTimeZone: "Mainland, Balearics, Ceuta and Melilla",

@@ -51,7 +51,7 @@ export const settlements = {
   noCommissionsMessage: "An agency's service earns its commission when it closes.",
   payType: "Pay per service",
   payTypes: { none: "None", percentage: "Percentage", fixed: "Fixed" },
-  payPercentage: "Percentage of the price excl. VAT",
+  payPercentage: "Percentage of the price excl. $t(invoices.taxName)",
   payPerService: "Amount per service",
   noPayHint: "Their settlement holds only the expenses they pay and the cash they collect.",
   payHint: "Applies to closed services that have not been settled yet.",

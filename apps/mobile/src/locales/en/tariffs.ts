@@ -27,7 +27,7 @@ export const tariffs = {
   destinationZone: "To zone",
   isBidirectional: "Also applies to the way back",
   prices: "Price by passengers",
-  grossPrices: "Prices incl. VAT",
+  grossPrices: "Prices incl. $t(invoices.taxName)",
   maxPassengerCount: "Maximum passengers",
   band: "≤{{maxPassengerCount}} pax {{amount}}",
   addBand: "Add band",
@@ -68,7 +68,7 @@ export const tariffs = {
     client: "Client's tariff",
   },
   breakdown: {
-    price: "{{label}}: {{amount}} incl. VAT",
+    price: "{{label}}: {{amount}} incl. $t(invoices.taxName)",
     nightSurcharge: "includes {{amount}} night surcharge",
     extrasPrice: "includes {{amount}} for extras",
   },

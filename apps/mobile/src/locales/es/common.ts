@@ -49,7 +49,7 @@ export const common = {
     time: "hh:mm",
   },
   priceBasis: {
-    net: "{{label}} sin IVA",
-    gross: "{{label}} con IVA",
+    net: "{{label}} sin $t(invoices.taxName)",
+    gross: "{{label}} con $t(invoices.taxName)",
   },
 };

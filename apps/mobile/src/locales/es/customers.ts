@@ -29,5 +29,5 @@ export const customers = {
   billingClient: "Facturar a",
   billingClientHint: "Recibe la factura de los servicios de esta agencia que no tienen cliente propio.",
   commissionRate: "Comisión",
-  commissionRateHint: "Sobre el precio sin IVA de cada servicio finalizado.",
+  commissionRateHint: "Sobre el precio sin $t(invoices.taxName) de cada servicio finalizado.",
 };

@@ -41,6 +41,7 @@ export const invoices = {
     replaced: "Sustituida",
     annulled: "Anulada",
   },
+  taxName: "$t(invoices.taxTypes.{{taxType}})",
   taxTypes: {
     iva: "IVA",
     igic: "IGIC",

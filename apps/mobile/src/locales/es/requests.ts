@@ -87,7 +87,7 @@ export const requests = {
   pastStart: "Esa hora ya ha pasado. Revisa la fecha.",
   shortLeadTime: "Faltan menos de dos horas. Si no ves pronto la respuesta, llama a la oficina.",
   requestedBy: "Pedido por",
-  amount: "{{gross}} ({{net}} sin IVA)",
+  amount: "{{gross}} ({{net}} sin $t(invoices.taxName))",
   cancellationFee: "Gastos de cancelación",
   askChange: "Pedir un cambio",
   sendChange: "Enviar el cambio",

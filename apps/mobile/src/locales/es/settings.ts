@@ -1,11 +1,11 @@
 export const settings = {
   title: "Ajustes",
   company: "Datos de la empresa",
-  companyDescription: "Razón social, NIF, contacto, IVA y zona horaria",
+  companyDescription: "Razón social, NIF, contacto, $t(invoices.taxName) y zona horaria",
   logo: "Logotipo",
   logoHint: "Aparece en presupuestos, facturas, liquidaciones y hojas de ruta. PNG, JPEG o WebP.",
   legalName: "Razón social",
-  defaultVat: "IVA por defecto",
+  defaultVat: "$t(invoices.taxName) por defecto",
   timeZone: "Zona horaria",
   timeZoneHint: "Todas las horas se muestran en esta zona, en cualquier dispositivo.",
   mainlandTimeZone: "Península, Baleares, Ceuta y Melilla",

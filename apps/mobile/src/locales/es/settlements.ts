@@ -51,7 +51,7 @@ export const settlements = {
   noCommissionsMessage: "Cada servicio de una agencia genera su comisión al finalizar.",
   payType: "Pago por servicio",
   payTypes: { none: "Ninguno", percentage: "Porcentaje", fixed: "Fijo" },
-  payPercentage: "Porcentaje del precio sin IVA",
+  payPercentage: "Porcentaje del precio sin $t(invoices.taxName)",
   payPerService: "Importe por servicio",
   noPayHint: "Su liquidación solo incluye los gastos que adelanta y el efectivo que cobra.",
   payHint: "Se aplica a los servicios finalizados que aún no se han liquidado.",

@@ -29,7 +29,7 @@ export const tariffs = {
   destinationZone: "Zona de destino",
   isBidirectional: "Vale también para la vuelta",
   prices: "Precio por pasajeros",
-  grossPrices: "Precios con IVA",
+  grossPrices: "Precios con $t(invoices.taxName)",
   maxPassengerCount: "Máximo de pasajeros",
   band: "≤{{maxPassengerCount}} pax {{amount}}",
   addBand: "Añadir tramo",
@@ -70,7 +70,7 @@ export const tariffs = {
     client: "Tarifa del cliente",
   },
   breakdown: {
-    price: "{{label}}: {{amount}} con IVA",
+    price: "{{label}}: {{amount}} con $t(invoices.taxName)",
     nightSurcharge: "incluye {{amount}} de recargo nocturno",
     extrasPrice: "incluye {{amount}} de extras",
   },

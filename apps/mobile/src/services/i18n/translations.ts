@@ -5,6 +5,7 @@ import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import type { es } from "@/locales/es";
 import { usePreferencesStore } from "@/store/preferences-store";
+import { useSessionStore } from "@/store/session-store";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -32,8 +33,16 @@ export async function initializeTranslations(): Promise<void> {
   await i18next.use(initReactI18next).init({
     lng: initialLanguage,
     resources: { [initialLanguage]: { translation: await LOADER_BY_LANGUAGE[initialLanguage]() } },
-    // React renders every value as text.
-    interpolation: { escapeValue: false },
+    interpolation: {
+      // React renders every value as text.
+      escapeValue: false,
+      defaultVariables: {
+        /** Selects the text of `invoices.taxName`. */
+        get taxType() {
+          return useSessionStore.getState().user?.company.taxType;
+        },
+      },
+    },
   });
 }
 
