@@ -8,7 +8,7 @@ import { DEMO_EMAILS, DEMO_PASSWORD, SECOND_PARTNER_EMAIL } from "./demo-logins"
 
 /** Each signs in with the address of their agency. */
 const PARTNERS = [
-  { name: "Elena Prieto", email: DEMO_EMAILS.partner },
+  { name: "Beatriz Luque", email: DEMO_EMAILS.partner },
   { name: "Vicent Soler", email: SECOND_PARTNER_EMAIL },
 ];
 

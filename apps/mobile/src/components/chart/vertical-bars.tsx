@@ -96,5 +96,11 @@ const styles = StyleSheet.create({
   },
   activeBars: { backgroundColor: colors.tint },
   bar: { flex: 1, maxWidth: 2 * spacing.xxl, borderTopLeftRadius: spacing.xs, borderTopRightRadius: spacing.xs },
-  label: { minWidth: MIN_LABEL_WIDTH, marginTop: spacing.xs, textAlign: "center" },
+  // Extends under the unlabelled columns beside it.
+  label: {
+    minWidth: MIN_LABEL_WIDTH,
+    marginHorizontal: -MIN_LABEL_WIDTH / 2,
+    marginTop: spacing.xs,
+    textAlign: "center",
+  },
 });

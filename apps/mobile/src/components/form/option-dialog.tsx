@@ -1,6 +1,7 @@
 import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ComponentRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, type TextInput } from "react-native";
 import { colors } from "@/theme/tokens";
 import { Card, Dialog, Icon, ListRow, SearchInput, Text, type Option } from "../ui";
 
@@ -20,11 +21,15 @@ export function OptionDialog<Value>({ title, options, value, onSelect, onDismiss
   const [search, setSearch] = useState("");
   const matches = options.filter((option) => matchesSearch(search, [option.label, option.description]));
   const [firstMatch] = matches;
+  const searchRef = useRef<ComponentRef<typeof TextInput>>(null);
+  // A browser gives the initial focus to the scroll container of a long list, where typing does nothing.
+  const focusSearch = Platform.OS === "web" ? () => searchRef.current?.focus() : undefined;
 
   return (
-    <Dialog title={title} onDismiss={onDismiss}>
+    <Dialog title={title} onShow={focusSearch} onDismiss={onDismiss}>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchInput
+          ref={searchRef}
           value={search}
           onChangeText={setSearch}
           onSubmitEditing={() => search && firstMatch && onSelect(firstMatch.value)}

@@ -14,6 +14,8 @@ export function CardList<Item extends { id: string }>({ items, renderCard, ...pr
   return (
     <View style={styles.list}>
       <FlashList
+        // Lets the keyboard scroll cards that hold no control.
+        tabIndex={0}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}

@@ -68,6 +68,7 @@ export function DataTable<Item extends { id: string }>({
         ))}
       </View>
       <FlashList
+        tabIndex={onPressItem ? undefined : 0}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}

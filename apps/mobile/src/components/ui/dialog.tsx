@@ -7,14 +7,14 @@ import { Button } from "./button";
 import { Row } from "./layout";
 import { Text } from "./text";
 
-type Props = { title: string; onDismiss: () => void; actions?: ReactNode; children: ReactNode };
+type Props = { title: string; onShow?: () => void; onDismiss: () => void; actions?: ReactNode; children: ReactNode };
 
 /** Open for as long as it is rendered. Escape and Android's Back dismiss it. */
-export function Dialog({ title, onDismiss, actions, children }: Props): ReactNode {
+export function Dialog({ title, onShow, onDismiss, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Modal transparent statusBarTranslucent aria-label={title} onShow={onShow} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.dialog, { marginTop: insets.top + spacing.lg, marginBottom: insets.bottom + spacing.lg }]}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>

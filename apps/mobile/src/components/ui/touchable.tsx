@@ -1,13 +1,22 @@
 import type { ComponentProps, ReactNode } from "react";
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 type Props = Omit<ComponentProps<typeof Pressable>, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A button without a look of its own, which dims while hovered, pressed or disabled. */
 export function Touchable({ style, ...props }: Props): ReactNode {
+  // react-native-web activates only role="button" with Space.
+  const pressOnSpace: Props["onKeyDown"] = (event) => {
+    if (event.nativeEvent.key !== " ") return;
+    event.preventDefault();
+    (event.currentTarget as unknown as HTMLElement).click();
+  };
+  const isWebToggle = Platform.OS === "web" && (props.role === "checkbox" || props.role === "radio");
+
   return (
     <Pressable
       role="button"
+      onKeyDown={isWebToggle ? pressOnSpace : undefined}
       {...props}
       style={(state) => [
         style,

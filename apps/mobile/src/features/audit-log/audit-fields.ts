@@ -39,6 +39,7 @@ export const AUDIT_FIELDS: Record<string, [labelKey: ParseKeys, format?: ValueFo
   turnaroundMinutes: ["settings.turnaroundMinutes", minutes],
   maxDutyMinutes: ["settings.maxDutyMinutes", minutes],
   minRestMinutes: ["settings.minRestMinutes", minutes],
+  depot: ["planner.depot", "hidden"],
   allowOfficeClose: ["serviceRecords.allowOfficeClose"],
   serviceReminderMinutes: ["alerts.settings.serviceReminderMinutes", minutes],
   reminderDays: ["alerts.settings.reminderDays", days],

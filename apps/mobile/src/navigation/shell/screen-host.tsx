@@ -1,12 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { use, useMemo, type ComponentType, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { ScreenErrorBoundary } from "@/components/feedback/screen-error-boundary";
 import { ScreenFrameContext, type ScreenFrame } from "@/theme/screen-frame";
 import { ShellContext } from "../screen-definition";
 import { useOpenScreen } from "../use-open-screen";
-import { SidePanel } from "./side-panel";
+import { ScreenContainer } from "./screen-container";
 
 /** Renders the current route's screen inside its own error boundary, as a page or a side panel. */
 export function ScreenHost(): ReactNode {
@@ -40,25 +39,18 @@ export function ScreenHost(): ReactNode {
   }, [name, title, menu, hasSidebar, bottomBarScreens, navigation, openScreen]);
 
   const Component = component as ComponentType<object>;
-  const content = (
-    <ScreenFrameContext value={frame}>
-      <ScreenErrorBoundary>
-        <Component {...params} />
-      </ScreenErrorBoundary>
-    </ScreenFrameContext>
-  );
-
-  return frame.isSidePanel ? (
-    <SidePanel title={title} width={panelWidth} onClose={() => navigation.goBack()}>
-      {content}
-    </SidePanel>
-  ) : (
-    <View role="main" style={styles.page}>
-      {content}
-    </View>
+  return (
+    <ScreenContainer
+      isSidePanel={frame.isSidePanel}
+      title={title}
+      width={panelWidth}
+      onClose={() => navigation.goBack()}
+    >
+      <ScreenFrameContext value={frame}>
+        <ScreenErrorBoundary>
+          <Component {...params} />
+        </ScreenErrorBoundary>
+      </ScreenFrameContext>
+    </ScreenContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-});

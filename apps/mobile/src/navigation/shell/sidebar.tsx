@@ -55,7 +55,7 @@ export function Sidebar({ activeName, onSelect }: MenuProps): ReactNode {
 const styles = StyleSheet.create({
   sidebar: { width: sizes.sidebarWidth, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.border },
   brand: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  items: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  items: { paddingHorizontal: spacing.md, paddingVertical: 2 },
   item: {
     flexDirection: "row",
     alignItems: "center",
@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
   },
   activeItem: { backgroundColor: colors.tint },
   label: { flex: 1 },
-  account: { padding: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  account: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 });

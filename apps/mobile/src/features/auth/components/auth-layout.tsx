@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { LanguageControl } from "@/components/language-control";
 import { Button, Card, Column, Text, Wordmark } from "@/components/ui";
@@ -17,7 +17,9 @@ export function AuthLayout({ title, children }: Props): ReactNode {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Column gap="xs">
-            <Wordmark />
+            <View role="heading" aria-level={1}>
+              <Wordmark />
+            </View>
             <Text color={colors.muted}>{t("auth.tagline")}</Text>
           </Column>
           <Card title={title}>{children}</Card>

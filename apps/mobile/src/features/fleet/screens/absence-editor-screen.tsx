@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
+import { useDrivers } from "../hooks/use-fleet";
 
 type Props = { record: Absence | undefined; driverId: string };
 
@@ -17,10 +18,11 @@ function AbsenceEditor({ record, driverId }: Props): ReactNode {
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
+  const driver = useDrivers().data?.find(({ id }) => id === driverId);
   const title = t("availability.absence");
 
   return (
-    <FormScreen form={form} title={title}>
+    <FormScreen form={form} title={title} subtitle={driver?.name}>
       <Card>
         <SelectField
           control={control}

@@ -3,6 +3,7 @@ import {
   maintenanceEntryEndpoints as endpoints,
   type MaintenanceEntry,
 } from "@traslia/shared/contract/maintenance";
+import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DateField, FieldRow, FormScreen, NumberField, SelectField, TextField, useRecordForm } from "@/components/form";
@@ -15,18 +16,18 @@ type Props = { record: MaintenanceEntry | undefined; vehicleId: string };
 
 function MaintenanceEntryEditor({ record, vehicleId }: Props): ReactNode {
   const { t } = useTranslation();
-  const odometerKm = useVehicles().data?.find(({ id }) => id === vehicleId)?.odometerKm;
+  const vehicle = useVehicles().data?.find(({ id }) => id === vehicleId);
   const form = useRecordForm({
     endpoints,
     schema: endpoints.create.body,
     record,
-    defaultValues: { vehicleId, kind: "scheduled", date: useToday(), odometerKm },
+    defaultValues: { vehicleId, kind: "scheduled", date: useToday(), odometerKm: vehicle?.odometerKm },
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
 
   return (
-    <FormScreen form={form} title={t("maintenance.log.title")}>
+    <FormScreen form={form} title={t("maintenance.log.title")} subtitle={vehicle && formatPlate(vehicle.plate)}>
       <Card>
         <FieldRow>
           <SelectField

@@ -1,10 +1,12 @@
 import { maintenanceWindowEndpoints as endpoints, type MaintenanceWindow } from "@traslia/shared/contract/maintenance";
+import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DateTimeField, FormScreen, TextField, useRecordForm } from "@/components/form";
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
+import { useVehicles } from "../hooks/use-fleet";
 
 type Props = { record: MaintenanceWindow | undefined; vehicleId: string };
 
@@ -19,10 +21,11 @@ function MaintenanceWindowEditor({ record, vehicleId }: Props): ReactNode {
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
+  const vehicle = useVehicles().data?.find(({ id }) => id === vehicleId);
   const title = t("maintenance.window");
 
   return (
-    <FormScreen form={form} title={title}>
+    <FormScreen form={form} title={title} subtitle={vehicle && formatPlate(vehicle.plate)}>
       <Card>
         {(["start", "end"] as const).map((name) => (
           <DateTimeField

@@ -1,15 +1,17 @@
 import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
+import type { Invoice } from "@traslia/shared/contract/invoices";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { createRecordScreen } from "@/components/records";
 import { Card, Text } from "@/components/ui";
 import { ClientSelectField } from "@/features/customers";
 import { callApi, mutateApi } from "@/services/api/call-api";
 import { IssueFormScreen } from "../editor/issue-form-screen";
 import { useIssueForm } from "../editor/use-issue-form";
 
-type Props = { id: string };
+type Props = { record: Invoice };
 
-export function ReplaceInvoiceScreen({ id }: Props): ReactNode {
+function ReplacementForm({ record: { id, fullNumber } }: Props): ReactNode {
   const { t } = useTranslation();
   const { form, flow } = useIssueForm({
     schema: invoiceEndpoints.replace.body,
@@ -18,7 +20,7 @@ export function ReplaceInvoiceScreen({ id }: Props): ReactNode {
     issueInvoice: (body) => mutateApi(invoiceEndpoints.replace, { params: { id }, body }),
   });
   return (
-    <IssueFormScreen flow={flow}>
+    <IssueFormScreen flow={flow} subtitle={fullNumber}>
       <Card>
         <Text>{t("invoices.replaceMessage")}</Text>
         <ClientSelectField control={form.control} name="clientId" />
@@ -26,3 +28,5 @@ export function ReplaceInvoiceScreen({ id }: Props): ReactNode {
     </IssueFormScreen>
   );
 }
+
+export const ReplaceInvoiceScreen = createRecordScreen(invoiceEndpoints.get, ReplacementForm);

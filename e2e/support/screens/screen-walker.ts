@@ -1,0 +1,42 @@
+import { expect, type Page, type Request } from "@playwright/test";
+import { isScreenRendered } from "./page-checks";
+
+type ScreenWalker = {
+  /** Navigates inside the app, without a page load. */
+  openUrl: (url: string) => Promise<void>;
+  setWidth: (width: number) => Promise<void>;
+};
+
+/** Each step resolves once the screen has rendered and no request is pending. */
+export async function createScreenWalker(page: Page): Promise<ScreenWalker> {
+  const pendingRequests = new Set<Request>();
+  page.on("request", (request) => {
+    if (request.url().startsWith("http") && request.frame() === page.mainFrame()) pendingRequests.add(request);
+  });
+  page.on("requestfinished", (request) => pendingRequests.delete(request));
+  page.on("requestfailed", (request) => pendingRequests.delete(request));
+
+  function waitUntilIdle(): Promise<void> {
+    const isIdle = async (): Promise<boolean> =>
+      pendingRequests.size === 0 && (await page.evaluate(isScreenRendered)) && pendingRequests.size === 0;
+    return expect.poll(isIdle, { intervals: [20], message: `${page.url()} finishes loading` }).toBe(true);
+  }
+
+  await waitUntilIdle();
+  return {
+    async openUrl(url) {
+      await page.evaluate((nextUrl) => {
+        history.replaceState(null, "", nextUrl);
+        dispatchEvent(new PopStateEvent("popstate"));
+      }, url);
+      await waitUntilIdle();
+      // React Navigation writes its own history state only for a URL that matches a screen.
+      expect(await page.evaluate(() => history.state), `${url} opens a screen for this role`).not.toBeNull();
+    },
+    async setWidth(width) {
+      if (page.viewportSize()?.width === width) return;
+      await page.setViewportSize({ width, height: 900 });
+      await waitUntilIdle();
+    },
+  };
+}
