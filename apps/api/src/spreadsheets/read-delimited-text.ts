@@ -41,6 +41,8 @@ export function readDelimitedText(kind: ImportKind, bytes: Uint8Array): Sheet {
   Papa.parse<string[]>(text.replace(paddedFieldPattern, "$1$2"), {
     delimiter,
     newline: "\n",
+    // Fast mode splits the whole file into lines before the row limit can stop it.
+    fastMode: false,
     step({ data, errors }) {
       rowNumber += 1;
       if (errors.length > 0)

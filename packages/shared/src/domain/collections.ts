@@ -14,3 +14,9 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string | null, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function splitIntoBatches<Item>(items: readonly Item[], batchSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}

@@ -3,16 +3,20 @@ import type { ImportOptions, ImportRow } from "@traslia/shared/contract/imports"
 import { checkAssignment, isBlockingIssue } from "@traslia/shared/domain/assignment/check-assignment";
 import { indexById } from "@traslia/shared/domain/collections";
 import { getBookingKeys } from "@traslia/shared/domain/imports/booking-keys";
-import { matchBookings } from "@traslia/shared/domain/imports/match-bookings";
 import { toBooking } from "@traslia/shared/domain/imports/merge-booking";
 import type { ParsedRow } from "@traslia/shared/domain/imports/row-reader";
 import { getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
+import { mapInBatches } from "../../concurrency/map-in-batches";
 import type { TenantContext } from "../../db/tenant-context";
 import { listCandidateServiceIds, listImportedBookings } from "../../repositories/imported-bookings";
 import { getServices, lockServices } from "../../repositories/services";
+import { runInWorker } from "../../workers/run-in-worker";
 import { loadAssignmentContext } from "../services/load-assignment-context";
 import { loadTripPricer } from "../tariffs/load-trip-pricer";
+import type findMatchIndexes from "./match-bookings-task";
 import { planBooking, type BookingPlan, type BookingWrite, type KnownService } from "./plan-booking";
+
+const MATCH_TASK_URL = new URL("match-bookings-task.ts", import.meta.url);
 
 type PlanOptions = ImportOptions & { isLocking?: boolean };
 
@@ -22,12 +26,30 @@ async function loadKnownServices(
   { agencyId = null, isLocking }: PlanOptions,
 ): Promise<KnownService[]> {
   const ids = await listCandidateServiceIds(context, agencyId, bookings);
-  const services = await (isLocking ? lockServices : getServices)(context, ids);
-  const importedBookings = indexById(await listImportedBookings(context, ids));
-  return services.map((service) => {
-    const { booking = null, isTariffPrice = false } = importedBookings.get(service.id) ?? {};
-    return { service, current: toBooking(service), imported: booking, isTariffPrice };
+  // Sorted, so that the batches lock rows in the same order as one statement would.
+  return mapInBatches(ids.sort(), async (batchIds) => {
+    const services = await (isLocking ? lockServices : getServices)(context, batchIds);
+    const importedBookings = indexById(await listImportedBookings(context, batchIds));
+    return services.map((service) => {
+      const { booking = null, isTariffPrice = false } = importedBookings.get(service.id) ?? {};
+      return { service, current: toBooking(service), imported: booking, isTariffPrice };
+    });
   });
+}
+
+async function matchServices(
+  { companyId, company: { timeZone } }: TenantContext,
+  bookings: Booking[],
+  services: readonly KnownService[],
+): Promise<Map<Booking, KnownService | undefined>> {
+  if (services.length === 0) return new Map();
+  const knownBookings = services.map(({ current, imported }, index) => ({ current, imported, index }));
+  const indexes = await runInWorker<typeof findMatchIndexes>(companyId, MATCH_TASK_URL, {
+    bookings,
+    knownBookings,
+    timeZone,
+  });
+  return new Map(bookings.map((booking, index) => [booking, services[indexes[index]!]]));
 }
 
 /** A new start at which the assigned driver or vehicle is blocked would make `editServices` refuse the whole list. */
@@ -47,7 +69,7 @@ async function rejectBlockedChanges(context: TenantContext, plans: readonly Book
   }
 }
 
-/** Costs a fixed number of queries. */
+/** Costs a fixed number of queries per batch. */
 export async function planBookings(
   context: TenantContext,
   parsedRows: readonly ParsedRow<Booking>[],
@@ -57,7 +79,7 @@ export async function planBookings(
   const bookings = parsedRows.flatMap(({ values }) => values ?? []);
   const knownServices = await loadKnownServices(context, bookings, options);
   const ownServices = knownServices.filter(({ service }) => service.agencyId === (options.agencyId ?? null));
-  const matches = matchBookings(bookings, ownServices, timeZone);
+  const matches = await matchServices(context, bookings, ownServices);
   const priceTrip = await loadTripPricer(context, [...bookings, ...ownServices.map(({ current }) => current)]);
   const pricing = { ...options, priceTrip, defaultVat };
 
@@ -69,7 +91,7 @@ export async function planBookings(
   );
   const startOfToday = getStartOfDay(getLocalDate(context.now, timeZone), timeZone);
 
-  const plans = parsedRows.map(({ values: booking, ...row }): ImportRow & BookingPlan => {
+  function planRow({ values: booking, ...row }: ParsedRow<Booking>): ImportRow & BookingPlan {
     if (!booking) return { ...row, status: "invalid" };
     const plan = planBooking(booking, matches.get(booking), pricing);
     if (plan.status === "new") {
@@ -78,7 +100,8 @@ export async function planBookings(
       if (booking.start < startOfToday) plan.issues.push({ code: "START_IN_PAST" });
     }
     return { ...row, ...plan, issues: [...row.issues, ...plan.issues] };
-  });
+  }
+  const plans = await mapInBatches(parsedRows, (batch) => batch.map(planRow));
   await rejectBlockedChanges(context, plans);
   return { rows: plans, writes: plans.flatMap(({ write }) => write ?? []) };
 }

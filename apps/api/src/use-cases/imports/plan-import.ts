@@ -1,5 +1,6 @@
 import type { ImportCounts, ImportOptions, ImportRow } from "@traslia/shared/contract/imports";
 import { groupBy } from "@traslia/shared/domain/collections";
+import { mapInBatches } from "../../concurrency/map-in-batches";
 import type { TenantContext } from "../../db/tenant-context";
 import type { ParsedFile } from "../../spreadsheets/parse-import-file";
 import { planBookings } from "./plan-bookings";
@@ -7,7 +8,7 @@ import { planRecords } from "./plan-records";
 import { writeBookings } from "./write-bookings";
 import { writeRecords } from "./write-records";
 
-type ImportPlan = { rows: ImportRow[]; writeChanges: () => Promise<void> };
+type ImportPlan = { rows: ImportRow[]; writeChanges: () => Promise<unknown> };
 
 /** Compares `file` with the current records. `writeChanges` requires `isLocking`. */
 export async function planImport(
@@ -17,7 +18,7 @@ export async function planImport(
 ): Promise<ImportPlan> {
   if (file.kind === "services") {
     const { rows, writes } = await planBookings(context, file.rows, options);
-    return { rows, writeChanges: () => writeBookings(context, writes, options) };
+    return { rows, writeChanges: () => mapInBatches(writes, (batch) => writeBookings(context, batch, options)) };
   }
   const { rows, writes } = await planRecords(context, file.kind, file.rows);
   return { rows, writeChanges: () => writeRecords(context, file.kind, writes) };

@@ -1,5 +1,5 @@
 import type { Service } from "../../contract/services";
-import { groupBy } from "../collections";
+import { groupBy, splitIntoBatches } from "../collections";
 import { sumAmounts } from "../money/amounts";
 import { getGrossAmount } from "../money/vat";
 import { hasBillingData } from "./check-invoice";
@@ -50,8 +50,7 @@ function getExclusionReason(service: PeriodService): ExclusionReason | null {
 }
 
 function planInvoices(group: readonly PeriodService[]): PlannedInvoice[] {
-  return Array.from({ length: Math.ceil(group.length / MAX_INVOICE_LINE_COUNT) }, (_, index) => {
-    const services = group.slice(index * MAX_INVOICE_LINE_COUNT, (index + 1) * MAX_INVOICE_LINE_COUNT);
+  return splitIntoBatches(group, MAX_INVOICE_LINE_COUNT).map((services) => {
     const { payer, agencyName, month } = services[0]!;
     return {
       clientId: payer!.id,
