@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,6 +26,8 @@ export function Screen({ title, subtitle, actions, footer, hasOwnScroll, isNarro
   const { t } = useTranslation();
   const { isWide, isSidePanel, hasBottomBar, goBack } = useScreenFrame();
   const insets = useSafeAreaInsets();
+  // The header answers the tap that opens a screen, and the content follows in an interruptible render.
+  const isContentMounted = useDeferredValue(true, !goBack);
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -58,10 +60,11 @@ export function Screen({ title, subtitle, actions, footer, hasOwnScroll, isNarro
           <View style={[widthStyle, styles.content, styles.fill]}>{children}</View>
         ) : (
           <ScrollView
+            tabIndex={footer ? undefined : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[widthStyle, styles.content, styles.scrollContent]}
           >
-            {children}
+            {isContentMounted && children}
           </ScrollView>
         )}
         {footer && (

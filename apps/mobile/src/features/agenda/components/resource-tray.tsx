@@ -23,6 +23,8 @@ export function ResourceTray({ context }: Props): ReactNode {
             <FlatList
               horizontal
               tabIndex={0}
+              initialNumToRender={4}
+              windowSize={3}
               data={listResources(type, context).filter((resource) => resource.active)}
               renderItem={({ item: { id } }) => (
                 <DragItemView isSource item={{ resource: { type, id } }} style={styles.chip}>

@@ -1,6 +1,6 @@
 import type { AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
 import { evaluateCandidate } from "@traslia/shared/domain/assignment/rank-candidates";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import {
@@ -17,7 +17,10 @@ import type { TimelineRow } from "./timeline-layout";
 type Props = { row: TimelineRow; context: AssignmentContext };
 
 /** A row's driver or vehicle. While a service is dragged, it shows whether the service fits. */
-export function TimelineLabel({ row: { resource, top, height, blocks }, context }: Props): ReactNode {
+export const TimelineLabel = memo(function TimelineLabel({
+  row: { resource, top, height, blocks },
+  context,
+}: Props): ReactNode {
   const openScreen = useOpenScreen();
   const draggedService = useDragStore((state) => state.draggedItem?.service);
   const driver = context.driversById.get(resource.id);
@@ -40,7 +43,7 @@ export function TimelineLabel({ row: { resource, top, height, blocks }, context 
       </Touchable>
     </DragItemView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   label: {

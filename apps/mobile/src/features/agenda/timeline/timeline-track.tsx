@@ -1,5 +1,5 @@
 import { checkAssignment, type AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { describeResource, DragItemView, getIssueLabel } from "@/features/assignment";
 import { useFormatter } from "@/services/i18n/use-formatter";
@@ -14,7 +14,7 @@ type Props = {
   isVisible: (left: number, width: number) => boolean;
 };
 
-export function TimelineTrack({
+export const TimelineTrack = memo(function TimelineTrack({
   row: { resource, top, height, blocks },
   context,
   proposedIds,
@@ -41,7 +41,7 @@ export function TimelineTrack({
       </View>
     </DragItemView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { position: "absolute", left: 0, right: 0, borderBottomWidth: 1, borderColor: colors.border },

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ComponentRef, type RefObject } from "react";
+import { startTransition, useCallback, useRef, useState, type ComponentRef, type RefObject } from "react";
 import type { ScrollView, ScrollViewProps } from "react-native";
 
 /** The range moves in steps of this size and extends one step beyond the viewport. */
@@ -20,18 +20,22 @@ export function useVisibleRange(axis: "x" | "y", onScroll?: (offset: number) => 
 
   const trackOffset = useCallback((offset: number) => {
     offsetRef.current = offset;
-    setRangeStart(Math.round(offset / STEP) * STEP);
+    startTransition(() => setRangeStart(Math.round(offset / STEP) * STEP));
   }, []);
   const scrollTo = useCallback(
     (offset: number) => ref.current?.scrollTo({ [axis]: Math.max(offset, 0), animated: false }),
     [axis],
   );
   const scrollBy = useCallback((distance: number) => scrollTo(offsetRef.current + distance), [scrollTo]);
+  const isVisible = useCallback(
+    (start: number, length: number) => start + length > rangeStart - STEP && start < rangeStart + viewportLength + STEP,
+    [rangeStart, viewportLength],
+  );
 
   return {
     scrollTo,
     scrollBy,
-    isVisible: (start, length) => start + length > rangeStart - STEP && start < rangeStart + viewportLength + STEP,
+    isVisible,
     scrollViewProps: {
       ref,
       horizontal: axis === "x",

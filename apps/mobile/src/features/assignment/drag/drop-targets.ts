@@ -1,6 +1,7 @@
 import { createContext, type ComponentRef, type RefObject } from "react";
 import type { View } from "react-native";
 import { pairDragItems, type DragItem } from "./drag-store";
+import { measureView } from "./measure-view";
 
 const AUTO_SCROLL_EDGE = 48;
 const AUTO_SCROLL_STEP = 24;
@@ -40,9 +41,7 @@ function containsPoint({ viewRef }: Measurable, { x, y }: Point): boolean {
 
 export function measureTargets(): void {
   for (const { viewRef } of [...listRegions(), ...targetsById.values()]) {
-    viewRef.current?.measure((_left, _top, width, height, x, y) =>
-      boundsByViewRef.set(viewRef, { x, y, width, height }),
-    );
+    if (viewRef.current) measureView(viewRef.current, (bounds) => boundsByViewRef.set(viewRef, bounds));
   }
 }
 
