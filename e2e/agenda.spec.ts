@@ -133,3 +133,24 @@ test("opens the filtered agenda from a dashboard count, and returns with Back", 
   await pressButton(page, "Nuria Campos Next at 12:00 Available");
   await expect(page.getByRole("heading", { name: "Nuria Campos" })).toBeVisible();
 });
+
+test("keeps the list's rows and scroll position while another screen covers it", async ({ openApp, company }) => {
+  const serviceCount = 40;
+  await Promise.all(
+    Array.from({ length: serviceCount }, (_, index) =>
+      addTestService(company, { start: `2027-08-07T12:${10 + index}:00+02:00` }),
+    ),
+  );
+  const page = await openApp("/agenda", { ...company.admin, width: PHONE_WIDTH });
+  await getButton(page, /^12:11/).hover();
+  await page.mouse.wheel(0, 1200);
+  await expect(getButton(page, /^12:24/)).toBeInViewport();
+  // react-native-web reports the end of a scroll 100 ms after its last event.
+  await page.waitForTimeout(600);
+
+  await pressButton(page, "New service");
+  await expect(page.getByLabel("Passenger name")).toBeVisible();
+  await pressButton(page, "Back");
+  await expect(getButton(page, /^12:24/)).toBeInViewport();
+  expect(await page.getByText(/^12:\d\d · /).count()).toBeLessThan(serviceCount);
+});

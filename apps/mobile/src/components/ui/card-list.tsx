@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
+import { ListActivity } from "./list-activity";
 
 type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -13,16 +14,18 @@ type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
 export function CardList<Item extends { id: string }>({ items, renderCard, ...props }: Props<Item>): ReactNode {
   return (
     <View style={styles.list}>
-      <FlashList
-        // Lets the keyboard scroll cards that hold no control.
-        tabIndex={0}
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...props}
-      />
+      <ListActivity>
+        <FlashList
+          // Lets the keyboard scroll cards that hold no control.
+          tabIndex={0}
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...props}
+        />
+      </ListActivity>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { colors, sizes, spacing } from "@/theme/tokens";
 import { Card } from "./card";
+import { ListActivity } from "./list-activity";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -67,14 +68,16 @@ export function DataTable<Item extends { id: string }>({
           </View>
         ))}
       </View>
-      <FlashList
-        tabIndex={onPressItem ? undefined : 0}
-        data={items}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}
-        onEndReached={() => void onEndReached?.()}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      <ListActivity>
+        <FlashList
+          tabIndex={onPressItem ? undefined : 0}
+          data={items}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}
+          onEndReached={() => void onEndReached?.()}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </ListActivity>
     </Card>
   );
 }
