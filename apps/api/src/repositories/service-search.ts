@@ -22,7 +22,9 @@ export async function buildSearchCondition(
     sql`select search_service_ids(${patterns}, ${MAX_INDEXED_MATCH_COUNT + 1}) as id`,
   );
   const ids = rows.map(({ id }) => id);
+  // Under row-level security PostgreSQL estimates one row for a bare LIKE and sorts the company's whole history.
+  // COALESCE gets the default selectivity of 0.5, which selects the ordered index scan.
   return ids.length > MAX_INDEXED_MATCH_COUNT
-    ? sql`${services.searchText} like all (${patterns})`
+    ? sql`coalesce(${services.searchText} like all (${patterns}), false)`
     : isAnyId(services.id, ids);
 }
