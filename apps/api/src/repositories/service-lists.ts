@@ -1,6 +1,11 @@
 import type { Page } from "@traslia/shared/contract/core/page";
 import type { ServiceQuery } from "@traslia/shared/contract/service-endpoints";
-import { serviceSchema, type Service } from "@traslia/shared/contract/services";
+import {
+  serviceOutlineSchema,
+  serviceSchema,
+  type Service,
+  type ServiceOutline,
+} from "@traslia/shared/contract/services";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import { getEndOfDay, getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { and, eq, gte, lt, or, type SQL } from "drizzle-orm";
@@ -38,14 +43,17 @@ export async function listServices(context: TenantContext, query: ServiceQuery):
   return selectPage(context.tx.select().from(services), await buildPageOptions(context, query));
 }
 
-const jsonSelection = { id: services.id, start: services.start, json: selectRowJson(services, serviceSchema.shape) };
+function defineJsonList<Item>(
+  json: SQL<string>,
+): (context: TenantContext, query: ServiceQuery) => Promise<SerializedJson<Page<Item>>> {
+  const selection = { id: services.id, start: services.start, json };
+  return async (context, query) =>
+    serializePage(
+      await selectPage(context.tx.select(selection).from(services), await buildPageOptions(context, query)),
+    );
+}
 
 /** The office's response to `GET /services`. */
-export async function listServicesAsJson(
-  context: TenantContext,
-  query: ServiceQuery,
-): Promise<SerializedJson<Page<Service>>> {
-  return serializePage(
-    await selectPage(context.tx.select(jsonSelection).from(services), await buildPageOptions(context, query)),
-  );
-}
+export const listServicesAsJson = defineJsonList<Service>(selectRowJson(services, serviceSchema.shape));
+
+export const listServiceOutlines = defineJsonList<ServiceOutline>(selectRowJson(services, serviceOutlineSchema.shape));

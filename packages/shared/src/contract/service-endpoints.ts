@@ -21,6 +21,7 @@ import {
   newServiceSchema,
   serviceDetailSchema,
   serviceFieldsSchema,
+  serviceOutlineSchema,
   serviceSchema,
   serviceWithRecordsSchema,
 } from "./services";
@@ -71,6 +72,15 @@ export const serviceEndpoints = {
     query: serviceQuerySchema,
     response: createPageSchema(serviceSchema),
     responseByRole: { driver: createPageSchema(driverServiceSchema) },
+  }),
+  listOutlines: defineEndpoint({
+    summary: "List only the time, route, state and assignment of services",
+    method: "GET",
+    path: "/services/outlines",
+    permission: "services:manage",
+    entities: ["services"],
+    query: serviceQuerySchema,
+    response: createPageSchema(serviceOutlineSchema),
   }),
   get: defineEndpoint({
     summary: "Read a service",

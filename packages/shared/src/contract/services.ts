@@ -138,6 +138,16 @@ export const serviceSchema = z.object({
   invoiceId: z.string().nullable(),
 });
 
+export const serviceOutlineSchema = serviceSchema.pick({
+  id: true,
+  state: true,
+  start: true,
+  pickup: true,
+  dropoff: true,
+  driverId: true,
+  vehicleId: true,
+});
+
 export const serviceDetailSchema = serviceSchema.extend({ warnings: z.array(assignmentIssueSchema) });
 
 const recordsShape = { expenses: z.array(expenseSchema), incidents: z.array(incidentSchema) };
@@ -158,6 +168,7 @@ export const driverServiceSchema = z.object({
 export type ServiceFields = z.output<typeof serviceFieldsSchema>;
 export type NewService = z.output<typeof newServiceSchema>;
 export type Service = z.output<typeof serviceSchema>;
+export type ServiceOutline = z.output<typeof serviceOutlineSchema>;
 export type ServiceDetail = z.output<typeof serviceDetailSchema>;
 export type ServiceWithRecords = z.output<typeof serviceWithRecordsSchema>;
 export type DriverService = z.output<typeof driverServiceSchema>;

@@ -1,6 +1,6 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { getDriverService, listDriverServices } from "../../repositories/driver-services";
-import { listServicesAsJson } from "../../repositories/service-lists";
+import { listServiceOutlines, listServicesAsJson } from "../../repositories/service-lists";
 import { performDriverAction } from "../../use-cases/driver-actions/perform-driver-action";
 import { cancelService } from "../../use-cases/services/cancel-service";
 import { closeForDriver } from "../../use-cases/services/close-for-driver";
@@ -14,6 +14,7 @@ export const serviceRoutes: Route[] = [
   bindEndpoint(serviceEndpoints.list, (context, { query }) =>
     context.actor.role === "driver" ? listDriverServices(context, query) : listServicesAsJson(context, query),
   ),
+  bindEndpoint(serviceEndpoints.listOutlines, (context, { query }) => listServiceOutlines(context, query)),
   bindEndpoint(serviceEndpoints.get, (context, { params }) =>
     context.actor.role === "driver" ? getDriverService(context, params.id) : getServiceWithRecords(context, params.id),
   ),

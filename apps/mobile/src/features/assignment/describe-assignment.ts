@@ -1,12 +1,10 @@
 import type { Service } from "@traslia/shared/contract/services";
-import type { AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
+import type { Fleet } from "@traslia/shared/domain/assignment/check-assignment";
 import type { ResourceReference } from "@traslia/shared/domain/assignment/rank-candidates";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import { joinParts } from "@/components/ui";
 
 export type Assignment = Pick<Service, "driverId" | "vehicleId">;
-
-type Fleet = Pick<AssignmentContext, "driversById" | "vehiclesById">;
 
 /** Driver's name and plate; empty if neither is set. */
 export function describeAssignment({ driverId = null, vehicleId = null }: Partial<Assignment>, fleet: Fleet): string {

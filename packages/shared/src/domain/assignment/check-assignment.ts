@@ -28,6 +28,8 @@ export type AssignmentContext = {
   today: string;
 };
 
+export type Fleet = Pick<AssignmentContext, "driversById" | "vehiclesById">;
+
 function excludeService(entries: readonly ScheduleEntry[] | undefined, serviceId: string): ScheduleEntry[] {
   return entries?.filter((entry) => entry.service.id !== serviceId) ?? [];
 }

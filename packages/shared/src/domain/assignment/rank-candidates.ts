@@ -2,7 +2,13 @@ import type { AssignmentIssue } from "../../contract/assignment-issues";
 import type { Driver } from "../../contract/drivers";
 import type { Vehicle } from "../../contract/vehicles";
 import { HOUR_MS } from "../time/clock";
-import { checkAssignment, isBlockingIssue, type AssignedService, type AssignmentContext } from "./check-assignment";
+import {
+  checkAssignment,
+  isBlockingIssue,
+  type AssignedService,
+  type AssignmentContext,
+  type Fleet,
+} from "./check-assignment";
 import type { ScheduleEntry } from "./schedule";
 import { getEmptyKm } from "./travel";
 
@@ -79,8 +85,8 @@ function compareCandidates(left: Candidate, right: Candidate): number {
   );
 }
 
-export function listResources(type: ResourceType, context: AssignmentContext): (Driver | Vehicle)[] {
-  return [...(type === "driver" ? context.driversById : context.vehiclesById).values()];
+export function listResources(type: ResourceType, fleet: Fleet): (Driver | Vehicle)[] {
+  return [...(type === "driver" ? fleet.driversById : fleet.vehiclesById).values()];
 }
 
 /** Active drivers or vehicles, best first: no block, fewest warnings, nearest, then least loaded. */

@@ -4,11 +4,12 @@ import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, joinParts, ListRow } from "@/components/ui";
-import { describeResource, type DayPlan } from "@/features/assignment";
+import { describeResource } from "@/features/assignment";
 import { ResourceStatusBadge } from "@/features/fleet";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import type { DayOverview } from "../hooks/use-day-overview";
 
 const MAX_ROW_COUNT = 15;
 
@@ -17,15 +18,15 @@ const VIEW_BY_TYPE = {
   vehicle: { icon: "car-outline", recordScreen: "Vehicle", listScreen: "Vehicles" },
 } as const;
 
-type Props = { type: ResourceType; plan: DayPlan };
+type Props = { type: ResourceType; overview: DayOverview };
 
-export function ResourceStatusCard({ type, plan: { services, context } }: Props): ReactNode {
+export function ResourceStatusCard({ type, overview: { services, fleet } }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const { describeRoute } = useServiceLabels();
   const openScreen = useOpenScreen();
   const { icon, recordScreen, listScreen } = VIEW_BY_TYPE[type];
-  const resources = listResources(type, context).filter((resource) => resource.active);
+  const resources = listResources(type, fleet).filter((resource) => resource.active);
   const openServicesById = groupBy(
     services.filter(({ state }) => OPEN_STATES.includes(state)),
     (service) => service[`${type}Id`],
@@ -46,7 +47,7 @@ export function ResourceStatusCard({ type, plan: { services, context } }: Props)
       {resources.slice(0, MAX_ROW_COUNT).map((resource) => (
         <ListRow
           key={resource.id}
-          title={describeResource({ type, id: resource.id }, context)}
+          title={describeResource({ type, id: resource.id }, fleet)}
           subtitle={joinParts("model" in resource && resource.model, describeActivity(resource.id))}
           accessory={<ResourceStatusBadge resource={resource} />}
           onPress={() => openScreen(recordScreen, { id: resource.id })}

@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NEW_RECORD_ID } from "@/components/records";
 import { Card, ListRow, StatusBadge } from "@/components/ui";
-import type { DayPlan } from "@/features/assignment";
 import { useUsers } from "@/features/users";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
+import type { DayOverview } from "../hooks/use-day-overview";
 
-type Props = { plan: DayPlan };
+type Props = { overview: DayOverview };
 
 /** The first steps of a new company. It disappears once all are done. */
-export function SetupChecklist({ plan: { context } }: Props): ReactNode {
+export function SetupChecklist({ overview: { fleet } }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { data: users } = useUsers();
@@ -20,8 +20,8 @@ export function SetupChecklist({ plan: { context } }: Props): ReactNode {
 
   const newRecord = { id: NEW_RECORD_ID };
   const steps = [
-    { name: "vehicle", isDone: context.vehiclesById.size > 0, onPress: () => openScreen("Vehicle", newRecord) },
-    { name: "driver", isDone: context.driversById.size > 0, onPress: () => openScreen("Driver", newRecord) },
+    { name: "vehicle", isDone: fleet.vehiclesById.size > 0, onPress: () => openScreen("Vehicle", newRecord) },
+    { name: "driver", isDone: fleet.driversById.size > 0, onPress: () => openScreen("Driver", newRecord) },
     ...(users
       ? [{ name: "invitation", isDone: users.length > 1, onPress: () => openScreen("InviteUser") } as const]
       : []),

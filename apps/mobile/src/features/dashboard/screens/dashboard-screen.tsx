@@ -4,7 +4,6 @@ import { QueryBoundary } from "@/components/feedback";
 import { FieldRow } from "@/components/form";
 import { MetricCard, Row, Screen } from "@/components/ui";
 import { AlertsCard } from "@/features/alerts";
-import { useDayPlan } from "@/features/assignment";
 import { NewServiceButton } from "@/features/services";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -13,6 +12,7 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { ResourceStatusCard } from "../components/resource-status-card";
 import { SetupChecklist } from "../components/setup-checklist";
+import { useDayOverview } from "../hooks/use-day-overview";
 
 const COUNTED_STATES = ["draft", "assigned", "started", "closed"] as const;
 
@@ -29,24 +29,24 @@ export function DashboardScreen(): ReactNode {
       subtitle={capitalizeText(formatDate(today, "long"))}
       actions={isWide && <NewServiceButton />}
     >
-      <QueryBoundary query={useDayPlan(today)}>
-        {(plan) => (
+      <QueryBoundary query={useDayOverview(today)}>
+        {(overview) => (
           <>
-            <SetupChecklist plan={plan} />
+            <SetupChecklist overview={overview} />
             <Row isWrapping gap={isWide ? "md" : "sm"}>
               {COUNTED_STATES.filter((state) => isWide || state !== "assigned").map((state) => (
                 <MetricCard
                   key={state}
                   label={t(`dashboard.counts.${state}`)}
-                  value={String(plan.services.filter((service) => service.state === state).length)}
+                  value={String(overview.services.filter((service) => service.state === state).length)}
                   onPress={() => openScreen("Agenda", { filter: state })}
                 />
               ))}
             </Row>
             <AlertsCard />
             <FieldRow minFieldWidth={340}>
-              <ResourceStatusCard type="driver" plan={plan} />
-              <ResourceStatusCard type="vehicle" plan={plan} />
+              <ResourceStatusCard type="driver" overview={overview} />
+              <ResourceStatusCard type="vehicle" overview={overview} />
             </FieldRow>
           </>
         )}
