@@ -93,13 +93,17 @@ const mapTables = (mapRows) =>
   Object.fromEntries(Object.entries(rowsByTable).map(([name, rows]) => [name, mapRows(rows)]));
 const sortFirst = (rows, isFirst) => rows.toSorted((left, right) => isFirst(right) - isFirst(left));
 const ownRows = mapTables((rows) => sortFirst(rows, belongsTo(own)));
+const listAgencyIds = (agency) =>
+  Object.values(rowsByTable).flatMap((rows) => rows.filter(belongsTo(agency)).map(({ id }) => id));
+// By id, because a dependent row, such as a stored PDF, shares its parent's id and has no agency column.
+const ownAgencyIds = listAgencyIds(own);
 const forbiddenRows = mapTables((rows) =>
   sortFirst(
-    rows.filter((row) => !belongsTo(own)(row) && row.purpose !== "logo"),
+    rows.filter((row) => !ownAgencyIds.includes(row.id) && row.purpose !== "logo"),
     belongsTo(other),
   ),
 );
-const otherAgencyIds = Object.values(rowsByTable).flatMap((rows) => rows.filter(belongsTo(other)).map(({ id }) => id));
+const otherAgencyIds = listAgencyIds(other);
 
 async function readResponse(data) {
   if (!data?.bytes) return JSON.stringify(data ?? null);
