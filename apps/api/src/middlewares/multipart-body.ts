@@ -1,3 +1,4 @@
+import { unescape } from "node:querystring";
 import { promisify } from "node:util";
 import { BYTES_PER_MEGABYTE, type FileContent } from "@traslia/shared/contract/core/binary";
 import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
@@ -6,6 +7,11 @@ import multer, { MulterError } from "multer";
 
 const MAX_FIELD_COUNT = 20;
 const MAX_FIELD_BYTES = 8192;
+
+/** React Native passes a file's name through `encodeURIComponent`. Browsers send it unchanged. */
+function decodeFileName(name: string): string {
+  return /^[\w.!~*'()%-]+$/.test(name) ? unescape(name) : name;
+}
 
 /** Returns a function that sets `request.body` to the form's text fields and its `file` part. */
 export function createMultipartReader(maxFileBytes: number): (request: Request, response: Response) => Promise<void> {
@@ -25,7 +31,7 @@ export function createMultipartReader(maxFileBytes: number): (request: Request, 
 
     const file: FileContent | undefined = request.file && {
       bytes: request.file.buffer,
-      fileName: [...request.file.originalname.replace(/\p{C}/gu, "")].slice(-200).join(""),
+      fileName: [...decodeFileName(request.file.originalname).replace(/\p{C}/gu, "")].slice(-200).join(""),
       contentType: request.file.mimetype,
     };
     request.body = { ...request.body, file };

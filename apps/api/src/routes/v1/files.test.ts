@@ -39,6 +39,11 @@ it("returns a PDF unchanged under a safe name, and stores a repeated id once", a
   expect([file.fileName, String(file.bytes)]).toEqual(["Poliza-no-1-ano.pdf", "%PDF-1.7 first"]);
 });
 
+it.each(["Póliza 100%.pdf", "P%C3%B3liza%20100%25.pdf"])("reads the file name %s as Póliza 100%%.pdf", async (name) => {
+  const { data } = await uploadFile(admin, new File(["%PDF-1.7"], name));
+  expect((await downloadFile(admin, data.id)).data.fileName).toMatch(/^Poliza-100-?\.pdf$/);
+});
+
 it.each([
   ["an SVG named as a PNG", () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 400],
   ["an empty file", () => "", 400],
