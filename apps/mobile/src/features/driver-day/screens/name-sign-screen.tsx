@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -20,6 +21,9 @@ function NameSign({ service: { passengers } }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
   const [passengerIndex, setPassengerIndex] = useState(0);
+
+  // Releasing fails in a browser that refused the wake lock.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const name = passengers[passengerIndex % passengers.length]?.name ?? "";
   const width = Math.max(windowSize.width, windowSize.height) - 2 * sizes.control;
