@@ -1,5 +1,6 @@
 /** The device state behind `fakeExpoLocation`, which tests read and change. */
 export const fakeLocationState = {
+  isEnabled: true,
   isGranted: false,
   /** How the user answers the system's prompt. */
   grantsOnRequest: true,
@@ -14,6 +15,7 @@ export const fakeExpoLocation = {
   requestForegroundPermissionsAsync: async (): Promise<object> => ({
     granted: (fakeLocationState.isGranted = fakeLocationState.grantsOnRequest),
   }),
+  hasServicesEnabledAsync: async (): Promise<boolean> => fakeLocationState.isEnabled,
   hasStartedLocationUpdatesAsync: async (): Promise<boolean> => fakeLocationState.taskOptions !== null,
   async startLocationUpdatesAsync(_taskName: string, options: object): Promise<void> {
     fakeLocationState.taskOptions = options;

@@ -8,6 +8,7 @@ let lastResponse: Response | null = null;
 
 export const fakeNotificationCenter = {
   isGranted: true,
+  isExactAlarmGranted: true,
   pendingById: new Map<string, Request>(),
   displayed: [] as Request[],
   tapNotification(request: Request): void {
@@ -22,7 +23,7 @@ export const fakeExpoNotifications = {
   setNotificationHandler: (): void => {},
   setNotificationChannelAsync: async (): Promise<null> => null,
   getPermissionsAsync: async (): Promise<object> => ({ granted: fakeNotificationCenter.isGranted, canAskAgain: false }),
-  getExactAlarmPermissionsAsync: async (): Promise<object> => ({ granted: true }),
+  getExactAlarmPermissionsAsync: async (): Promise<object> => ({ granted: fakeNotificationCenter.isExactAlarmGranted }),
   getAllScheduledNotificationsAsync: async (): Promise<Request[]> => [...fakeNotificationCenter.pendingById.values()],
   async scheduleNotificationAsync(request: Request): Promise<void> {
     if (request.trigger.date) fakeNotificationCenter.pendingById.set(request.identifier, request);

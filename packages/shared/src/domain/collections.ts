@@ -1,4 +1,4 @@
-/** `Map.groupBy` is missing from Node 20 and Hermes. */
+/** `Map.groupBy` is missing from Node 20. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

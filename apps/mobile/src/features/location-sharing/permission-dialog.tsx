@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform } from "react-native";
+import { DeviceSettingsButton } from "@/components/device-settings-button";
 import { Button, Dialog, Notice, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { CONTINUES_IN_BACKGROUND } from "@/services/location/location-updates";
@@ -27,13 +27,7 @@ export function PermissionDialog({ onDismiss }: Props): ReactNode {
       <Text>{t("live.sharing.explanation")}</Text>
       <Text>{t(CONTINUES_IN_BACKGROUND ? "live.sharing.inBackground" : "live.sharing.inForeground")}</Text>
       {isBlocked && <Notice tone="warning" message={t("live.sharing.blocked")} />}
-      {isBlocked && Platform.OS !== "web" && (
-        <Button
-          icon="settings-outline"
-          label={t("live.sharing.openSettings")}
-          onPress={() => void Linking.openSettings()}
-        />
-      )}
+      {isBlocked && <DeviceSettingsButton />}
     </Dialog>
   );
 }

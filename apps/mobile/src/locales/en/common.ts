@@ -23,6 +23,7 @@ export const common = {
   loading: "Loading",
   call: "Call",
   navigate: "Directions",
+  openSettings: "Open settings",
   noAppForLink: "No app on this device can open it",
   noResults: "No results",
   noResultsMessage: "Try other words or change the filter.",

@@ -41,7 +41,6 @@ export const live = {
     inBackground: "It continues with the screen off or while you use your navigation app.",
     inForeground: "In a browser it is sent only while Traslia is on screen.",
     blocked: "Turn on location and allow Traslia to use it in your phone's or browser's settings.",
-    openSettings: "Open settings",
     notNow: "Not now",
     notificationTitle: "Service in progress",
   },

@@ -23,6 +23,7 @@ export const common = {
   loading: "Cargando",
   call: "Llamar",
   navigate: "Cómo llegar",
+  openSettings: "Abrir ajustes",
   noAppForLink: "No hay ninguna aplicación que pueda abrirlo",
   noResults: "Sin resultados",
   noResultsMessage: "Prueba con otras palabras o cambia el filtro.",

@@ -41,7 +41,6 @@ export const live = {
     inBackground: "Sigue enviándose con la pantalla apagada o mientras usas el navegador GPS.",
     inForeground: "En el navegador solo se envía mientras Traslia está en pantalla.",
     blocked: "Activa la ubicación y permite que Traslia la use en los ajustes del teléfono o del navegador.",
-    openSettings: "Abrir ajustes",
     notNow: "Ahora no",
     notificationTitle: "Servicio en curso",
   },

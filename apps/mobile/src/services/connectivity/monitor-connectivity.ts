@@ -9,9 +9,11 @@ export function monitorConnectivity(): () => void {
   const removeNetworkListener = NetInfo.addEventListener((state) =>
     onlineManager.setOnline(state.isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener("change", (state) =>
-    focusManager.setFocused(state === "active"),
-  );
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    // iOS reports no network change to an app in the background.
+    if (state === "active") void NetInfo.refresh();
+  });
   return () => {
     removeNetworkListener();
     appStateSubscription.remove();

@@ -44,7 +44,7 @@ async function renderSharing(expectedStatus = "active") {
 
 beforeEach(async () => {
   server = { isReachable: true, shouldStop: false, receivedSeconds: [] };
-  Object.assign(fakeLocationState, { isGranted: true, grantsOnRequest: true, taskOptions: null });
+  Object.assign(fakeLocationState, { isEnabled: true, isGranted: true, grantsOnRequest: true, taskOptions: null });
   for (const store of [useTrackingStore, useSharingStore, useHubStore]) store.setState(store.getInitialState());
   const dependencies = { serverUrl: "http://localhost", httpAdapter };
   setDependencies(dependencies);
@@ -107,4 +107,12 @@ it("asks for permission only on request, and starts only if it is granted", asyn
   expect([await requestSharing(), fakeLocationState.taskOptions]).toEqual([false, null]);
   fakeLocationState.grantsOnRequest = true;
   expect([await requestSharing(), fakeLocationState.taskOptions]).toEqual([true, expect.anything()]);
+});
+
+it("reports sharing as unavailable while the device's location is off", async () => {
+  fakeLocationState.isEnabled = false;
+  await renderSharing("unavailable");
+  expect(fakeLocationState.taskOptions).toBeNull();
+  fakeLocationState.isEnabled = true;
+  expect(await requestSharing()).toBe(true);
 });

@@ -10,8 +10,10 @@ export const CONTINUES_IN_BACKGROUND: boolean = true;
 const FIX_INTERVAL_MS = PING_INTERVAL_MS / 4;
 
 /** Updates that begin in the foreground continue in the background with the "while in use" permission alone. */
-export function startLocationUpdates(): Promise<void> {
-  return Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+export async function startLocationUpdates(): Promise<void> {
+  // With the device's location off, Android registers the task without an error and never delivers a fix.
+  if (!(await Location.hasServicesEnabledAsync())) throw new Error("Location services are disabled");
+  await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
     accuracy: Location.Accuracy.High,
     activityType: Location.ActivityType.AutomotiveNavigation,
     timeInterval: FIX_INTERVAL_MS,

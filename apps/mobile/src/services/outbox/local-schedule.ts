@@ -50,5 +50,7 @@ export function mergeServices(
     .filter(({ id, start, startedAt }) => !currentById.has(id) && (pendingIds.has(id) || (startedAt && start >= from)))
     // A closed service leaves the list by age.
     .map((service) => ({ ...service, isWithdrawn: service.state !== "closed" }));
-  return [...currentServices, ...retainedServices].sort((left, right) => left.start.localeCompare(right.start));
+  return [...currentServices, ...retainedServices].sort(
+    (left, right) => Date.parse(left.start) - Date.parse(right.start),
+  );
 }

@@ -59,7 +59,7 @@ beforeEach(async () => {
     clock: { now: () => new Date(nowMs) },
     httpAdapter: jest.fn(api.httpAdapter),
   };
-  Object.assign(center, { isGranted: true, pendingById: new Map(), displayed: [] });
+  Object.assign(center, { isGranted: true, isExactAlarmGranted: true, pendingById: new Map(), displayed: [] });
   clearSession();
   await AsyncStorage.clear();
   queryClient.setQueryDefaults([], { gcTime: Infinity });
@@ -79,7 +79,22 @@ it("keeps the earliest reminders pending within the iOS limit, and follows moves
   expect(listPending()[1].content).toMatchObject({ title: "Service at 16:30", body: "AGP → Marbella" });
 });
 
-it("rings once for a reminder that fell due unscheduled, and never again for a scheduled one", async () => {
+it.each([true, false])(
+  "replaces a pending notification when the exact alarm permission becomes %s",
+  async (isGranted) => {
+    const reminders = [buildServiceReminder(1, 2)];
+    center.isExactAlarmGranted = !isGranted;
+    await syncNotifications(user.id, reminders);
+    const [previousRequest] = listPending();
+
+    center.isExactAlarmGranted = isGranted;
+    await syncNotifications(user.id, reminders);
+    expect(listPendingHours()).toEqual([2]);
+    expect(listPending()).not.toContain(previousRequest);
+  },
+);
+
+it("notifies once of a reminder that became due unscheduled, and never again for a scheduled one", async () => {
   const scheduledReminder = buildServiceReminder(1, 0.25);
   await syncNotifications(user.id, [scheduledReminder]);
   nowMs += HOUR_MS / 2;

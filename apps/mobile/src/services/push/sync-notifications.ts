@@ -20,7 +20,13 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
   const nowMs = getDependencies().clock.now().getTime();
 
   const reminders = allReminders.filter(({ service }) => !service || Date.parse(service.start) > nowMs);
-  const notifications = buildNotifications(reminders, user);
+  // Android fixes an alarm's exactness when it is set, and deletes exact alarms when their permission is revoked.
+  // The suffix makes either change of that permission replace the pending notifications.
+  const idSuffix = (await systemNotifications.getPermission()) === "inexact" ? "|inexact" : "";
+  const notifications = buildNotifications(reminders, user).map(({ id, ...fields }) => ({
+    ...fields,
+    id: id + idSuffix,
+  }));
   const upcoming = notifications
     .filter(({ notifyAtMs }) => notifyAtMs > nowMs)
     .slice(0, systemNotifications.maxPendingCount);

@@ -1,10 +1,16 @@
 import { authEndpoints } from "@traslia/shared/contract/auth";
 import { ApiError } from "../api/api-error";
 import { sendRequest } from "../api/send-request";
+import { runExclusively } from "../run-exclusively";
 import { clearSession, getSessionUserId, getStoredAccessToken, storeSession } from "./session-state";
-import { readRefreshToken, runWithTokenLock } from "./token-storage";
+import { readRefreshToken } from "./token-storage";
 
 let pendingRefresh: Promise<string> | undefined;
+
+/** Serialises every use of the refresh token, which browser tabs and background tasks share. */
+export function runWithTokenLock<Result>(task: () => Promise<Result>): Promise<Result> {
+  return runExclusively("refresh-token", task);
+}
 
 export function assertSessionUser(userId: string | undefined): void {
   if (!userId || getSessionUserId() !== userId) {

@@ -2,8 +2,9 @@ import { authEndpoints } from "@traslia/shared/contract/auth";
 import { useSessionStore } from "@/store/session-store";
 import { hasErrorCode } from "../api/api-error";
 import { sendRequest } from "../api/send-request";
+import { runWithTokenLock } from "./access-token";
 import { clearSession } from "./session-state";
-import { readRefreshToken, runWithTokenLock, writeRefreshToken } from "./token-storage";
+import { readRefreshToken, writeRefreshToken } from "./token-storage";
 
 export function revokePendingSession(): Promise<void> {
   return runWithTokenLock(async () => {

@@ -16,8 +16,3 @@ export function writeRefreshToken(token: string | undefined): Promise<void> {
     ? SecureStore.setItemAsync(REFRESH_TOKEN_KEY, token, STORE_OPTIONS)
     : SecureStore.deleteItemAsync(REFRESH_TOKEN_KEY, STORE_OPTIONS);
 }
-
-/** The app and its background tasks share one JavaScript runtime, so the caller's in-flight promise is the lock. */
-export function runWithTokenLock<Result>(task: () => Promise<Result>): Promise<Result> {
-  return task();
-}

@@ -8,8 +8,3 @@ export function readRefreshToken(): Promise<undefined> {
 export function writeRefreshToken(): Promise<void> {
   return Promise.resolve();
 }
-
-/** Tabs share the cookie, so they exchange it one at a time. */
-export async function runWithTokenLock<Result>(task: () => Promise<Result>): Promise<Result> {
-  return navigator.locks.request("traslia:refresh-token", task);
-}

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeviceSettingsButton } from "@/components/device-settings-button";
 import { Button, Notice } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { invalidateEntities } from "@/services/api/query-client";
@@ -31,7 +32,13 @@ export function NotificationPrompt({ explainsRefusal }: Props): ReactNode {
       tone="neutral"
       icon="notifications-off-outline"
       message={t(`alerts.notifications.${permission}`)}
-      action={permission !== "denied" && <Button label={t("alerts.notifications.allow")} onPress={request.run} />}
+      action={
+        permission === "denied" ? (
+          <DeviceSettingsButton isIconOnly />
+        ) : (
+          <Button label={t("alerts.notifications.allow")} onPress={request.run} />
+        )
+      }
     />
   );
 }

@@ -12,6 +12,9 @@ import { useApiList } from "@/services/api/queries";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useZones } from "../hooks/use-zones";
 
+/** Hermes creates a collator for every `localeCompare` call. */
+const collator = new Intl.Collator("es");
+
 type Props = { tabs: ReactNode };
 
 export function TariffList({ tabs }: Props): ReactNode {
@@ -42,7 +45,8 @@ export function TariffList({ tabs }: Props): ReactNode {
   }
 
   const query = useApiList(tariffEndpoints.list, undefined, {
-    select: (tariffs) => [...tariffs].sort((left, right) => describeRoute(left).localeCompare(describeRoute(right))),
+    select: (tariffs) =>
+      [...tariffs].sort((left, right) => collator.compare(describeRoute(left), describeRoute(right))),
   });
   return (
     <RecordListScreen
