@@ -24,7 +24,6 @@ export function showToast(message: string, action?: Toast["action"]): void {
   useFeedbackStore.setState({ toast: { message, action, sequenceNumber: ++toastCount } });
 }
 
-/** Do not call while a `Dialog` is open: iOS presents only one sibling modal at a time. */
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   return new Promise<boolean>((resolve) =>
     useFeedbackStore.setState({ confirmation: { ...confirmation, resolve } }),

@@ -27,13 +27,16 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 
 export const radii = { sm: 10, md: 14, lg: 20, xl: 24, pill: 999 } as const;
 
 export const sizes = {
   touchTarget: 44,
   control: 48,
+  largeControl: 56,
+  compactRow: 40,
+  dialogWidth: 480,
   columnWidth: 720,
   pageWidth: 1600,
   sidebarWidth: 240,
@@ -42,6 +45,7 @@ export const sizes = {
 
 export const shadows = {
   card: "0 2px 8px rgba(30, 41, 59, 0.06)",
+  focus: `0 0 0 1px ${colors.primary}`,
   overlay: "0 8px 32px rgba(30, 41, 59, 0.2)",
 } as const;
 
@@ -62,4 +66,7 @@ export const typography = {
   label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18, color: colors.muted },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
+  // Safari on iOS zooms the page when an input's text is smaller than 16 px.
+  input: { fontFamily: fonts.regular, fontSize: 16 },
 } as const satisfies Record<string, TextStyle>;

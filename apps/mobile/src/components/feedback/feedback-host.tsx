@@ -1,6 +1,6 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { useFeedbackStore } from "@/store/feedback-store";
 import { radii } from "@/theme/tokens";
@@ -22,6 +22,12 @@ function dismissFailure(): void {
 export function FeedbackHost(): ReactNode {
   const { t } = useTranslation();
   const { toast, confirmation, failure } = useFeedbackStore();
+
+  useEffect(() => {
+    // Unlike a modal, the iOS overlay leaves the keyboard open, and the keyboard would cover its buttons.
+    if (Platform.OS === "ios" && (confirmation || failure)) Keyboard.dismiss();
+  }, [confirmation, failure]);
+
   return (
     <>
       {toast && (
@@ -39,6 +45,7 @@ export function FeedbackHost(): ReactNode {
       )}
       {confirmation && (
         <Dialog
+          isTopmost
           title={confirmation.title}
           onDismiss={() => confirmation.resolve(false)}
           actions={
@@ -59,7 +66,7 @@ export function FeedbackHost(): ReactNode {
         </Dialog>
       )}
       {failure && (
-        <Dialog title={t("common.actionFailed")} onDismiss={dismissFailure}>
+        <Dialog isTopmost title={t("common.actionFailed")} onDismiss={dismissFailure}>
           <FailureMessage
             error={failure.error}
             screenName={failure.screenName}

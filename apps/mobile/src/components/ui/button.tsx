@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   labelled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  large: { minHeight: 56 },
+  large: { minHeight: sizes.largeControl },
   label: { flexShrink: 1, textAlign: "center" },
 });

@@ -2,16 +2,19 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
+import { Column } from "./layout";
 import { ListActivity } from "./list-activity";
 
 type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
   ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];
   renderCard: (item: Item) => ReactNode;
+  /** Scrolls with the cards, above the first one. */
+  header?: ReactNode;
 };
 
 /** A virtualised column of cards. */
-export function CardList<Item extends { id: string }>({ items, renderCard, ...props }: Props<Item>): ReactNode {
+export function CardList<Item extends { id: string }>({ items, renderCard, header, ...props }: Props<Item>): ReactNode {
   return (
     <View style={styles.list}>
       <ListActivity>
@@ -21,6 +24,7 @@ export function CardList<Item extends { id: string }>({ items, renderCard, ...pr
           data={items}
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
+          ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           {...props}

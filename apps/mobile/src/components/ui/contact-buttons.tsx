@@ -1,7 +1,6 @@
-import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, type StyleProp, type ViewStyle } from "react-native";
+import { Linking, Platform, type StyleProp, type ViewStyle } from "react-native";
 import { showToast } from "@/store/feedback-store";
 import { Button } from "./button";
 
@@ -28,8 +27,7 @@ export function ContactButtons({ phone, address, buttonStyle }: Props): ReactNod
   ] as const;
 
   function openLink(url: string): void {
-    if (Platform.OS === "web" && url.startsWith("https:")) window.open(url, "_blank", "noopener");
-    else openURL(url).catch(() => showToast(t("common.noAppForLink")));
+    Linking.openURL(url).catch(() => showToast(t("common.noAppForLink")));
   }
 
   return links.map(({ url, ...link }) =>

@@ -75,6 +75,7 @@ export function DataTable<Item extends { id: string }>({
           keyExtractor={(item) => item.id}
           renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}
           onEndReached={() => void onEndReached?.()}
+          keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
         />
       </ListActivity>
@@ -95,5 +96,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  header: { minHeight: 40, backgroundColor: colors.tint },
+  header: { minHeight: sizes.compactRow, backgroundColor: colors.tint },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { colors, spacing } from "@/theme/tokens";
+import { colors, sizes, spacing } from "@/theme/tokens";
 import { Row } from "./layout";
 import { Text } from "./text";
 
@@ -24,7 +24,7 @@ export function DetailRow({ label, value, accessory }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 40,
+    minHeight: sizes.compactRow,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, spacing } from "@/theme/tokens";
+import { colors, sizes, spacing } from "@/theme/tokens";
 import { Icon, type IconName } from "./icon";
 import { Column } from "./layout";
 import { Text } from "./text";
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    minHeight: 56,
+    minHeight: sizes.largeControl,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.card,

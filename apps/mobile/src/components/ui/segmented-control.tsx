@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.sm + spacing.xxs,
     borderWidth: 2,
     borderColor: colors.card,
     borderRadius: radii.md - 2,

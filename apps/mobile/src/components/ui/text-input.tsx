@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from "react";
 import { TextInput as NativeTextInput, StyleSheet, View } from "react-native";
-import { colors, fonts, radii, sizes, spacing, tones } from "@/theme/tokens";
+import { colors, radii, shadows, sizes, spacing, tones, typography } from "@/theme/tokens";
 import { Icon, type IconName } from "./icon";
 
 export type TextInputProps = Omit<ComponentProps<typeof NativeTextInput>, "style" | "onBlur" | "onFocus"> & {
@@ -28,6 +28,8 @@ export function TextInput({ label, icon, accessory, isInvalid, onFocus, onBlur, 
         aria-label={label}
         aria-invalid={isInvalid}
         placeholderTextColor={colors.muted}
+        // iOS moves a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={false}
         {...props}
         onFocus={() => {
           setFocused(true);
@@ -62,15 +64,13 @@ export const inputStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  focused: { borderColor: colors.primary, boxShadow: shadows.focus },
   readOnly: { backgroundColor: tones.neutral.fill },
-  // Safari on iOS zooms the page when an input's text is smaller than 16 px.
   input: {
     flex: 1,
     width: 0,
     alignSelf: "stretch",
-    fontFamily: fonts.regular,
-    fontSize: 16,
+    ...typography.input,
     color: colors.text,
     outlineStyle: "solid",
     outlineWidth: 0,

@@ -1,7 +1,10 @@
 import type { ComponentProps, ReactNode } from "react";
 import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
-type Props = Omit<ComponentProps<typeof Pressable>, "style"> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<ComponentProps<typeof Pressable>, "style"> & {
+  style?: StyleProp<ViewStyle>;
+  "aria-current"?: "page" | "date" | false;
+};
 
 /** A button without a look of its own, which dims while hovered, pressed or disabled. */
 export function Touchable({ style, ...props }: Props): ReactNode {
@@ -16,6 +19,8 @@ export function Touchable({ style, ...props }: Props): ReactNode {
   return (
     <Pressable
       role="button"
+      // iOS and Android have no `aria-current`.
+      aria-selected={Platform.OS !== "web" && props["aria-current"] ? true : undefined}
       onKeyDown={isWebToggle ? pressOnSpace : undefined}
       {...props}
       style={(state) => [

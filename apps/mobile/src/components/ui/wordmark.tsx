@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, radii } from "@/theme/tokens";
+import { colors, radii, spacing } from "@/theme/tokens";
 import { Text } from "./text";
 
 export function Wordmark(): ReactNode {
@@ -15,6 +15,6 @@ export function Wordmark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { flexDirection: "row", alignItems: "baseline", gap: 2 },
+  wordmark: { flexDirection: "row", alignItems: "baseline", gap: spacing.xxs },
   dot: { width: 6, height: 6, backgroundColor: colors.gold, borderRadius: radii.pill },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text, Touchable } from "@/components/ui";
-import { colors, fonts, radii, shadows, spacing } from "@/theme/tokens";
+import { colors, radii, shadows, spacing } from "@/theme/tokens";
 import { ShellContext } from "../screen-definition";
 import { MenuBadge } from "./menu-badge";
 import { MenuIcon } from "./menu-icon";
@@ -17,7 +17,10 @@ export function BottomBar({ activeName, onSelect }: MenuProps): ReactNode {
   const activeScreen = bottomBarScreens.find(({ name }) => name === activeName) ?? bottomBarScreens.at(-1);
 
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       {bottomBarScreens.map(({ name, titleKey, menu }) => {
         const isActive = name === activeScreen?.name;
         return (
@@ -27,7 +30,7 @@ export function BottomBar({ activeName, onSelect }: MenuProps): ReactNode {
               color={isActive ? colors.primary : colors.muted}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
-              style={styles.label}
+              variant="tab"
             >
               {t(titleKey)}
             </Text>
@@ -52,7 +55,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.xl,
     boxShadow: shadows.card,
   },
-  item: { flex: 1, alignItems: "center", gap: 2, paddingTop: spacing.md, paddingBottom: spacing.sm },
-  label: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
+  item: { flex: 1, alignItems: "center", gap: spacing.xxs, paddingTop: spacing.md, paddingBottom: spacing.sm },
   badge: { position: "absolute", top: spacing.xs, left: "55%" },
 });

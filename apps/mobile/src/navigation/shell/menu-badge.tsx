@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "react-native-paper";
-import { fonts } from "@/theme/tokens";
+import { fonts, spacing, typography } from "@/theme/tokens";
 import type { MenuEntry } from "../screen-definition";
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -20,5 +20,10 @@ export function MenuBadge({ menu }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignSelf: "center", paddingHorizontal: 6, fontFamily: fonts.bold, fontSize: 12 },
+  badge: {
+    alignSelf: "center",
+    paddingHorizontal: spacing.xs + spacing.xxs,
+    fontFamily: fonts.bold,
+    fontSize: typography.captionStrong.fontSize,
+  },
 });

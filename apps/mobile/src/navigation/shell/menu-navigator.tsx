@@ -1,10 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useNavigationState, useRoute } from "@react-navigation/native";
 import { use, type ReactNode } from "react";
+import { Platform } from "react-native";
 import { ShellContext } from "../screen-definition";
 import { BottomBar } from "./bottom-bar";
 import { ScreenHost } from "./screen-host";
 import { Sidebar } from "./sidebar";
+
+/** A browser's Back revisits every page. Android's Back visits each page once, then closes the app. */
+const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
 
 const Tabs = createBottomTabNavigator();
 
@@ -13,7 +17,7 @@ export function MenuNavigator(): ReactNode {
   const Menu = hasSidebar ? Sidebar : BottomBar;
   return (
     <Tabs.Navigator
-      backBehavior="fullHistory"
+      backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? "left" : "bottom" }}
       tabBar={({ state, navigation }) => (
         <Menu

@@ -5,7 +5,7 @@ import { ScreenErrorBoundary } from "@/components/feedback/screen-error-boundary
 import { ScreenFrameContext, type ScreenFrame } from "@/theme/screen-frame";
 import { ShellContext } from "../screen-definition";
 import { useOpenScreen } from "../use-open-screen";
-import { ScreenContainer } from "./screen-container";
+import { ScreenSurface } from "./screen-surface";
 
 /** Renders the current route's screen inside its own error boundary, as a page or a side panel. */
 export function ScreenHost(): ReactNode {
@@ -40,17 +40,12 @@ export function ScreenHost(): ReactNode {
 
   const Component = component as ComponentType<object>;
   return (
-    <ScreenContainer
-      isSidePanel={frame.isSidePanel}
-      title={title}
-      width={panelWidth}
-      onClose={() => navigation.goBack()}
-    >
+    <ScreenSurface isSidePanel={frame.isSidePanel} title={title} width={panelWidth} onClose={() => navigation.goBack()}>
       <ScreenFrameContext value={frame}>
         <ScreenErrorBoundary>
           <Component {...params} />
         </ScreenErrorBoundary>
       </ScreenFrameContext>
-    </ScreenContainer>
+    </ScreenSurface>
   );
 }

@@ -7,7 +7,7 @@ import { usePanelKeyboard } from "./use-panel-keyboard";
 type Props = { isSidePanel: boolean; title: string; width?: number; onClose: () => void; children: ReactNode };
 
 /** A page or a side panel. Both have one element tree, so a form keeps its state when the window changes width. */
-export function ScreenContainer({ isSidePanel, title, width = sizes.panelWidth, onClose, children }: Props): ReactNode {
+export function ScreenSurface({ isSidePanel, title, width = sizes.panelWidth, onClose, children }: Props): ReactNode {
   const isTopPanel = useIsFocused() && isSidePanel;
   const panelRef = usePanelKeyboard({ isSidePanel, isTopPanel, onClose });
   const panelProps = { role: "dialog", "aria-label": title, tabIndex: -1 } as const;

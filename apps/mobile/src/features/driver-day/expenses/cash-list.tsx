@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Card, Column, EmptyState, ListRow, SegmentedControl, Text } from "@/components/ui";
+import { Card, EmptyState, ListRow, SegmentedControl, Text } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { ExpenseRow } from "@/features/service-records";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { spacing } from "@/theme/tokens";
 import type { MonthCash } from "../hooks/use-month-cash";
 import { CashSummary } from "./cash-summary";
 
@@ -45,11 +43,11 @@ export function CashList({ cash }: Props): ReactNode {
     <CardList<Item>
       items={cash[listName]}
       renderCard={renderCard}
-      ListHeaderComponent={
-        <Column style={styles.header}>
+      header={
+        <>
           <CashSummary cash={cash} />
           <SegmentedControl label={t("common.show")} options={options} value={listName} onChange={setListName} />
-        </Column>
+        </>
       }
       ListEmptyComponent={
         <EmptyState
@@ -61,7 +59,3 @@ export function CashList({ cash }: Props): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { marginBottom: spacing.md, paddingHorizontal: spacing.lg },
-});

@@ -1,6 +1,6 @@
-import { openURL } from "expo-linking";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
 import { Card, ListRow, Screen } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 
@@ -30,7 +30,7 @@ const NOTICES_BY_SECTION = {
 
 export function MapLicencesScreen(): ReactNode {
   const { t } = useTranslation();
-  const openLink = useAction(openURL);
+  const openLink = useAction((url: string) => Linking.openURL(url));
   return (
     <Screen title={t("live.map.licences")}>
       {(["dataSources", "libraries"] as const).map((section) => (

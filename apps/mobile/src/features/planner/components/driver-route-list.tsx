@@ -1,13 +1,11 @@
 import { groupBy } from "@traslia/shared/domain/collections";
 import { useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Card, Column, joinParts, ListRow, ServiceStateBadge, StatusBadge } from "@/components/ui";
+import { Card, joinParts, ListRow, ServiceStateBadge, StatusBadge } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { describeAssignment } from "@/features/assignment";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { spacing } from "@/theme/tokens";
 import type { PlanPreview } from "../build-preview";
 
 type Props = { preview: PlanPreview; children: ReactNode };
@@ -27,7 +25,7 @@ export function DriverRouteList({ preview: { services, context, proposedIds }, c
   return (
     <CardList
       items={routes}
-      ListHeaderComponent={<Column style={styles.header}>{children}</Column>}
+      header={children}
       renderCard={(route) => (
         <Card isFlush title={route.name} icon="person-outline">
           {route.services.map((service) => (
@@ -53,7 +51,3 @@ export function DriverRouteList({ preview: { services, context, proposedIds }, c
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});

@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Card, Column, joinParts, ListRow, MetricCard, Row, Text } from "@/components/ui";
+import { Card, joinParts, ListRow, MetricCard, Row, Text } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { DataTable } from "@/components/ui/data-table";
 import { useScreenFrame } from "@/theme/screen-frame";
@@ -57,11 +57,11 @@ export function ReportView({ report, groupBy, chart }: Props): ReactNode {
       <CardList
         items={rows}
         renderCard={renderCard}
-        ListHeaderComponent={
-          <Column style={styles.header}>
+        header={
+          <>
             {totals}
             {chart}
-          </Column>
+          </>
         }
       />
     );
@@ -91,7 +91,6 @@ export function ReportView({ report, groupBy, chart }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   panes: { flex: 1, flexDirection: "row", gap: spacing.lg },
   chartPane: { flexGrow: 2, flexBasis: 0 },
   tablePane: { flex: 3 },

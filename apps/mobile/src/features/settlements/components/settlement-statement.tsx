@@ -8,7 +8,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatPeriod } from "@/components/period";
-import { Card, Column, Row, Text } from "@/components/ui";
+import { Card, Row, Text } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors, spacing } from "@/theme/tokens";
@@ -35,7 +35,7 @@ export function SettlementStatement({ statement, children }: Props): ReactNode {
   }
 
   const header = (
-    <Column style={styles.header}>
+    <>
       <Card
         title={statement.partyName}
         icon={statement.partyType === "driver" ? "person-outline" : "business-outline"}
@@ -61,12 +61,12 @@ export function SettlementStatement({ statement, children }: Props): ReactNode {
           {t("settlements.itemCount", { count: items.length })}
         </Text>
       )}
-    </Column>
+    </>
   );
 
   return (
     <CardList
-      ListHeaderComponent={header}
+      header={header}
       items={[...items.filter((item) => item.isAdjustment), ...items.filter((item) => !item.isAdjustment)]}
       renderCard={(item) => <ServiceAmountRow {...item} description={describeItem(item)} />}
     />
@@ -74,7 +74,6 @@ export function SettlementStatement({ statement, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   amountRow: { justifyContent: "space-between" },
   totalRow: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
 });
