@@ -2,15 +2,18 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "./ui";
 
-const INITIAL_ROW_COUNT = 10;
 const PAGE_SIZE = 100;
 
-type Props<Item> = { items: readonly Item[]; renderRow: (item: Item, index: number) => ReactNode };
+type Props<Item> = {
+  items: readonly Item[];
+  initialRowCount?: number;
+  renderRow: (item: Item, index: number) => ReactNode;
+};
 
 /** The rows of a flush card, of which there may be thousands, revealed a page at a time. */
-export function PagedRows<Item>({ items, renderRow }: Props<Item>): ReactNode {
+export function PagedRows<Item>({ items, initialRowCount = 10, renderRow }: Props<Item>): ReactNode {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
+  const [visibleCount, setVisibleCount] = useState(initialRowCount);
   const hiddenCount = items.length - visibleCount;
   return (
     <>

@@ -2,9 +2,7 @@ import type { Endpoint } from "@traslia/shared/contract/core/endpoint";
 import type { ComponentType, ReactNode } from "react";
 import type { z } from "zod";
 import { useApiQuery } from "@/services/api/queries";
-import { useScreenFrame } from "@/theme/screen-frame";
-import { QueryBoundary } from "../feedback";
-import { Screen } from "../ui";
+import { ScreenQueryBoundary } from "../feedback";
 
 /** The `id` in the URL of an editor that creates a record. */
 export const NEW_RECORD_ID = "new";
@@ -15,16 +13,13 @@ export function createRecordScreen<Item, Props extends { record: Item | undefine
   Editor: ComponentType<Props>,
 ): ComponentType<Omit<Props, "record"> & { id: string }> {
   return function RecordScreen({ id, ...params }): ReactNode {
-    const { title } = useScreenFrame();
     const isNew = id === NEW_RECORD_ID;
     const query = useApiQuery<Endpoint>(endpoint, { params: { id } }, { enabled: !isNew });
 
-    if (isNew || query.data !== undefined)
-      return <Editor key={id} {...({ ...params, record: query.data } as unknown as Props)} />;
-    return (
-      <Screen title={title}>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
-      </Screen>
+    const renderEditor = (record?: unknown): ReactNode => (
+      <Editor key={id} {...({ ...params, record } as unknown as Props)} />
     );
+
+    return isNew ? renderEditor() : <ScreenQueryBoundary query={query}>{renderEditor}</ScreenQueryBoundary>;
   };
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { QueryState } from "@/services/api/combine-queries";
 import { useScreenFrame } from "@/theme/screen-frame";
-import { QueryBoundary } from "../feedback";
+import { NoResults, QueryBoundary } from "../feedback";
 import { FieldRow } from "../form";
 import { Button, EmptyState, Screen, SearchInput, SegmentedControl, type IconName } from "../ui";
 import { DataList } from "../ui/data-list";
@@ -81,9 +81,7 @@ export function RecordListScreen<Item extends { id: string; active?: boolean }>(
               (!hasArchivedItems || item.active === isActiveSelected) && matchesSearch(search, getSearchValues(item)),
           )}
           onPressItem={(item) => onOpen(item.id)}
-          emptyState={
-            <EmptyState icon="search-outline" title={t("common.noResults")} message={t("common.noResultsMessage")} />
-          }
+          emptyState={<NoResults />}
         />
       </>
     );

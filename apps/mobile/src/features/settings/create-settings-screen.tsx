@@ -2,23 +2,18 @@ import { companyEndpoints, type Company } from "@traslia/shared/contract/company
 import type { EndpointRequest } from "@traslia/shared/contract/core/endpoint";
 import type { ComponentType, ReactNode } from "react";
 import type { Control } from "react-hook-form";
-import { QueryBoundary } from "@/components/feedback";
+import { ScreenQueryBoundary } from "@/components/feedback";
 import { FormScreen, useRecordForm } from "@/components/form";
 import { useCloseAfterSave } from "@/components/records";
-import { Screen } from "@/components/ui";
 import { useSessionStore } from "@/store/session-store";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { useCompany } from "./hooks/use-company";
 
 export type SettingsFieldsProps = { control: Control<EndpointRequest<typeof companyEndpoints.update>["body"]> };
 
-function SettingsForm({
-  company,
-  Fields,
-}: {
-  company: Company;
-  Fields: ComponentType<SettingsFieldsProps>;
-}): ReactNode {
+type Props = { company: Company; Fields: ComponentType<SettingsFieldsProps> };
+
+function SettingsForm({ company, Fields }: Props): ReactNode {
   const { title } = useScreenFrame();
   const closeAfterSave = useCloseAfterSave();
   const form = useRecordForm({
@@ -42,13 +37,10 @@ function SettingsForm({
 /** A screen that edits the company settings which `Fields` renders. */
 export function createSettingsScreen(Fields: ComponentType<SettingsFieldsProps>): ComponentType {
   return function SettingsFormScreen(): ReactNode {
-    const { title } = useScreenFrame();
-    const query = useCompany();
-    if (query.data) return <SettingsForm company={query.data} Fields={Fields} />;
     return (
-      <Screen title={title}>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
-      </Screen>
+      <ScreenQueryBoundary query={useCompany()}>
+        {(company) => <SettingsForm company={company} Fields={Fields} />}
+      </ScreenQueryBoundary>
     );
   };
 }

@@ -24,7 +24,6 @@ export const fleet = {
   noOdometer: "No odometer reading",
   licenceExpiry: "Licence expiry",
   capExpiry: "CAP expiry",
-  showEarlier: "Show earlier",
   account: "Account",
   accountStatuses: {
     none: "No account",

@@ -18,7 +18,6 @@ export const planner = {
   emptyKm: "Empty km all day",
   allCovered: "Every service is covered.",
   leftOut: "Left unassigned",
-  showMore: "Show more",
   reasons: {
     SEATS_EXCEEDED: "No vehicle has that many seats",
     VEHICLE_NOT_AUTHORIZED: "No vehicle with enough seats has the required authorisation",

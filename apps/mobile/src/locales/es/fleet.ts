@@ -24,7 +24,6 @@ export const fleet = {
   noOdometer: "Sin lectura de km",
   licenceExpiry: "Caducidad del permiso",
   capExpiry: "Caducidad del CAP",
-  showEarlier: "Ver anteriores",
   account: "Cuenta",
   accountStatuses: {
     none: "Sin cuenta",

@@ -18,7 +18,6 @@ export const planner = {
   emptyKm: "Km en vacío del día",
   allCovered: "Todos los servicios quedan cubiertos.",
   leftOut: "Quedan sin asignar",
-  showMore: "Mostrar más",
   reasons: {
     SEATS_EXCEEDED: "Ningún vehículo tiene tantas plazas",
     VEHICLE_NOT_AUTHORIZED: "Ningún vehículo con plazas tiene la autorización necesaria",

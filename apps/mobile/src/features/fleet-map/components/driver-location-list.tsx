@@ -1,6 +1,7 @@
-import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
+import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { Button, EmptyState, SearchInput } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -17,10 +18,9 @@ export function DriverLocationList({ drivers, onOpen, onLocate }: Props): ReactN
   const openScreen = useOpenScreen();
   const getPositionStatus = usePositionStatus();
   const [search, setSearch] = useState("");
-  const searchText = normalizeSearchText(search);
 
   const emptyState = search ? (
-    <EmptyState icon="search-outline" title={t("common.noResults")} />
+    <NoResults />
   ) : (
     <EmptyState
       icon="navigate-outline"
@@ -35,7 +35,7 @@ export function DriverLocationList({ drivers, onOpen, onLocate }: Props): ReactN
         <SearchInput label={t("live.map.searchDrivers")} value={search} onChangeText={setSearch} />
       )}
       <CardList
-        items={searchText ? drivers.filter(({ name }) => normalizeSearchText(name).includes(searchText)) : drivers}
+        items={search ? drivers.filter(({ name }) => matchesSearch(search, [name])) : drivers}
         ListEmptyComponent={emptyState}
         renderCard={(driver) => (
           <DriverLocationCard

@@ -1,14 +1,13 @@
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactNode } from "react";
 import { QueryBoundary } from "@/components/feedback";
+import { PagedRows } from "@/components/paged-rows";
 import { NEW_RECORD_ID } from "@/components/records";
-import { Card, Icon, ListRow, type IconName } from "@/components/ui";
+import { Card, ListRow, type IconName } from "@/components/ui";
 import type { ListRowContent } from "@/components/ui/list-row";
 import type { QueryState } from "@/services/api/combine-queries";
 import { AddButton } from "./add-button";
 
 const INITIAL_ROW_COUNT = 5;
-const ROW_COUNT_STEP = 20;
 
 type Props<Item> = {
   query: QueryState<Item[]>;
@@ -27,8 +26,6 @@ export function EntryListCard<Item extends { id: string }>({
   getRowContent,
   onOpen,
 }: Props<Item>): ReactNode {
-  const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const addEntry = (): void => onOpen(NEW_RECORD_ID);
 
   return (
@@ -37,16 +34,11 @@ export function EntryListCard<Item extends { id: string }>({
         {(items) => (
           <>
             {items.length === 0 && <ListRow title={texts.add} subtitle={texts.emptyMessage} onPress={addEntry} />}
-            {items.slice(0, rowCount).map((item) => (
-              <ListRow key={item.id} {...getRowContent(item)} onPress={() => onOpen(item.id)} />
-            ))}
-            {items.length > rowCount && (
-              <ListRow
-                title={t("fleet.showEarlier")}
-                accessory={<Icon name="chevron-down" size={16} />}
-                onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
-              />
-            )}
+            <PagedRows
+              items={items}
+              initialRowCount={INITIAL_ROW_COUNT}
+              renderRow={(item) => <ListRow key={item.id} {...getRowContent(item)} onPress={() => onOpen(item.id)} />}
+            />
           </>
         )}
       </QueryBoundary>

@@ -4,6 +4,7 @@ import { INVOICE_STATUS_FILTERS } from "@traslia/shared/contract/invoice-endpoin
 import { getMonthPeriod } from "@traslia/shared/domain/time/month";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { FieldRow, Select } from "@/components/form";
 import { PeriodControl } from "@/components/period";
 import { Button, EmptyState, Screen, SearchInput } from "@/components/ui";
@@ -55,7 +56,7 @@ export function InvoicesScreen(params: Props): ReactNode {
         filter={filter}
         emptyState={
           isFiltered ? (
-            <EmptyState icon="search-outline" title={t("common.noResults")} message={t("common.noResultsMessage")} />
+            <NoResults />
           ) : (
             <EmptyState
               icon="receipt-outline"

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { EmptyState, Screen, SearchInput } from "@/components/ui";
 import { InvoiceList } from "../list/invoice-list";
 
@@ -7,7 +8,7 @@ export function PartnerInvoicesScreen(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const emptyState = search ? (
-    <EmptyState icon="search-outline" title={t("common.noResults")} message={t("common.noResultsMessage")} />
+    <NoResults />
   ) : (
     <EmptyState icon="receipt-outline" {...t("requests.noInvoices", { returnObjects: true })} />
   );

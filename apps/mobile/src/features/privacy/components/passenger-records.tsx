@@ -1,9 +1,10 @@
 import { privacyEndpoints, type PassengerIdentity, type PassengerSummary } from "@traslia/shared/contract/privacy";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { OpenFileButton } from "@/components/files";
 import { FieldRow } from "@/components/form";
-import { Button, Card, EmptyState, ListRow, Notice, StatusBadge, Text } from "@/components/ui";
+import { Button, Card, ListRow, Notice, StatusBadge, Text } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { mutateApi } from "@/services/api/call-api";
@@ -29,8 +30,7 @@ export function PassengerRecords({ identity, summary: { services, otherRecordCou
     showToast(t("privacy.erased"));
     onErased();
   });
-  if (services.length + otherRecordCount === 0)
-    return <EmptyState icon="search-outline" title={t("common.noResults")} message={t("privacy.passenger.notFound")} />;
+  if (services.length + otherRecordCount === 0) return <NoResults message={t("privacy.passenger.notFound")} />;
 
   const openServices = services.filter(({ isOpen }) => isOpen);
   const retainedUntil = services.find((service) => service.retainedUntil)?.retainedUntil;

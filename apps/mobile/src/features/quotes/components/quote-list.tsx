@@ -2,8 +2,8 @@ import { quoteEndpoints, type Quote, type QuoteFilter } from "@traslia/shared/co
 import { getGrossAmount } from "@traslia/shared/domain/money/vat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryBoundary } from "@/components/feedback";
-import { EmptyState, joinParts, Text } from "@/components/ui";
+import { NoResults, QueryBoundary } from "@/components/feedback";
+import { joinParts, Text } from "@/components/ui";
 import { DataList } from "@/components/ui/data-list";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -30,9 +30,7 @@ export function QuoteList({ filter }: Props): ReactNode {
           items={quotes}
           onPressItem={({ id }) => openScreen("Quote", { id })}
           onEndReached={query.fetchNextPage}
-          emptyState={
-            <EmptyState icon="search-outline" title={t("common.noResults")} message={t("common.noResultsMessage")} />
-          }
+          emptyState={<NoResults />}
           getCardContent={(quote) => ({
             title: quote.clientName,
             subtitle: joinParts(formatDate(quote.start), describeRoute(quote)),

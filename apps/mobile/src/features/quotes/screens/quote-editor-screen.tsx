@@ -1,5 +1,4 @@
 import { quoteEndpoints, type Quote } from "@traslia/shared/contract/quotes";
-import { SERVICE_KINDS } from "@traslia/shared/contract/services";
 import { addDays } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,14 +9,13 @@ import {
   FieldRow,
   FormScreen,
   NumberField,
-  SelectField,
   TextField,
   useRecordForm,
 } from "@/components/form";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Card, Notice } from "@/components/ui";
 import { AgencySelectField, ClientSelectField } from "@/features/customers";
-import { FareFields } from "@/features/services";
+import { FareFields, ServiceKindField } from "@/features/services";
 import { TariffSuggestion } from "@/features/tariffs";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -39,7 +37,6 @@ function QuoteEditor({ record }: Props): ReactNode {
     onSuccess: ({ id }) => (record ? closeAfterSave() : replaceScreen("Quote", { id })),
   });
   const { control } = form;
-  const kindOptions = SERVICE_KINDS.map((value) => ({ value, label: t(`services.kinds.${value}`) }));
 
   return (
     <FormScreen form={form} title={t(record ? "quotes.edit" : "quotes.new")} subtitle={record?.number}>
@@ -54,13 +51,7 @@ function QuoteEditor({ record }: Props): ReactNode {
         <AgencySelectField control={control} name="agencyId" emptyLabel={t("services.noAgency")} />
       </Card>
       <Card title={t("services.trip")} icon="navigate-outline">
-        <SelectField
-          isSegmented
-          control={control}
-          name="kind"
-          label={t("services.fields.kind")}
-          options={kindOptions}
-        />
+        <ServiceKindField control={control} name="kind" />
         <DateTimeField control={control} name="start" label={t("fields.date")} timeLabel={t("fields.time")} />
         <AddressField control={control} name="pickup" label={t("services.fields.pickup")} />
         <AddressField control={control} name="dropoff" label={t("services.fields.dropoff")} />

@@ -1,7 +1,7 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryBoundary } from "@/components/feedback";
+import { NoResults, QueryBoundary } from "@/components/feedback";
 import { EmptyState, joinParts, Screen, SearchInput, ServiceStateBadge } from "@/components/ui";
 import { DataList } from "@/components/ui/data-list";
 import { useServiceLabels } from "@/hooks/use-service-labels";
@@ -30,9 +30,7 @@ function SearchResults({ search }: { search: string }): ReactNode {
             subtitle: joinParts(service.passengers[0]?.name, service.flightNumber, service.externalReference),
             accessory: <ServiceStateBadge state={service.state} />,
           })}
-          emptyState={
-            <EmptyState icon="search-outline" title={t("common.noResults")} message={t("serviceTools.searchHint")} />
-          }
+          emptyState={<NoResults message={t("serviceTools.searchHint")} />}
         />
       )}
     </QueryBoundary>

@@ -1,19 +1,18 @@
-import { SERVICE_KINDS } from "@traslia/shared/contract/services";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AddressField } from "@/components/addresses";
-import { DateTimeField, FieldRow, NumberField, SelectField, TextField } from "@/components/form";
+import { DateTimeField, FieldRow, NumberField, TextField } from "@/components/form";
 import { Card } from "@/components/ui";
 import type { SectionProps } from "./service-form";
+import { ServiceKindField } from "./service-kind-field";
 
 type Props = SectionProps & { defaultDate: string };
 
 export function TripFields({ form: { control }, defaultDate }: Props): ReactNode {
   const { t } = useTranslation();
-  const kindOptions = SERVICE_KINDS.map((value) => ({ value, label: t(`services.kinds.${value}`) }));
   return (
     <Card title={t("services.trip")} icon="navigate-outline">
-      <SelectField isSegmented control={control} name="kind" label={t("services.fields.kind")} options={kindOptions} />
+      <ServiceKindField control={control} name="kind" />
       <DateTimeField
         control={control}
         name="start"

@@ -3,6 +3,7 @@ import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoin
 import { PARTY_TYPES, SETTLEMENT_STATES } from "@traslia/shared/contract/settlements";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { ExportButton } from "@/components/files";
 import { FieldRow, Select } from "@/components/form";
 import { Button, EmptyState, Screen } from "@/components/ui";
@@ -47,7 +48,7 @@ export function SettlementsScreen(params: Props): ReactNode {
     />,
   ];
   const emptyState = Object.values(filter).some(Boolean) ? (
-    <EmptyState icon="search-outline" title={t("common.noResults")} message={t("settlements.noMatches")} />
+    <NoResults message={t("settlements.noMatches")} />
   ) : (
     <EmptyState
       icon="wallet-outline"

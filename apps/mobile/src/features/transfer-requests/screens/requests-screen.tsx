@@ -1,6 +1,7 @@
 import { REQUEST_VIEWS } from "@traslia/shared/contract/transfer-request-endpoints";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { NoResults } from "@/components/feedback";
 import { FieldRow } from "@/components/form";
 import { Button, EmptyState, Screen, SearchInput, SegmentedControl } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -39,7 +40,7 @@ export function RequestsScreen(params: Props): ReactNode {
       action={<Button label={t(`requests.${audience}.emptyAction`)} onPress={() => openScreen(emptyTarget)} />}
     />
   ) : (
-    <EmptyState icon="search-outline" title={t("common.noResults")} message={t("common.noResultsMessage")} />
+    <NoResults />
   );
 
   return (
