@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "@/hooks/use-action";
 import { setLanguage } from "@/services/i18n/translations";
+import { useLanguage } from "@/services/i18n/use-language";
 import { SegmentedControl, type Option } from "./ui";
 
 export const LANGUAGE_OPTIONS: Option<Language>[] = [
@@ -11,13 +12,14 @@ export const LANGUAGE_OPTIONS: Option<Language>[] = [
 ];
 
 export function LanguageControl(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const changeLanguage = useAction(setLanguage);
   return (
     <SegmentedControl
       label={t("account.language")}
       options={LANGUAGE_OPTIONS}
-      value={i18n.language as Language}
+      value={language}
       onChange={changeLanguage.run}
     />
   );

@@ -21,6 +21,8 @@ export type Formatter = {
   formatDateTime: (instant: string) => string;
   formatAmount: (euros: number) => string;
   formatNumber: (value: number) => string;
+  formatKm: (km: number) => string;
+  formatPercentage: (percentage: number) => string;
   /** Without grouping, in a form that `parseDecimal` reads back unambiguously. */
   formatNumberInput: (value: number) => string;
 };
@@ -57,6 +59,8 @@ function createFormatter(language: string, timeZone: string): Formatter {
     formatDateTime: (instant) => `${formatDate(instant)} ${formatTime(instant)}`,
     formatAmount: (euros) => amountFormat.format(euros),
     formatNumber: (value) => numberFormat.format(value),
+    formatKm: (km) => `${numberFormat.format(km)} km`,
+    formatPercentage: (percentage) => `${numberFormat.format(percentage)} %`,
     formatNumberInput: (value) => inputFormat.format(value).replace(/[.,](\d|\d{3})$/, "$&0"),
   };
 }

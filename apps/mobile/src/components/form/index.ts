@@ -15,3 +15,4 @@ export { SubmitSection } from "./submit-section";
 export { TextField } from "./text-field";
 export { useApiForm, type ApiForm, type FormSubmission } from "./use-api-form";
 export { useRecordForm } from "./use-record-form";
+export { useSubmission } from "./use-submission";

@@ -1,9 +1,7 @@
-import { getWeekDates } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { useToday } from "@/hooks/use-now";
-import { useFormatter } from "@/services/i18n/use-formatter";
+import { useWeekdays } from "@/hooks/use-weekdays";
 import { colors, radii, sizes } from "@/theme/tokens";
 import { Row, Text, Touchable } from "../ui";
 import { FieldFrame, type FieldProps } from "./field-frame";
@@ -15,30 +13,32 @@ export function WeekdaysField<Values extends FieldValues>({
   label,
   hint,
 }: FieldProps<Values>): ReactNode {
-  const { formatDate } = useFormatter();
+  const weekdays = useWeekdays();
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
-  const weekdays: number[] = value ?? [];
+  const selectedWeekdays: number[] = value ?? [];
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
       <Row isWrapping gap="none">
-        {getWeekDates(useToday()).map((date, index) => {
-          const isSelected = weekdays.includes(index + 1);
+        {weekdays.map(({ weekday, name: weekdayName, initial }) => {
+          const isSelected = selectedWeekdays.includes(weekday);
           return (
             <Touchable
-              key={date}
+              key={weekday}
               role="checkbox"
               aria-checked={isSelected}
-              aria-label={formatDate(date, "long").split(" ")[0]}
+              aria-label={weekdayName}
               onPress={() =>
-                onChange(isSelected ? weekdays.filter((weekday) => weekday !== index + 1) : [...weekdays, index + 1])
+                onChange(
+                  isSelected ? selectedWeekdays.filter((other) => other !== weekday) : [...selectedWeekdays, weekday],
+                )
               }
               style={[styles.day, isSelected && styles.selectedDay]}
             >
               <Text variant="strong" color={isSelected ? colors.onPrimary : colors.primary}>
-                {formatDate(date, "weekdayInitial")}
+                {initial}
               </Text>
             </Touchable>
           );

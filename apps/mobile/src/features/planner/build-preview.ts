@@ -1,5 +1,5 @@
 import type { PlanDetail } from "@traslia/shared/contract/plans";
-import { buildSchedule } from "@traslia/shared/domain/assignment/schedule";
+import { buildSchedule, listScheduledServices } from "@traslia/shared/domain/assignment/schedule";
 import { applyProposal } from "@traslia/shared/domain/planner/apply-assignments";
 import type { DayPlan } from "@/features/assignment";
 
@@ -7,7 +7,7 @@ export type PlanPreview = DayPlan & { proposedIds: ReadonlySet<string> };
 
 /** The day as it would be with `plan` applied. */
 export function buildPreview({ date, services, context }: DayPlan, plan: PlanDetail): PlanPreview {
-  const scheduledServices = [...context.schedule.entriesByDriverId.values()].flat().map(({ service }) => service);
+  const scheduledServices = listScheduledServices(context.schedule);
   const activeServices = services.filter(({ state }) => state !== "cancelled");
   return {
     date,

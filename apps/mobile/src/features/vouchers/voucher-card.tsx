@@ -1,5 +1,5 @@
 import { voucherEndpoints } from "@traslia/shared/contract/vouchers";
-import { LANGUAGES, type Language } from "@traslia/shared/domain/languages";
+import { LANGUAGES } from "@traslia/shared/domain/languages";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
@@ -7,6 +7,7 @@ import { OpenFileButton } from "@/components/files";
 import { ShareableLink } from "@/components/shareable-link";
 import { Card, SegmentedControl, Text } from "@/components/ui";
 import { useApiQuery } from "@/services/api/queries";
+import { useLanguage } from "@/services/i18n/use-language";
 import { useSessionUser } from "@/store/session-store";
 
 /** In the passenger's language, which may differ from the app's. */
@@ -15,9 +16,10 @@ const SHARE_PREFIXES = { es: "Siga su traslado con", en: "Follow your transfer w
 type Props = { serviceId: string };
 
 export function VoucherCard({ serviceId }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const appLanguage = useLanguage();
   const { company } = useSessionUser();
-  const [language, setLanguage] = useState(i18n.language as Language);
+  const [language, setLanguage] = useState(appLanguage);
   const request = { params: { id: serviceId }, query: { language } };
   const linkQuery = useApiQuery(voucherEndpoints.getStatusLink, request);
   const languageOptions = LANGUAGES.map((value) => ({ value, label: t(`requests.voucher.languages.${value}`) }));

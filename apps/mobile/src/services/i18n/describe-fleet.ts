@@ -25,10 +25,8 @@ export function describeExpiry(expiry: string, today: string, { formatDate }: Fo
 /** `Próximo: 19/08/2027 o 150.000 km`; empty if neither is set. */
 export function describeNextDue(
   { nextDueDate, nextDueKm }: Pick<MaintenanceEntry, "nextDueDate" | "nextDueKm">,
-  { formatDate, formatNumber }: Formatter,
+  { formatDate, formatKm }: Formatter,
 ): string {
-  const limits = [nextDueDate && formatDate(nextDueDate), nextDueKm !== null && `${formatNumber(nextDueKm)} km`].filter(
-    Boolean,
-  );
+  const limits = [nextDueDate && formatDate(nextDueDate), nextDueKm !== null && formatKm(nextDueKm)].filter(Boolean);
   return limits.length > 0 ? t("maintenance.nextDue", { limits: limits.join(` ${t("maintenance.or")} `) }) : "";
 }

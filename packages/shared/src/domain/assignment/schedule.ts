@@ -26,3 +26,7 @@ export function buildSchedule(services: readonly ScheduledService[]): Schedule {
     entriesByVehicleId: groupBy(entries, (entry) => entry.service.vehicleId),
   };
 }
+
+export function listScheduledServices({ entriesByDriverId }: Schedule): ScheduledService[] {
+  return [...entriesByDriverId.values()].flat().map(({ service }) => service);
+}

@@ -1,11 +1,10 @@
 import { useLinkTo } from "@react-navigation/native";
 import type { Alert } from "@traslia/shared/contract/alerts";
 import { reminderEndpoints } from "@traslia/shared/contract/reminders";
-import type { Language } from "@traslia/shared/domain/languages";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { callApi } from "@/services/api/call-api";
 import { getDependencies } from "@/services/dependencies";
+import { useLanguage } from "@/services/i18n/use-language";
 import { localPushGateway } from "@/services/push/local-push-gateway";
 import type { PushMessage } from "@/services/push/push-gateway";
 import { useSessionUser } from "@/store/session-store";
@@ -17,7 +16,7 @@ import { EventBanner } from "./event-banner";
 /** Registers the session for reminders, and shows each new reminder or urgent alert in a banner. */
 export function AlertHost(): ReactNode {
   const { id: userId } = useSessionUser();
-  const language = useTranslation().i18n.language as Language;
+  const language = useLanguage();
   const openPath = useLinkTo();
   const buildView = useAlertViewBuilder();
   const { data: alerts, isFetchedAfterMount } = useAlerts();

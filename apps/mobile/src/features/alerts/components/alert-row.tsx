@@ -1,13 +1,12 @@
 import { getAlertKind } from "@traslia/shared/contract/alert-kinds";
-import { alertEndpoints, type Alert } from "@traslia/shared/contract/alerts";
+import { type Alert } from "@traslia/shared/contract/alerts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Column, ContactButtons, Icon, Row, Text, Touchable } from "@/components/ui";
 import { useAction } from "@/hooks/use-action";
-import { callApi } from "@/services/api/call-api";
-import { getEntityFilter, queryClient } from "@/services/api/query-client";
 import { colors, radii, spacing, tones } from "@/theme/tokens";
+import { dismissAlert } from "../dismiss-alert";
 import { useAlertViewBuilder } from "../hooks/use-alert-view-builder";
 
 const TONE_BY_SEVERITY = { critical: tones.error, warning: tones.warning, info: tones.active };
@@ -20,10 +19,7 @@ export function AlertRow({ alert }: Props): ReactNode {
   const { icon, title, description, note, phone, openTarget } = useAlertViewBuilder()(alert);
   const { severity, isDismissible } = getAlertKind(alert.kind);
   const tone = TONE_BY_SEVERITY[severity];
-  const dismissal = useAction(async () => {
-    await callApi(alertEndpoints.dismiss, { body: { alertId: alert.id } });
-    await queryClient.invalidateQueries(getEntityFilter(["alerts"]));
-  });
+  const dismissal = useAction(() => dismissAlert(alert.id));
 
   return (
     <Row role="group" aria-label={title} isWrapping gap="none" style={styles.row}>

@@ -1,7 +1,5 @@
 import type { Alert } from "@traslia/shared/contract/alerts";
-import { capitalizeText } from "@traslia/shared/domain/formatter";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import { useTranslation } from "react-i18next";
+import { useDateLabel } from "@/hooks/use-date-label";
 import { useToday } from "@/hooks/use-now";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -10,7 +8,7 @@ import { useSessionUser } from "@/store/session-store";
 import { buildAlertView, type AlertView, type AlertViewContext } from "../alert-views";
 
 export function useAlertViewBuilder(): (alert: Alert) => AlertView {
-  const { t } = useTranslation();
+  const getDateLabel = useDateLabel();
   const formatter = useFormatter();
   const today = useToday();
   const { describeTrip } = useServiceLabels();
@@ -19,10 +17,7 @@ export function useAlertViewBuilder(): (alert: Alert) => AlertView {
     today,
     isDriver: useSessionUser().role === "driver",
     openScreen: useOpenScreen(),
-    describeService(service) {
-      const date = getLocalDate(Date.parse(service.start), formatter.timeZone);
-      return `${date === today ? t("common.today") : capitalizeText(formatter.formatDate(date, "short"))} ${describeTrip(service)}`;
-    },
+    describeService: (service) => `${getDateLabel(service.start)} ${describeTrip(service)}`,
   };
   return (alert) => buildAlertView(alert, context);
 }

@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FieldRow, SelectField, TextField } from "@/components/form";
 import type { Option } from "@/components/ui";
+import { useLanguage } from "@/services/i18n/use-language";
 import type { ClientForm } from "../hooks/use-customer-forms";
 import { ContactFields } from "./contact-fields";
 
@@ -21,8 +22,9 @@ function listCountryOptions(language: Language): Option<string>[] {
 }
 
 export function ClientFields({ form: { control, getValues, setValue } }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
-  const countryOptions = useMemo(() => listCountryOptions(i18n.language as Language), [i18n.language]);
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const countryOptions = useMemo(() => listCountryOptions(language), [language]);
   const [countryCode, kind, taxIdType] = useWatch({ control, name: ["countryCode", "kind", "taxIdType"] });
 
   function selectDefaultTaxIdType(): void {

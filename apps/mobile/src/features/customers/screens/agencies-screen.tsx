@@ -10,9 +10,9 @@ import { useAgencies } from "../hooks/use-customers";
 
 export function AgenciesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatPercentage } = useFormatter();
   const openScreen = useOpenScreen();
-  const formatRate = (agency: Agency): string => `${formatNumber(agency.commissionRate)} %`;
+  const formatRate = (agency: Agency): string => formatPercentage(agency.commissionRate);
 
   return (
     <RecordListScreen

@@ -16,7 +16,7 @@ type Props = { service: OwnService };
 
 export function DriverServiceRow({ service }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber } = useFormatter();
+  const { formatAmount, formatKm } = useFormatter();
   const { describeTrip, describeParty } = useServiceLabels();
   const openScreen = useOpenScreen();
   const { id, state, startKm, endKm, pickup, passengers, expenses, notes } = service;
@@ -25,7 +25,7 @@ export function DriverServiceRow({ service }: Props): ReactNode {
     startKm !== null && endKm !== null
       ? joinParts(
           service.outcome === "no_show" && t("services.outcomes.no_show"),
-          `${formatNumber(endKm - startKm)} km`,
+          formatKm(endKm - startKm),
           ...expenses.map(
             ({ category, amount }) => `${t(`services.expenseCategories.${category}`)} ${formatAmount(amount)}`,
           ),

@@ -11,7 +11,7 @@ type Props = { service: OwnService };
 
 export function ServiceFacts({ service }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber } = useFormatter();
+  const { formatAmount, formatKm, formatNumber } = useFormatter();
   const { describeLoad } = useServiceLabels();
   const { passengers, vehicle, amountToCollect, collectedAmount, paymentMethod, startKm, endKm } = service;
   const amount = collectedAmount ?? amountToCollect;
@@ -24,7 +24,7 @@ export function ServiceFacts({ service }: Props): ReactNode {
     { icon: "car-outline", text: vehicle && joinParts(formatPlate(vehicle.plate), vehicle.model) },
     {
       icon: "speedometer-outline",
-      text: startKm !== null && endKm !== null && `${formatNumber(startKm)} → ${formatNumber(endKm)} km`,
+      text: startKm !== null && endKm !== null && `${formatNumber(startKm)} → ${formatKm(endKm)}`,
     },
     {
       icon: "cash-outline",

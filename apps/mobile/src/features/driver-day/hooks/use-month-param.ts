@@ -1,11 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
-import { dateField } from "@traslia/shared/contract/core/fields";
 import { getMonthPeriod, type Period } from "@traslia/shared/domain/time/month";
-import { useToday } from "@/hooks/use-now";
+import { useDateParam } from "@/hooks/use-date-param";
+import { useSetParams } from "@/navigation/use-set-params";
 
 /** The period of the URL's `month`, or of the current month, and a function that changes the URL. */
 export function useMonthParam(month: string | undefined): [period: Period, setMonth: (month: string) => void] {
-  const navigation = useNavigation();
-  const period = getMonthPeriod(dateField.catch(useToday()).parse(`${month}-01`));
-  return [period, (nextMonth) => navigation.setParams({ month: nextMonth } as never)];
+  const setParams = useSetParams<{ month: string }>();
+  const period = getMonthPeriod(useDateParam(`${month}-01`));
+  return [period, (nextMonth) => setParams({ month: nextMonth })];
 }

@@ -17,7 +17,7 @@ type Props = { month?: string };
 
 export function PastServicesScreen({ month }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatKm } = useFormatter();
   const [period, setMonth] = useMonthParam(month);
   const query = useApiList(ownServicesEndpoint, { query: { ...period, state: "closed" } });
   const totalKm = query.data?.reduce(
@@ -30,8 +30,7 @@ export function PastServicesScreen({ month }: Props): ReactNode {
       hasOwnScroll
       title={t("driverDay.past")}
       subtitle={
-        query.data &&
-        joinParts(t("services.serviceCount", { count: query.data.length }), `${formatNumber(totalKm ?? 0)} km`)
+        query.data && joinParts(t("services.serviceCount", { count: query.data.length }), formatKm(totalKm ?? 0))
       }
     >
       <Row>

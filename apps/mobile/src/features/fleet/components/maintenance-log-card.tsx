@@ -27,7 +27,7 @@ export function MaintenanceLogCard({ vehicle: { id: vehicleId, odometerKm } }: P
       title: joinParts(t(`maintenance.kinds.${entry.kind}`), entry.description),
       subtitle: joinParts(
         formatter.formatDate(entry.date),
-        entry.odometerKm !== null && `${formatter.formatNumber(entry.odometerKm)} km`,
+        entry.odometerKm !== null && formatter.formatKm(entry.odometerKm),
         !entry.isSuperseded && describeNextDue(entry, formatter),
       ),
       accessory: (

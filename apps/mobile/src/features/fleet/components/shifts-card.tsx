@@ -2,8 +2,8 @@ import type { Driver } from "@traslia/shared/contract/drivers";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, DetailRow, ListRow } from "@/components/ui";
+import { useWeekdays } from "@/hooks/use-weekdays";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { useWeekdays } from "../hooks/use-weekdays";
 
 type Props = { driver: Driver };
 

@@ -17,10 +17,10 @@ type Props = { vehicleId: string };
 
 export function VehicleUsageCard({ vehicleId }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatNumber } = useFormatter();
+  const { formatAmount, formatDate, formatKm } = useFormatter();
   const [metric, setMetric] = useState<Metric>("km");
   const query = useApiQuery(vehicleUsageEndpoints.get, { params: { id: vehicleId } });
-  const formatters = { km: (km: number) => `${formatNumber(km)} km`, cost: formatAmount };
+  const formatters = { km: formatKm, cost: formatAmount };
   const title = t("maintenance.usage.title");
 
   function renderUsage(months: MonthlyUsage[]): ReactNode {

@@ -14,3 +14,11 @@ export function useDrivers(): UseQueryResult<Driver[]> {
 export function useVehicles(): UseQueryResult<Vehicle[]> {
   return useApiList(vehicleEndpoints.list, {}, QUERY_OPTIONS);
 }
+
+export function useDriver(id: string | null | undefined): Driver | undefined {
+  return useDrivers().data?.find((driver) => driver.id === id);
+}
+
+export function useVehicle(id: string | null | undefined): Vehicle | undefined {
+  return useVehicles().data?.find((vehicle) => vehicle.id === id);
+}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
-import { useDrivers } from "../hooks/use-fleet";
+import { useDriver } from "../hooks/use-fleet";
 
 type Props = { record: Absence | undefined; driverId: string };
 
@@ -18,7 +18,7 @@ function AbsenceEditor({ record, driverId }: Props): ReactNode {
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
-  const driver = useDrivers().data?.find(({ id }) => id === driverId);
+  const driver = useDriver(driverId);
   const title = t("availability.absence");
 
   return (

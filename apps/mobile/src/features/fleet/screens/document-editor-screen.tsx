@@ -8,7 +8,7 @@ import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm 
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card, Notice } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { useDrivers, useVehicles } from "../hooks/use-fleet";
+import { useDriver, useVehicle } from "../hooks/use-fleet";
 
 export type NewDocumentParams = Partial<
   DocumentOwner & { type: DocumentType; number: string; authorizationKind: AuthorizationKind }
@@ -28,8 +28,8 @@ function DocumentEditor({ record, ...defaultValues }: Props): ReactNode {
   });
   const { control } = form;
   const { type, ownerId } = record ?? defaultValues;
-  const driver = useDrivers().data?.find(({ id }) => id === ownerId);
-  const vehicle = useVehicles().data?.find(({ id }) => id === ownerId);
+  const driver = useDriver(ownerId);
+  const vehicle = useVehicle(ownerId);
   const renewedExpiry = !record && type && (driver ?? vehicle)?.documentExpiries[type];
   const title = type ? t(`documents.types.${type}`) : t("documents.document");
 

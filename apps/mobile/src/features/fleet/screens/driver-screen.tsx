@@ -11,7 +11,7 @@ import { AbsencesCard } from "../components/absences-card";
 import { DocumentsCard } from "../components/documents-card";
 import { ResourceStatusBadge } from "../components/resource-status-badge";
 import { ShiftsCard } from "../components/shifts-card";
-import { useVehicles } from "../hooks/use-fleet";
+import { useVehicle } from "../hooks/use-fleet";
 import { DriverEditorScreen } from "./driver-editor-screen";
 
 type Props = { record: Driver | undefined };
@@ -19,7 +19,7 @@ type Props = { record: Driver | undefined };
 function DriverRecord({ record: driver }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const vehicle = useVehicles().data?.find(({ id }) => id === driver?.defaultVehicleId);
+  const vehicle = useVehicle(driver?.defaultVehicleId);
   if (!driver) return <DriverEditorScreen id={NEW_RECORD_ID} />;
 
   const { id, name, phone } = driver;

@@ -10,13 +10,13 @@ import { DateField, FieldRow, FormScreen, NumberField, SelectField, TextField, u
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card, Text } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
-import { useVehicles } from "../hooks/use-fleet";
+import { useVehicle } from "../hooks/use-fleet";
 
 type Props = { record: MaintenanceEntry | undefined; vehicleId: string };
 
 function MaintenanceEntryEditor({ record, vehicleId }: Props): ReactNode {
   const { t } = useTranslation();
-  const vehicle = useVehicles().data?.find(({ id }) => id === vehicleId);
+  const vehicle = useVehicle(vehicleId);
   const form = useRecordForm({
     endpoints,
     schema: endpoints.create.body,

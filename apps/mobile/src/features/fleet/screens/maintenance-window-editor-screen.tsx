@@ -6,7 +6,7 @@ import { DateTimeField, FormScreen, TextField, useRecordForm } from "@/component
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
-import { useVehicles } from "../hooks/use-fleet";
+import { useVehicle } from "../hooks/use-fleet";
 
 type Props = { record: MaintenanceWindow | undefined; vehicleId: string };
 
@@ -21,7 +21,7 @@ function MaintenanceWindowEditor({ record, vehicleId }: Props): ReactNode {
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;
-  const vehicle = useVehicles().data?.find(({ id }) => id === vehicleId);
+  const vehicle = useVehicle(vehicleId);
   const title = t("maintenance.window");
 
   return (

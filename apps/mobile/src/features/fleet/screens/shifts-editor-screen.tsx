@@ -7,8 +7,8 @@ import { FormScreen, useRecordForm } from "@/components/form";
 import { TimeField } from "@/components/form/time-field";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Button, Card, Column, joinParts, Notice, Row, Text } from "@/components/ui";
+import { useWeekdays } from "@/hooks/use-weekdays";
 import { AddButton } from "../components/add-button";
-import { useWeekdays } from "../hooks/use-weekdays";
 
 const DEFAULT_HOURS = { startTime: "08:00", endTime: "16:00" };
 

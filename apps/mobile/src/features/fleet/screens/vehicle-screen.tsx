@@ -17,7 +17,7 @@ type Props = { record: Vehicle | undefined };
 
 function VehicleRecord({ record: vehicle }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatKm } = useFormatter();
   const openScreen = useOpenScreen();
   if (!vehicle) return <VehicleEditorScreen id={NEW_RECORD_ID} />;
 
@@ -39,7 +39,7 @@ function VehicleRecord({ record: vehicle }: Props): ReactNode {
       <Card isFlush>
         <ListRow
           icon="speedometer-outline"
-          title={odometerKm === null ? t("fleet.noOdometer") : `${formatNumber(odometerKm)} km`}
+          title={odometerKm === null ? t("fleet.noOdometer") : formatKm(odometerKm)}
           subtitle={t("fleet.odometerHint")}
           accessory={<ResourceStatusBadge resource={vehicle} />}
         />

@@ -11,7 +11,7 @@ import { useVehicles } from "../hooks/use-fleet";
 
 export function VehiclesScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const { formatKm } = useFormatter();
   const openScreen = useOpenScreen();
   return (
     <RecordListScreen
@@ -37,7 +37,7 @@ export function VehiclesScreen(): ReactNode {
         { title: t("fleet.seats"), renderCell: ({ seats }) => String(seats) },
         {
           title: t("fleet.odometer"),
-          renderCell: ({ odometerKm }) => odometerKm !== null && `${formatNumber(odometerKm)} km`,
+          renderCell: ({ odometerKm }) => odometerKm !== null && formatKm(odometerKm),
         },
         {
           title: t("documents.title"),

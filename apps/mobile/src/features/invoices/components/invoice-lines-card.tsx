@@ -11,9 +11,9 @@ type Props = { content: Pick<InvoiceContent, "lines" | "taxType" | "taxBreakdown
 
 export function InvoiceLinesCard({ content: { lines, taxType, taxBreakdown, total } }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatNumber } = useFormatter();
+  const { formatAmount, formatDate, formatNumber, formatPercentage } = useFormatter();
   const taxName = t(`invoices.taxTypes.${taxType}`);
-  const describeRate = (vatRate: number): string => `${taxName} ${formatNumber(vatRate)} %`;
+  const describeRate = (vatRate: number): string => `${taxName} ${formatPercentage(vatRate)}`;
   return (
     <Card
       isFlush

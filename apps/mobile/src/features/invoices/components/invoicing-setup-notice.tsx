@@ -1,18 +1,17 @@
 import { isInvoicingConfigured } from "@traslia/shared/domain/invoices/check-invoice";
-import { hasPermission } from "@traslia/shared/domain/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
 import { useCompany } from "@/features/settings";
+import { usePermission } from "@/hooks/use-permission";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { useSessionStore } from "@/store/session-store";
 
 /** Shown until the company can issue invoices. */
 export function InvoicingSetupNotice(): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { data: company } = useCompany();
-  const canConfigure = useSessionStore(({ user }) => user !== null && hasPermission(user.role, "company:manage"));
+  const canConfigure = usePermission("company:manage");
   if (!company || isInvoicingConfigured(company)) return null;
   return (
     <Notice

@@ -1,11 +1,9 @@
 import type { Invoice, InvoiceContent } from "@traslia/shared/contract/invoices";
 import { useState } from "react";
 import type { DefaultValues, FieldValues } from "react-hook-form";
-import { z } from "zod";
-import { useApiForm, type ApiForm, type FormSubmission } from "@/components/form";
+import type { z } from "zod";
+import { useApiForm, useSubmission, type ApiForm, type FormSubmission } from "@/components/form";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-
-const confirmationSchema = z.object({});
 
 export type IssueFlow = {
   /** Requests the preview or, while one is shown, issues the invoice. */
@@ -33,11 +31,10 @@ export function useIssueForm<Values extends FieldValues, Body extends object>({
     ...formOptions,
     onSubmit: async (body) => setDraft({ body, content: await previewInvoice(body) }),
   });
-  const confirmation = useApiForm({
-    schema: confirmationSchema,
-    onSubmit: (_values, id) => issueInvoice({ ...draft!.body, id }),
-    onSuccess: ({ id }) => replaceScreen("Invoice", { id }),
-  });
+  const confirmation = useSubmission(
+    (id) => issueInvoice({ ...draft!.body, id }),
+    ({ id }) => replaceScreen("Invoice", { id }),
+  );
   const submission = { ...(draft ? confirmation : form), isDirty: form.isDirty, isSaved: confirmation.isSaved };
   return { form, flow: { submission, preview: draft?.content, closePreview: () => setDraft(undefined) } };
 }

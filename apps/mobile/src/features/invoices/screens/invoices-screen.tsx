@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation } from "@react-navigation/native";
 import { periodSchema } from "@traslia/shared/contract/core/period";
 import { INVOICE_STATUS_FILTERS } from "@traslia/shared/contract/invoice-endpoints";
 import { getMonthPeriod } from "@traslia/shared/domain/time/month";
@@ -10,6 +9,7 @@ import { PeriodControl } from "@/components/period";
 import { Button, EmptyState, Screen, SearchInput } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
+import { useSetParams } from "@/navigation/use-set-params";
 import { InvoicingSetupNotice } from "../components/invoicing-setup-notice";
 import { InvoiceActions } from "../list/invoice-actions";
 import { InvoiceFigures } from "../list/invoice-figures";
@@ -20,11 +20,10 @@ type Props = { status?: string; from?: string; to?: string };
 
 export function InvoicesScreen(params: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openScreen = useOpenScreen();
   const today = useToday();
   const [search, setSearch] = useState("");
-  const setParams = (changes: Props): void => navigation.dispatch(CommonActions.setParams(changes));
+  const setParams = useSetParams<Props>();
   const period = periodSchema.safeParse(params).data ?? getMonthPeriod(today);
   const status = INVOICE_STATUS_FILTERS.find((value) => value === params.status);
   // A debt or a sought invoice can be of any period.

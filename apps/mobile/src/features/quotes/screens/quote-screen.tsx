@@ -15,7 +15,7 @@ type Props = { id: string };
 
 export function QuoteScreen({ id }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatDateTime, formatNumber } = useFormatter();
+  const { formatAmount, formatDate, formatDateTime, formatPercentage } = useFormatter();
   const openScreen = useOpenScreen();
   const query = useApiQuery(quoteEndpoints.get, { params: { id } });
   const editButton = query.data && isQuoteActionAllowed(query.data.state, "edit") && (
@@ -42,7 +42,7 @@ export function QuoteScreen({ id }: Props): ReactNode {
               accessory={<Text variant="heading">{formatAmount(getGrossAmount(quote.price, quote.vatRate))}</Text>}
             >
               <DetailRow label={t("services.fields.price")} value={formatAmount(quote.price)} />
-              <DetailRow label={t("services.fields.vatRate")} value={`${formatNumber(quote.vatRate)} %`} />
+              <DetailRow label={t("services.fields.vatRate")} value={formatPercentage(quote.vatRate)} />
               <DetailRow label={t("quotes.validUntil")} value={formatDate(quote.validUntil)} />
               <DetailRow label={t("quotes.conditions")} value={quote.notes} />
               <DetailRow

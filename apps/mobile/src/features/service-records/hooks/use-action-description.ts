@@ -6,17 +6,17 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 /** Returns a function that names a driver's action with its values: `Finalizado · 84.278 km · Cobrado 95,00 €`. */
 export function useActionDescription(): (action: DriverAction) => string {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber } = useFormatter();
+  const { formatAmount, formatKm } = useFormatter();
 
   function describeValues(action: DriverAction): string | null {
     switch (action.type) {
       case "decline":
         return action.reason;
       case "start":
-        return `${formatNumber(action.startKm)} km`;
+        return formatKm(action.startKm);
       case "close":
         return joinParts(
-          `${formatNumber(action.endKm)} km`,
+          formatKm(action.endKm),
           action.outcome === "no_show" && t("services.outcomes.no_show"),
           action.collectedAmount
             ? t("serviceRecords.collected", { amount: formatAmount(action.collectedAmount) })

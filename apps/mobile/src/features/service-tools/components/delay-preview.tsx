@@ -1,6 +1,6 @@
 import type { Service } from "@traslia/shared/contract/services";
 import { checkAssignment, type AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
-import { buildSchedule } from "@traslia/shared/domain/assignment/schedule";
+import { buildSchedule, listScheduledServices } from "@traslia/shared/domain/assignment/schedule";
 import { indexById } from "@traslia/shared/domain/collections";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import type { ReactNode } from "react";
@@ -18,7 +18,7 @@ export function DelayPreview({ services, minutes, context }: Props): ReactNode {
     previousStart: service.start,
     start: addMilliseconds(service.start, minutes * MINUTE_MS),
   }));
-  const scheduledServices = [...context.schedule.entriesByDriverId.values()].flat().map(({ service }) => service);
+  const scheduledServices = listScheduledServices(context.schedule);
   const schedule = buildSchedule([...indexById([...scheduledServices, ...movedServices]).values()]);
 
   return movedServices.map((service) => (

@@ -1,4 +1,3 @@
-import { dateField } from "@traslia/shared/contract/core/fields";
 import { groupBy } from "@traslia/shared/domain/collections";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
 import type { ReactNode } from "react";
@@ -6,14 +5,14 @@ import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { EmptyState, Screen } from "@/components/ui";
 import { useDayPlan } from "@/features/assignment";
-import { useToday } from "@/hooks/use-now";
+import { useDateParam } from "@/hooks/use-date-param";
 import { FlightDelayForm } from "../components/flight-delay-form";
 
 type Props = { date?: string; flightNumber?: string };
 
 export function FlightDelayScreen({ date, flightNumber }: Props): ReactNode {
   const { t } = useTranslation();
-  const query = useDayPlan(dateField.catch(useToday()).parse(date));
+  const query = useDayPlan(useDateParam(date));
   const services =
     query.data?.services.filter((service) => service.flightNumber && !isFinishedState(service.state)) ?? [];
 

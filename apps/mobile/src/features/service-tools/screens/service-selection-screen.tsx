@@ -1,4 +1,3 @@
-import { dateField } from "@traslia/shared/contract/core/fields";
 import type { Service } from "@traslia/shared/contract/services";
 import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
 import { buildServiceSearchText } from "@traslia/shared/domain/services/search-text";
@@ -8,7 +7,7 @@ import { QueryBoundary } from "@/components/feedback";
 import { Button, EmptyState, Screen, SearchInput } from "@/components/ui";
 import { CardList } from "@/components/ui/card-list";
 import { describeAssignment, useDayPlan } from "@/features/assignment";
-import { useToday } from "@/hooks/use-now";
+import { useDateParam } from "@/hooks/use-date-param";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { SelectableService } from "../components/selectable-service";
 import { SelectionActions } from "../components/selection-actions";
@@ -18,7 +17,7 @@ type Props = { date?: string };
 export function ServiceSelectionScreen(params: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const date = dateField.catch(useToday()).parse(params.date);
+  const date = useDateParam(params.date);
   const query = useDayPlan(date);
   const [search, setSearch] = useState("");
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());

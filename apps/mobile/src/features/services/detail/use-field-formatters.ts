@@ -27,9 +27,8 @@ function createNameLookup(records: { id: string; name: string }[] | undefined): 
 /** Shows a service's stored values in the user's words, for its detail and its history. */
 export function useFieldFormatters(): FieldDisplay {
   const { t } = useTranslation();
-  const { formatAmount, formatDateTime, formatNumber } = useFormatter();
+  const { formatAmount, formatDateTime, formatKm, formatPercentage } = useFormatter();
   const { data: vehicles } = useVehicles();
-  const formatKm = (km: number): string => `${formatNumber(km)} km`;
 
   const formatters: FieldFormatters = {
     state: (state) => t(`services.states.${state}`),
@@ -47,7 +46,7 @@ export function useFieldFormatters(): FieldDisplay {
     notes: String,
     officeNotes: String,
     price: formatAmount,
-    vatRate: (rate) => `${formatNumber(rate)} %`,
+    vatRate: formatPercentage,
     paymentMethod: (method) => t(`services.paymentMethods.${method}`),
     cancellationFee: formatAmount,
     contractedAt: formatDateTime,

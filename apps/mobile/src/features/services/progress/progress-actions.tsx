@@ -1,13 +1,12 @@
 import { routeSheetEndpoints } from "@traslia/shared/contract/route-sheets";
 import type { Service } from "@traslia/shared/contract/services";
-import { hasPermission } from "@traslia/shared/domain/permissions";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OpenFileButton } from "@/components/files";
 import { Button } from "@/components/ui";
 import { useCompany } from "@/features/settings";
-import { useSessionUser } from "@/store/session-store";
+import { usePermission } from "@/hooks/use-permission";
 import { HandoverDialog } from "./handover-dialog";
 import { OfficeCloseDialog } from "./office-close-dialog";
 
@@ -15,11 +14,10 @@ type Props = { service: Service };
 
 export function ProgressActions({ service }: Props): ReactNode {
   const { t } = useTranslation();
-  const { role } = useSessionUser();
   const { data: company } = useCompany();
   const [dialogName, setDialogName] = useState<"handover" | "close">();
   const dialogProps = { service, onDismiss: () => setDialogName(undefined) };
-  const canClose = company?.allowOfficeClose && hasPermission(role, "services:closeForDriver");
+  const canClose = usePermission("services:closeForDriver") && company?.allowOfficeClose;
 
   return (
     <>

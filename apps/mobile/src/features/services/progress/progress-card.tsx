@@ -15,7 +15,7 @@ type Props = { service: ServiceWithRecords };
 /** The times, km and payment that the drivers recorded. */
 export function ProgressCard({ service }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber } = useFormatter();
+  const { formatAmount, formatKm, formatNumber } = useFormatter();
   const [isCorrecting, setCorrecting] = useState(false);
   const waitingMinutes = getWaitingMinutes(service, useNowMs());
   const { state, startKm, endKm, outcome, collectedAmount, handovers } = service;
@@ -46,7 +46,7 @@ export function ProgressCard({ service }: Props): ReactNode {
         <FieldRows service={service} fields={["closedAt", "startKm", "endKm"]} />
         <DetailRow
           label={t("serviceRecords.distance")}
-          value={startKm !== null && endKm !== null && `${formatNumber(endKm - startKm)} km`}
+          value={startKm !== null && endKm !== null && formatKm(endKm - startKm)}
         />
         <FieldRows service={service} fields={["collectedAmount"]} />
       </Card>

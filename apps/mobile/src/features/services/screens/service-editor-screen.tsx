@@ -1,4 +1,3 @@
-import { dateField } from "@traslia/shared/contract/core/fields";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { ServiceWithRecords } from "@traslia/shared/contract/services";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
@@ -9,7 +8,7 @@ import { CheckboxField, FormScreen, useRecordForm } from "@/components/form";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Notice } from "@/components/ui";
 import { VtcCard } from "@/features/vtc";
-import { useToday } from "@/hooks/use-now";
+import { useDateParam } from "@/hooks/use-date-param";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { ServiceActions } from "../detail/service-actions";
@@ -25,7 +24,7 @@ type Props = { record: ServiceWithRecords | undefined; date?: string; initialVal
 export function ServiceEditor({ record, date, initialValues = NEW_SERVICE_VALUES }: Props): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useFormatter();
-  const defaultDate = dateField.catch(useToday()).parse(date);
+  const defaultDate = useDateParam(date);
   const openScreen = useOpenScreen();
   const closeAfterSave = useCloseAfterSave();
   const form = useRecordForm({

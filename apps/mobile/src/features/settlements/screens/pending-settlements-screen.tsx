@@ -4,7 +4,7 @@ import { PARTY_TYPES } from "@traslia/shared/contract/settlements";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { SubmitSection } from "@/components/form";
+import { SubmitSection, useSubmission } from "@/components/form";
 import { PeriodControl } from "@/components/period";
 import { EmptyState, Screen, SegmentedControl, StatusBadge, Text } from "@/components/ui";
 import { DataList } from "@/components/ui/data-list";
@@ -14,7 +14,6 @@ import { mutateApi } from "@/services/api/call-api";
 import { useApiQuery } from "@/services/api/queries";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { showToast } from "@/store/feedback-store";
-import { useIssueForm } from "../hooks/use-issue-form";
 import { useSettlementScope, type ScopeParams } from "../hooks/use-settlement-scope";
 
 export function PendingSettlementsScreen(params: ScopeParams): ReactNode {
@@ -29,7 +28,7 @@ export function PendingSettlementsScreen(params: ScopeParams): ReactNode {
     { query: scope },
     { staleTime: 0, enabled: useIsFocused() },
   );
-  const form = useIssueForm(
+  const form = useSubmission(
     (id) => mutateApi(settlementEndpoints.issueAll, { body: { ...scope, id, expectedTotal: query.data?.total } }),
     ({ items }) => {
       showToast(t("settlements.issuedToast", { count: items.length }));

@@ -2,13 +2,12 @@ import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoin
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { SubmitSection } from "@/components/form";
+import { SubmitSection, useSubmission } from "@/components/form";
 import { Notice, Screen } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { mutateApi } from "@/services/api/call-api";
 import { useApiQuery } from "@/services/api/queries";
 import { SettlementStatement } from "../components/settlement-statement";
-import { useIssueForm } from "../hooks/use-issue-form";
 import { useSettlementScope, type ScopeParams } from "../hooks/use-settlement-scope";
 
 type Props = ScopeParams & { partyId: string };
@@ -18,7 +17,7 @@ export function SettlementPreviewScreen({ partyId, ...params }: Props): ReactNod
   const replaceScreen = useOpenScreen("replace");
   const scope = { ...useSettlementScope(params), partyId };
   const query = useApiQuery(settlementEndpoints.preview, { query: scope });
-  const form = useIssueForm(
+  const form = useSubmission(
     (id) => mutateApi(settlementEndpoints.issue, { body: { ...scope, id, expectedTotal: query.data?.total } }),
     ({ id }) => replaceScreen("Settlement", { id }),
   );

@@ -1,5 +1,4 @@
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
-import type { Language } from "@traslia/shared/domain/languages";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
@@ -8,6 +7,7 @@ import { FieldRow } from "@/components/form";
 import { Button, Notice, Screen } from "@/components/ui";
 import { useApiQuery } from "@/services/api/queries";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import { useLanguage } from "@/services/i18n/use-language";
 import { PaymentDialog } from "../components/payment-dialog";
 import { SettlementStatement } from "../components/settlement-statement";
 import { VoidDialog } from "../components/void-dialog";
@@ -16,13 +16,14 @@ import { useCanSettle } from "../hooks/use-can-settle";
 type Props = { id: string };
 
 export function SettlementScreen({ id }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { formatDate } = useFormatter();
   const canSettle = useCanSettle();
   const [openDialog, setOpenDialog] = useState<"payment" | "void">();
   const params = { id };
   const query = useApiQuery(settlementEndpoints.get, { params });
-  const fileRequest = { params, query: { language: i18n.language as Language } };
+  const fileRequest = { params, query: { language } };
   const dialogProps = { params, onDismiss: () => setOpenDialog(undefined) };
 
   return (

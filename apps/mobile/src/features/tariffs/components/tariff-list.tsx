@@ -19,7 +19,7 @@ type Props = { tabs: ReactNode };
 
 export function TariffList({ tabs }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatAmount, formatNumber } = useFormatter();
+  const { formatAmount, formatPercentage } = useFormatter();
   const openScreen = useOpenScreen();
   const vatRate = useCompany().data?.defaultVat;
   const recordsById = indexById(
@@ -72,7 +72,7 @@ export function TariffList({ tabs }: Props): ReactNode {
         {
           title: t("tariffs.night"),
           isNumeric: true,
-          renderCell: ({ nightSurchargeRate: rate }) => (rate > 0 ? `+${formatNumber(rate)} %` : null),
+          renderCell: ({ nightSurchargeRate: rate }) => (rate > 0 ? `+${formatPercentage(rate)}` : null),
         },
       ]}
     />

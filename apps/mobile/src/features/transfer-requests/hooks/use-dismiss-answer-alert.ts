@@ -1,8 +1,5 @@
-import { alertEndpoints } from "@traslia/shared/contract/alerts";
 import { useEffect } from "react";
-import { useAlerts } from "@/features/alerts";
-import { callApi } from "@/services/api/call-api";
-import { invalidateEntities } from "@/services/api/query-client";
+import { dismissAlert, useAlerts } from "@/features/alerts";
 
 /** An answer counts as seen while its request is open. After a failure the alert stays listed. */
 export function useDismissAnswerAlert(requestId: string): void {
@@ -10,10 +7,6 @@ export function useDismissAnswerAlert(requestId: string): void {
     ({ kind, targetId }) => kind === "request_answered" && targetId === requestId,
   )?.id;
   useEffect(() => {
-    if (!alertId) return;
-    callApi(alertEndpoints.dismiss, { body: { alertId } }).then(
-      () => invalidateEntities(["alerts"]),
-      () => undefined,
-    );
+    if (alertId) dismissAlert(alertId).catch(() => undefined);
   }, [alertId]);
 }

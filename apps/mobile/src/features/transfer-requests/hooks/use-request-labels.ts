@@ -1,11 +1,8 @@
 import type { RequestFields, TransferRequest } from "@traslia/shared/contract/transfer-requests";
-import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
-import { useTranslation } from "react-i18next";
 import { joinParts } from "@/components/ui";
-import { useToday } from "@/hooks/use-now";
+import { useDateLabel } from "@/hooks/use-date-label";
 import { useFormatter } from "@/services/i18n/use-formatter";
 
 type RequestLabels = Record<
@@ -17,18 +14,11 @@ type RequestLabels = Record<
 };
 
 export function useRequestLabels(): RequestLabels {
-  const { t } = useTranslation();
-  const { timeZone, formatDate, formatDateTime, formatTime } = useFormatter();
-  const today = useToday();
-
-  function describeDate(date: string): string {
-    if (date === today) return t("common.today");
-    if (date === addDays(today, 1)) return t("common.tomorrow");
-    return capitalizeText(formatDate(date, date.startsWith(today.slice(0, 4)) ? "short" : "numeric"));
-  }
+  const { formatDateTime, formatTime } = useFormatter();
+  const getDateLabel = useDateLabel();
 
   return {
-    describeStart: ({ start }) => joinParts(describeDate(getLocalDate(start, timeZone)), formatTime(start)),
+    describeStart: ({ start }) => joinParts(getDateLabel(start), formatTime(start)),
     describeParty: (request) => joinParts(request.passengerName, `${request.passengerCount} pax`, request.flightNumber),
     describeAssignment: ({ service }) => joinParts(service?.driverName, service?.plate && formatPlate(service.plate)),
     formatField(fields, field) {

@@ -1,13 +1,12 @@
 import { agencyUserEndpoints } from "@traslia/shared/contract/agency-users";
 import type { User } from "@traslia/shared/contract/users";
-import { hasPermission } from "@traslia/shared/domain/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { Card, ListRow } from "@/components/ui";
+import { usePermission } from "@/hooks/use-permission";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiList } from "@/services/api/queries";
-import { useSessionUser } from "@/store/session-store";
 import { AccountStatusBadge } from "./account-status-badge";
 
 type Props = { agencyId: string };
@@ -15,7 +14,7 @@ type Props = { agencyId: string };
 export function AgencyUsersCard({ agencyId }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const canManageUsers = hasPermission(useSessionUser().role, "users:manage");
+  const canManageUsers = usePermission("users:manage");
   const query = useApiList(agencyUserEndpoints.list, { params: { id: agencyId } });
 
   /** A dispatcher can only repeat a pending invitation. */

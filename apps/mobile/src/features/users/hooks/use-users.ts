@@ -1,11 +1,9 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { userEndpoints, type User } from "@traslia/shared/contract/users";
-import { hasPermission } from "@traslia/shared/domain/permissions";
+import { usePermission } from "@/hooks/use-permission";
 import { useApiList } from "@/services/api/queries";
-import { useSessionUser } from "@/store/session-store";
 
 /** Stays without data for a role that may not list users. */
 export function useUsers(): UseQueryResult<User[]> {
-  const { role } = useSessionUser();
-  return useApiList(userEndpoints.list, {}, { enabled: hasPermission(role, userEndpoints.list.permission) });
+  return useApiList(userEndpoints.list, {}, { enabled: usePermission(userEndpoints.list.permission) });
 }

@@ -1,10 +1,9 @@
 import type { Service } from "@traslia/shared/contract/services";
-import { hasPermission } from "@traslia/shared/domain/permissions";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
+import { usePermission } from "@/hooks/use-permission";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { useSessionUser } from "@/store/session-store";
 import type { VtcFix } from "../vtc-problems";
 
 type Props = { service: Service; fix: VtcFix };
@@ -12,7 +11,7 @@ type Props = { service: Service; fix: VtcFix };
 export function VtcFixButton({ service: { id, vehicleId, agencyId }, fix }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const isAdmin = hasPermission(useSessionUser().role, "company:manage");
+  const isAdmin = usePermission("company:manage");
   const openForm = {
     data: () => openScreen("VtcData", { id }),
     service: () => openScreen("ServiceEditor", { id }),

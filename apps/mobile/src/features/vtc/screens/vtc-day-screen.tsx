@@ -1,4 +1,3 @@
-import { dateField } from "@traslia/shared/contract/core/fields";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { addDays } from "@traslia/shared/domain/time/local-time";
@@ -7,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
 import { PickerButton } from "@/components/form";
 import { Row, Screen, SegmentedControl, Stepper } from "@/components/ui";
-import { useToday } from "@/hooks/use-now";
+import { useDateParam } from "@/hooks/use-date-param";
 import { useSetParams } from "@/navigation/use-set-params";
 import { useApiList } from "@/services/api/queries";
 import { useFormatter } from "@/services/i18n/use-formatter";
@@ -23,7 +22,7 @@ export function VtcDayScreen(params: Props): ReactNode {
   const { formatDate } = useFormatter();
   const { isWide } = useScreenFrame();
   const setParams = useSetParams<Props>();
-  const date = dateField.catch(useToday()).parse(params.date);
+  const date = useDateParam(params.date);
   const filter = params.filter === "pending" ? "pending" : "all";
   const query = useApiList(serviceEndpoints.list, { query: { from: date, to: date } });
 
