@@ -19,11 +19,7 @@ export function getVtcDisplayStatus(service: Service): keyof typeof TONE_BY_DISP
   if (isExempt) return "withdrawn";
   if (service.vtcMissingFields.length > 0) return "incomplete";
   if (vtcFailure === "unknown_outcome") return "unknown";
-  // For a company that communicates by hand, these two are the normal state.
-  const isByHand = vtcFailure === "certificate_missing" || vtcFailure === "not_configured";
-  return vtcStatus === "failed" && !isByHand ? "failed" : "pending";
-}
-
-export function hasVtcCommunication({ isVtcRequired, vtcFailure }: Service): boolean {
-  return isVtcRequired || vtcFailure !== null;
+  // For a company that communicates manually, these two are the normal state.
+  const isManual = vtcFailure === "certificate_missing" || vtcFailure === "not_configured";
+  return vtcStatus === "failed" && !isManual ? "failed" : "pending";
 }

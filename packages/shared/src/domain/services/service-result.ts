@@ -46,3 +46,8 @@ export function getWaitingMinutes(
   if (!arrivedAt || (!endedAt && state !== "started")) return null;
   return Math.max(0, Math.round(((endedAt ? Date.parse(endedAt) : nowMs) - Date.parse(arrivedAt)) / MINUTE_MS));
 }
+
+/** Null until both odometer readings exist. */
+export function getDrivenKm({ startKm, endKm }: { startKm: number | null; endKm: number | null }): number | null {
+  return startKm === null || endKm === null ? null : endKm - startKm;
+}

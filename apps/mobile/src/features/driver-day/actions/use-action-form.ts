@@ -9,8 +9,8 @@ import { z } from "zod";
 import { useApiForm, type ApiForm } from "@/components/form";
 import type { OwnService } from "@/services/outbox/apply-entries";
 import { enqueueAction } from "@/services/outbox/edit-outbox";
-import { isOpenService } from "../current-service";
 import { useOwnServices } from "../hooks/use-own-services";
+import { isOpenService } from "../service-predicates";
 import { getActionContext } from "./action-context";
 
 export const actionFormSchema = driverActionSchema.and(z.object({ photo: z.custom<LocalFile>().nullish() }));

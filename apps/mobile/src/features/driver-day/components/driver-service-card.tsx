@@ -9,7 +9,7 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 import type { OwnService } from "@/services/outbox/apply-entries";
 import { colors, spacing } from "@/theme/tokens";
 import { NextAction } from "../actions/next-action";
-import { isOpenService } from "../current-service";
+import { isOpenService } from "../service-predicates";
 import { OwnServiceBadge } from "./own-service-badge";
 import { ProgressStrip } from "./progress-strip";
 import { ServiceFacts } from "./service-facts";

@@ -1,3 +1,4 @@
+import { getDrivenKm } from "@traslia/shared/domain/services/service-result";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,7 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 import type { OwnService } from "@/services/outbox/apply-entries";
 import { spacing } from "@/theme/tokens";
 import { ActionButton } from "../actions/action-button";
-import { isOpenService } from "../current-service";
+import { isOpenService, needsConfirmation } from "../service-predicates";
 import { OwnServiceBadge } from "./own-service-badge";
 import { ServiceNotices } from "./service-notices";
 
@@ -19,19 +20,20 @@ export function DriverServiceRow({ service }: Props): ReactNode {
   const { formatAmount, formatKm } = useFormatter();
   const { describeTrip, describeParty } = useServiceLabels();
   const openScreen = useOpenScreen();
-  const { id, state, startKm, endKm, pickup, passengers, expenses, notes } = service;
+  const { id, pickup, passengers, expenses, notes } = service;
+  const drivenKm = getDrivenKm(service);
 
   const subtitle =
-    startKm !== null && endKm !== null
+    drivenKm !== null
       ? joinParts(
           service.outcome === "no_show" && t("services.outcomes.no_show"),
-          formatKm(endKm - startKm),
+          formatKm(drivenKm),
           ...expenses.map(
             ({ category, amount }) => `${t(`services.expenseCategories.${category}`)} ${formatAmount(amount)}`,
           ),
         )
       : joinParts(pickup, passengers[0]?.name, describeParty(service));
-  const isConfirmable = state === "assigned" && !service.isWithdrawn;
+  const isConfirmable = needsConfirmation(service);
   const hasNotes = notes !== null && isOpenService(service);
 
   return (

@@ -1,21 +1,19 @@
-import { sumAmounts } from "@traslia/shared/domain/money/amounts";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Column, Notice, Row, Text } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors } from "@/theme/tokens";
 import type { MonthCash } from "../hooks/use-month-cash";
+import { getCashTotals } from "./cash-totals";
 
 type Props = { cash: MonthCash };
 
-export function CashSummary({ cash: { expenses, collections, isPartial } }: Props): ReactNode {
+export function CashSummary({ cash }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  if (isPartial) return <Notice tone="neutral" message={t("driverDay.cash.partial")} />;
+  if (cash.isPartial) return <Notice tone="neutral" message={t("driverDay.cash.partial")} />;
 
-  const collected = sumAmounts(collections.map(({ amount }) => amount));
-  const paid = sumAmounts(expenses.filter(({ paidBy }) => paidBy === "driver").map(({ amount }) => amount));
-  const balance = sumAmounts([collected, -paid]);
+  const { balance, ...totals } = getCashTotals(cash);
   return (
     <Card>
       <Column gap="none">
@@ -25,17 +23,12 @@ export function CashSummary({ cash: { expenses, collections, isPartial } }: Prop
         </Text>
       </Column>
       <Column gap="xs">
-        {(
-          [
-            ["collected", collected],
-            ["paid", paid],
-          ] as const
-        ).map(([name, amount]) => (
+        {(["collected", "paid"] as const).map((name) => (
           <Row key={name}>
             <Column isFlexible>
               <Text>{t(`driverDay.cash.${name}`)}</Text>
             </Column>
-            <Text variant="strong">{formatAmount(amount)}</Text>
+            <Text variant="strong">{formatAmount(totals[name])}</Text>
           </Row>
         ))}
       </Column>

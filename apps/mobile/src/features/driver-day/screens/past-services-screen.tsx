@@ -1,5 +1,6 @@
 import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
+import { getDrivenKm } from "@traslia/shared/domain/services/service-result";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
@@ -20,10 +21,7 @@ export function PastServicesScreen({ month }: Props): ReactNode {
   const { formatKm } = useFormatter();
   const [period, setMonth] = useMonthParam(month);
   const query = useApiList(ownServicesEndpoint, { query: { ...period, state: "closed" } });
-  const totalKm = query.data?.reduce(
-    (sum, { startKm, endKm }) => sum + (startKm === null ? 0 : (endKm ?? startKm) - startKm),
-    0,
-  );
+  const totalKm = query.data?.reduce((sum, service) => sum + (getDrivenKm(service) ?? 0), 0);
 
   return (
     <Screen

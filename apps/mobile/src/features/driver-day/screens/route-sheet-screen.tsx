@@ -4,18 +4,17 @@ import { EmptyState, Screen } from "@/components/ui";
 import { useNowMs } from "@/hooks/use-now";
 import { ScheduleBoundary } from "../components/schedule-boundary";
 import { ServiceSelect } from "../components/service-select";
-import { findCurrentService } from "../current-service";
 import { useOwnServices } from "../hooks/use-own-services";
 import { RouteSheetView } from "../route-sheet/route-sheet-view";
+import { findCurrentService } from "../select-services";
+import { isRouteSheetValid } from "../service-predicates";
 
 /** Opens on the current service, so that a roadside check takes one tap. */
 export function RouteSheetScreen(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNowMs();
   const [selectedId, setSelectedId] = useState<string>();
-  const services = (useOwnServices().data ?? []).filter(
-    ({ state, isWithdrawn }) => state !== "cancelled" && !isWithdrawn,
-  );
+  const services = (useOwnServices().data ?? []).filter(isRouteSheetValid);
   const service =
     services.find(({ id }) => id === selectedId) ?? findCurrentService(services, nowMs) ?? services.at(-1);
 

@@ -1,4 +1,4 @@
-import { addDays, getLocalDate, getLocalTime } from "@traslia/shared/domain/time/local-time";
+import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, joinParts, Screen, Text } from "@/components/ui";
@@ -15,11 +15,8 @@ import { DriverServiceRow } from "../components/driver-service-row";
 import { OwnRecordsCard } from "../components/own-records-card";
 import { ScheduleBoundary } from "../components/schedule-boundary";
 import { UnlistedReviews } from "../components/unlisted-reviews";
-import { findCurrentService, isOpenService } from "../current-service";
 import { useOwnServices } from "../hooks/use-own-services";
-
-/** Tomorrow's services that start before this time belong to tonight's work. */
-const NIGHT_END_TIME = "06:00";
+import { findCurrentService, listTodayServices } from "../select-services";
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,15 +28,8 @@ export function TodayScreen(): ReactNode {
   const refresh = useAction(() => Promise.all([sendOutbox(), refetch()]));
   const tomorrow = addDays(today, 1);
 
-  function belongsToToday(service: OwnService): boolean {
-    const date = getLocalDate(service.start, timeZone);
-    if (date === today || service.needsReview) return true;
-    if (isOpenService(service) && (date < today || service.state === "started")) return true;
-    return date === tomorrow && getLocalTime(service.start, timeZone) < NIGHT_END_TIME;
-  }
-
   function renderServices(ownServices: OwnService[]): ReactNode {
-    const services = ownServices.filter(belongsToToday);
+    const services = listTodayServices(ownServices, today, timeZone);
     const firstOfTomorrow = services.find(({ start }) => getLocalDate(start, timeZone) === tomorrow);
     const currentService = findCurrentService(services, nowMs);
     return (

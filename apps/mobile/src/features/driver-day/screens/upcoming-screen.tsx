@@ -7,12 +7,13 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 import { DayList } from "../components/day-list";
 import { ScheduleBoundary } from "../components/schedule-boundary";
 import { useOwnServices } from "../hooks/use-own-services";
+import { needsConfirmation } from "../service-predicates";
 
 export function UpcomingScreen(): ReactNode {
   const { t } = useTranslation();
   const endOfToday = getEndOfDay(useToday(), useFormatter().timeZone);
   const services = (useOwnServices().data ?? []).filter(({ start }) => start >= endOfToday);
-  const unconfirmedCount = services.filter(({ state, isWithdrawn }) => state === "assigned" && !isWithdrawn).length;
+  const unconfirmedCount = services.filter(needsConfirmation).length;
 
   return (
     <Screen

@@ -1,10 +1,10 @@
 import type { Service } from "@traslia/shared/contract/services";
-import { isFinishedState, isPlannedState, OPEN_STATES } from "@traslia/shared/domain/services/service-states";
+import { isFinishedState, isPlannedState } from "@traslia/shared/domain/services/service-states";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FieldRow } from "@/components/form";
 import { Button } from "@/components/ui";
-import { VtcRunButton } from "@/features/vtc";
+import { isVtcPending, VtcRunButton } from "@/features/vtc";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { BatchAssignmentDialog } from "./batch-assignment-dialog";
 import { BatchCancellationDialog } from "./batch-cancellation-dialog";
@@ -23,9 +23,7 @@ export function SelectionActions({ date, services, onDone }: Props): ReactNode {
     cancel: listIds(({ state }) => !isFinishedState(state)),
     invoice: listIds(({ state, invoiceId }) => isFinishedState(state) && !invoiceId),
   };
-  const unsentIds = listIds(
-    ({ state, isVtcRequired, vtcRef }) => OPEN_STATES.includes(state) && isVtcRequired && !vtcRef,
-  );
+  const unsentIds = listIds(isVtcPending);
   const dialogProps = { onDone, onDismiss: () => setOpenDialog(undefined) };
 
   function describeAction(action: keyof typeof idsByAction): { label: string; isDisabled: boolean } {

@@ -1,6 +1,6 @@
 import type { ServiceWithRecords } from "@traslia/shared/contract/services";
 import { getAmountToCollect } from "@traslia/shared/domain/money/amount-to-collect";
-import { getWaitingMinutes } from "@traslia/shared/domain/services/service-result";
+import { getDrivenKm, getWaitingMinutes } from "@traslia/shared/domain/services/service-result";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, DetailRow, Notice } from "@/components/ui";
@@ -18,10 +18,11 @@ export function ProgressCard({ service }: Props): ReactNode {
   const { formatAmount, formatKm, formatNumber } = useFormatter();
   const [isCorrecting, setCorrecting] = useState(false);
   const waitingMinutes = getWaitingMinutes(service, useNowMs());
-  const { state, startKm, endKm, outcome, collectedAmount, handovers } = service;
+  const { state, startKm, outcome, collectedAmount, handovers } = service;
   const isCorrectable = state === "started" || state === "closed";
   if (!isCorrectable && startKm === null && handovers.length === 0) return null;
 
+  const drivenKm = getDrivenKm(service);
   const fare = getAmountToCollect(service);
   return (
     <>
@@ -44,10 +45,7 @@ export function ProgressCard({ service }: Props): ReactNode {
           value={waitingMinutes !== null && `${formatNumber(waitingMinutes)} min`}
         />
         <FieldRows service={service} fields={["closedAt", "startKm", "endKm"]} />
-        <DetailRow
-          label={t("serviceRecords.distance")}
-          value={startKm !== null && endKm !== null && formatKm(endKm - startKm)}
-        />
+        <DetailRow label={t("serviceRecords.distance")} value={drivenKm !== null && formatKm(drivenKm)} />
         <FieldRows service={service} fields={["collectedAmount"]} />
       </Card>
       {outcome === "completed" && fare !== null && fare !== collectedAmount && (

@@ -5,7 +5,7 @@ import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { createRecordScreen } from "@/components/records";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { ServiceEditor } from "./service-editor-screen";
+import { ServiceEditor } from "../editor/service-editor";
 
 type Props = { record: ServiceWithRecords; leg?: "return" };
 

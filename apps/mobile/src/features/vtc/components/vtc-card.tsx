@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { hasVtcCommunication } from "../vtc-display-status";
+import { hasVtcCommunication } from "../vtc-predicates";
 import { VtcStatusCard, type VtcCardProps } from "./vtc-status-card";
 
 /** For a service's detail and editor. Renders nothing for an exempt service. */

@@ -1,16 +1,14 @@
 import type { Service } from "@traslia/shared/contract/services";
-import { isFinishedState, OPEN_STATES } from "@traslia/shared/domain/services/service-states";
-import type { VtcFailure } from "@traslia/shared/domain/vtc/vtc-failures";
+import { isFinishedState } from "@traslia/shared/domain/services/service-states";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Notice, Text } from "@/components/ui";
 import { useVtcButtonProps } from "@/hooks/use-vtc-button-props";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import { canSendToRegister, isVtcPending } from "../vtc-predicates";
 import { listVtcProblems } from "../vtc-problems";
 import { VtcBadge } from "./vtc-badge";
 import { VtcFixButton } from "./vtc-fix-button";
-
-const FAILURES_WITHOUT_RETRY: readonly (VtcFailure | null)[] = ["manual_update", "manual_cancellation", "trip_begun"];
 
 export type VtcCardProps = { service: Service; hasUnsavedChanges?: boolean };
 
@@ -20,14 +18,9 @@ export function VtcStatusCard({ service, hasUnsavedChanges, children }: Props): 
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const buttonProps = useVtcButtonProps(service);
-  const { state, vtcRef, vtcDelayedStart, vtcFailure } = service;
+  const { state, vtcRef, vtcDelayedStart } = service;
   const problems = listVtcProblems(service);
   const fixes = isFinishedState(state) ? [] : [...new Set(problems.flatMap(({ fix }) => fix ?? []))];
-  const isPending = service.isVtcRequired && vtcRef === null && OPEN_STATES.includes(state);
-  const canSend =
-    (isPending || vtcFailure !== null) &&
-    service.vtcMissingFields.length === 0 &&
-    !FAILURES_WITHOUT_RETRY.includes(vtcFailure);
 
   return (
     <Card title={t("vtc.title")} icon="shield-checkmark-outline" accessory={<VtcBadge service={service} />}>
@@ -37,11 +30,13 @@ export function VtcStatusCard({ service, hasUnsavedChanges, children }: Props): 
       )}
       {problems.length > 0 && <Notice tone="error" message={problems.map(({ message }) => message).join("\n")} />}
       {state === "draft" && <Text variant="detail">{t("vtc.draftHint")}</Text>}
-      {isPending && <Text variant="detail">{t(hasUnsavedChanges ? "vtc.saveFirst" : "vtc.pendingHint")}</Text>}
+      {isVtcPending(service) && (
+        <Text variant="detail">{t(hasUnsavedChanges ? "vtc.saveFirst" : "vtc.pendingHint")}</Text>
+      )}
       {fixes.map((fix) => (
         <VtcFixButton key={fix} service={service} fix={fix} />
       ))}
-      {canSend && <Button {...buttonProps} variant="primary" isDisabled={hasUnsavedChanges} />}
+      {canSendToRegister(service) && <Button {...buttonProps} variant="primary" isDisabled={hasUnsavedChanges} />}
       {children}
     </Card>
   );

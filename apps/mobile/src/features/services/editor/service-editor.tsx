@@ -5,19 +5,19 @@ import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CheckboxField, FormScreen, useRecordForm } from "@/components/form";
-import { createRecordScreen, useCloseAfterSave } from "@/components/records";
+import { useCloseAfterSave } from "@/components/records";
 import { Notice } from "@/components/ui";
 import { VtcCard } from "@/features/vtc";
 import { useDateParam } from "@/hooks/use-date-param";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { ServiceActions } from "../detail/service-actions";
-import { AssignmentFields } from "../editor/assignment-fields";
-import { BookingFields } from "../editor/booking-fields";
-import { PassengerFields } from "../editor/passenger-fields";
-import { PriceFields } from "../editor/price-fields";
-import { NEW_SERVICE_VALUES, serviceFormSchema } from "../editor/service-form";
-import { TripFields } from "../editor/trip-fields";
+import { AssignmentFields } from "./assignment-fields";
+import { BookingFields } from "./booking-fields";
+import { PassengerFields } from "./passenger-fields";
+import { PriceFields } from "./price-fields";
+import { NEW_SERVICE_VALUES, serviceFormSchema } from "./service-form";
+import { TripFields } from "./trip-fields";
 
 type Props = { record: ServiceWithRecords | undefined; date?: string; initialValues?: typeof NEW_SERVICE_VALUES };
 
@@ -67,5 +67,3 @@ export function ServiceEditor({ record, date, initialValues = NEW_SERVICE_VALUES
     </FormScreen>
   );
 }
-
-export const ServiceEditorScreen = createRecordScreen(serviceEndpoints.get, ServiceEditor);
