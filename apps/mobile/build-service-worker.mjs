@@ -4,7 +4,7 @@ import { generateSW } from "workbox-build";
 const { warnings } = await generateSW({
   globDirectory: "dist/web",
   swDest: "dist/web/sw.js",
-  // The fleet map's page is left out: it is large, and needs live positions.
+  // The fleet map's page is excluded: it is large, and needs live positions.
   globPatterns: ["index.html", "**/*.{js,css,ttf,woff2,png,ico}"],
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 10_000_000,

@@ -8,7 +8,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     resolver: "react-native-reanimated/jest/resolver",
     setupFiles: ["./jest.setup.js"],
-    // Tests run without the generated map page, so another asset takes its place.
+    // Tests run without the generated map page, so another asset replaces it.
     moduleNameMapper: { "^@traslia/map/map.html$": "<rootDir>/assets/icon.png", "^@/(.*)$": "<rootDir>/src/$1" },
     // Jest runs CommonJS, in which the lazy screens' import() must become require().
     transform: {

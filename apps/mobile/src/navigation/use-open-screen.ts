@@ -7,7 +7,7 @@ type OpenScreen = <Name extends ScreenName>(
   ...params: undefined extends ScreenParams[Name] ? [params?: ScreenParams[Name]] : [params: ScreenParams[Name]]
 ) => void;
 
-/** Opens any screen of the current role. With `replace`, a screen outside the menu takes the place of the current one. */
+/** Opens any screen of the current role. With `replace`, a screen outside the menu replaces the current one. */
 export function useOpenScreen(mode: "push" | "replace" = "push"): OpenScreen {
   const navigation = useNavigation();
   const { menuScreens } = use(ShellContext);

@@ -1,6 +1,6 @@
 export const LINE_HEIGHT_RATIO = 1.15;
 
-/** A generous average for bold letters, relative to the font size. */
+/** An upper estimate of the mean width of bold glyphs, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.7;
 const MIN_FONT_SIZE = 24;
 const FONT_SIZE_STEP = 4;

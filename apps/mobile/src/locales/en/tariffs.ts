@@ -46,7 +46,7 @@ export const tariffs = {
   extraLuggage: "Extra suitcase",
   extraLuggageHint: "The price includes one suitcase per passenger.",
   editNotice: "Changing the tariff does not alter existing services.",
-  places: "Covers",
+  members: "Covers",
   onlySavedAddresses: "Saved addresses only",
   zoneHint: "Add the municipalities and airports that it covers. Add a particular hotel from its saved address.",
   addMunicipality: "Add municipality",

@@ -48,7 +48,7 @@ export const tariffs = {
   extraLuggage: "Maleta extra",
   extraLuggageHint: "El precio incluye una maleta por pasajero.",
   editNotice: "Cambiar la tarifa no altera los servicios ya creados.",
-  places: "Abarca",
+  members: "Abarca",
   onlySavedAddresses: "Solo direcciones guardadas",
   zoneHint: "Añade los municipios y aeropuertos que abarca. Un hotel concreto se añade desde su dirección guardada.",
   addMunicipality: "Añadir municipio",

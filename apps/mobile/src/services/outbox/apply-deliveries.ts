@@ -20,7 +20,7 @@ function applyDelivery(service: LocalService, { entry, response }: Delivery): Lo
 /** Moves `deliveries` from the outbox's state into the cached schedule. Writes nothing to storage. */
 export function applyDeliveries(userId: string, deliveries: readonly Delivery[]): void {
   if (getSessionUserId() !== userId) return;
-  // A response that is already on its way may predate the actions.
+  // An in-flight response may predate the actions.
   void queryClient.cancelQueries({ queryKey: SCHEDULE_QUERY_KEY });
 
   const deliveriesByService = groupBy(deliveries, ({ entry }) => entry.serviceId);

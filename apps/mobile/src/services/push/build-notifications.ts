@@ -9,7 +9,7 @@ import i18next, { t } from "i18next";
 import { describeDocument, describeExpiry } from "../i18n/describe-fleet";
 import type { LocalNotification, PushContent } from "./push-gateway";
 
-/** A document's reminder is due from midnight, but must not ring then. */
+/** A document's reminder is due from midnight, but its notification is delayed until the morning. */
 const DOCUMENT_DELAY_MS = 9 * HOUR_MS;
 const MAX_LISTED_DOCUMENT_COUNT = 3;
 
@@ -53,7 +53,7 @@ function describeReminders(
   };
 }
 
-/** One notification per service, and one for all the documents that ring together. Earliest first; none before `nowMs`. */
+/** One notification per service, and one for all the documents with the same notification time. Earliest first; none before `nowMs`. */
 export function buildNotifications(reminders: readonly Reminder[], user: SessionUser, nowMs = 0): LocalNotification[] {
   const getTimeMs = (reminder: Reminder): number => Math.max(getNotifyAtMs(reminder, user), nowMs);
   return [...groupBy(reminders, (reminder) => (reminder.service ? reminder.id : getTimeMs(reminder))).values()]

@@ -23,22 +23,22 @@ export const localPushGateway: PushGateway = {
       syncNotifications(userId, reminders).catch(() => undefined);
     }
 
-    function hasFallenDue(reminder: Reminder): boolean {
+    function isDueSinceSync(reminder: Reminder): boolean {
       const { user } = useSessionStore.getState();
       const notifyAtMs = user ? getNotifyAtMs(reminder, user) : 0;
       return notifyAtMs > syncedAtMs && notifyAtMs <= clock.now().getTime();
     }
 
     const stopObserving = observeReminders(syncReminders);
-    // Rings what the system could not hold, and refills its pending list.
+    // Shows the reminders beyond `maxPendingCount` when they are due, and schedules the next ones.
     const intervalId = setInterval(
-      () => reminders.some(hasFallenDue) && syncReminders(reminders),
+      () => reminders.some(isDueSinceSync) && syncReminders(reminders),
       CLOCK_POLL_INTERVAL_MS,
     );
     return () => {
       stopObserving();
       clearInterval(intervalId);
-      // Android also unmounts the app when the user closes it, and the reminders must still ring then.
+      // Android also unmounts the app when the user closes it, and the notifications must stay scheduled then.
       if (getSessionUserId() !== userId) clearNotifications().catch(() => undefined);
     };
   },

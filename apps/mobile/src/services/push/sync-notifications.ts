@@ -30,7 +30,7 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
   const upcoming = notifications
     .filter(({ notifyAtMs }) => notifyAtMs > nowMs)
     .slice(0, systemNotifications.maxPendingCount);
-  // On a device's first sync, what is already due shows in the alerts without ringing.
+  // On a device's first sync, what is already due shows in the alerts without a notification.
   const missedReminders = reminders.filter(
     (reminder) =>
       storedKeys !== null && !knownKeys.has(getReminderKey(reminder)) && getNotifyAtMs(reminder, user) <= nowMs,
@@ -51,7 +51,7 @@ async function reconcileNotifications(userId: string, allReminders: readonly Rem
   await AsyncStorage.setItem(storageKey, JSON.stringify(scheduledKeys));
 }
 
-/** Makes the pending notifications match `reminders`. One that fell due without being scheduled rings at once. */
+/** Makes the pending notifications match `reminders`. One that is overdue and was never scheduled is shown at once. */
 export function syncNotifications(userId: string, reminders: readonly Reminder[]): Promise<void> {
   return runExclusively("notifications", () => reconcileNotifications(userId, reminders));
 }

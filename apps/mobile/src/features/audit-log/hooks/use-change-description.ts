@@ -8,7 +8,7 @@ import { useDrivers } from "@/features/fleet";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { AUDIT_FIELDS, type ValueFormat } from "../audit-fields";
 
-/** Returns a function that gives one line per changed field, in the user's words. */
+/** Returns a function that gives one translated line per changed field. */
 export function useChangeDescription(): (entry: AuditLogEntry) => string[] {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatNumber } = useFormatter();

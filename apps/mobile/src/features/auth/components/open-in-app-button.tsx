@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { Button } from "@/components/ui";
 
-/** In a phone's browser, hands the current link to the installed app. */
+/** In a phone's browser, opens the current URL in the installed app. */
 export function OpenInAppButton(): ReactNode {
   const { t } = useTranslation();
   if (Platform.OS !== "web" || !/Android|iPhone|iPad/.test(navigator.userAgent)) return null;

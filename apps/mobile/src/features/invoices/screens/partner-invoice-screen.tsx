@@ -11,14 +11,14 @@ import { InvoiceLinesCard } from "../components/invoice-lines-card";
 import { InvoicePdfButton } from "../components/invoice-pdf-button";
 import { InvoiceStatusBadge } from "../components/invoice-status-badge";
 
-const getOwnInvoice = narrowToRole(invoiceEndpoints.get, "partner");
+const ownInvoiceEndpoint = narrowToRole(invoiceEndpoints.get, "partner");
 
 type Props = { id: string };
 
 export function PartnerInvoiceScreen({ id }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatter();
-  const query = useApiQuery(getOwnInvoice, { params: { id } });
+  const query = useApiQuery(ownInvoiceEndpoint, { params: { id } });
   return (
     <Screen title={query.data?.fullNumber ?? t("invoices.types.F1")}>
       <QueryBoundary query={query}>

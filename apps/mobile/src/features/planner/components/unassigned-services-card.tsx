@@ -9,7 +9,7 @@ import { useOpenScreen } from "@/navigation/use-open-screen";
 
 type Props = { plan: Proposal; services: readonly Service[] };
 
-/** The drafts that remain among `services`, each with the reason for which `plan` leaves it out. */
+/** The drafts that remain among `services`, each with the reason for which `plan` omits it. */
 export function UnassignedServicesCard({ plan, services }: Props): ReactNode {
   const { t } = useTranslation();
   const { describeTrip, describeParty } = useServiceLabels();

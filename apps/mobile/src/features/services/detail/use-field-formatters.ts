@@ -24,7 +24,7 @@ function createNameLookup(records: { id: string; name: string }[] | undefined): 
   return (id) => records?.find((record) => record.id === id)?.name;
 }
 
-/** Shows a service's stored values in the user's words, for its detail and its history. */
+/** Formats a service's stored values for its detail and its history. */
 export function useFieldFormatters(): FieldDisplay {
   const { t } = useTranslation();
   const { formatAmount, formatDateTime, formatKm, formatPercentage } = useFormatter();

@@ -8,7 +8,7 @@ import { MunicipalityDialog } from "@/components/municipalities/municipality-dia
 import { Button, Card, Text } from "@/components/ui";
 import { useApiQuery } from "@/services/api/queries";
 import type { ZoneForm } from "../hooks/use-zones";
-import { ZonePlaceRow } from "./zone-place-row";
+import { ZoneMemberRow } from "./zone-member-row";
 
 type Props = { form: ZoneForm };
 
@@ -20,28 +20,28 @@ export function ZoneFields({ form: { control } }: Props): ReactNode {
     airport: useController({ control, name: "airportCodes" }).field,
     municipality: useController({ control, name: "municipalityCodes" }).field,
   };
-  const places = Object.values(fields).flatMap(({ value = [], onChange }) =>
+  const members = Object.values(fields).flatMap(({ value = [], onChange }) =>
     value.map((code) => ({ code, onRemove: () => onChange(value.filter((other) => other !== code)) })),
   );
 
-  function addPlace(code: string | null): void {
+  function addMember(code: string | null): void {
     const { value = [], onChange } = fields[openDialog!];
     onChange([...new Set([...value, code])]);
     setOpenDialog(undefined);
   }
 
-  const dialogProps = { onSelect: addPlace, onDismiss: () => setOpenDialog(undefined) };
+  const dialogProps = { onSelect: addMember, onDismiss: () => setOpenDialog(undefined) };
   return (
     <>
       <TextField control={control} name="name" label={t("fields.name")} />
       <Text variant="detail">{t("tariffs.zoneHint")}</Text>
-      {places.length > 0 && (
+      {members.length > 0 && (
         <Card isFlush>
-          {places.map((place) => (
-            <ZonePlaceRow
-              key={place.code}
-              {...place}
-              airportName={airports.find(({ code }) => code === place.code)?.address}
+          {members.map((member) => (
+            <ZoneMemberRow
+              key={member.code}
+              {...member}
+              airportName={airports.find(({ code }) => code === member.code)?.address}
             />
           ))}
         </Card>

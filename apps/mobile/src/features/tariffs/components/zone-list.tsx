@@ -10,7 +10,7 @@ type Props = { tabs: ReactNode };
 export function ZoneList({ tabs }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
-  const describePlaces = (zone: Zone): string =>
+  const describeMembers = (zone: Zone): string =>
     [...zone.airportCodes, ...zone.municipalityNames].join(", ") || t("tariffs.onlySavedAddresses");
   return (
     <RecordListScreen
@@ -19,11 +19,11 @@ export function ZoneList({ tabs }: Props): ReactNode {
       icon="map-outline"
       texts={t("tariffs.lists.zones", { returnObjects: true })}
       onOpen={(id) => openScreen("Zone", { id })}
-      getSearchValues={(zone) => [zone.name, describePlaces(zone)]}
-      getCardContent={(zone) => ({ title: zone.name, subtitle: describePlaces(zone) })}
+      getSearchValues={(zone) => [zone.name, describeMembers(zone)]}
+      getCardContent={(zone) => ({ title: zone.name, subtitle: describeMembers(zone) })}
       columns={[
         { title: t("fields.name"), renderCell: ({ name }) => name },
-        { title: t("tariffs.places"), flex: 2, renderCell: describePlaces },
+        { title: t("tariffs.members"), flex: 2, renderCell: describeMembers },
       ]}
     />
   );

@@ -8,7 +8,7 @@ const STEPS = ["pending", ...PROGRESS_STAGES];
 
 type Props = { step: string };
 
-/** Decorative: the text beside it names the step. Renders nothing for a trip that did not take place. */
+/** Decorative: the text beside it names the step. Renders nothing for a `step` outside `STEPS`. */
 export function ProgressBar({ step }: Props): ReactNode {
   const stepIndex = STEPS.indexOf(step);
   if (stepIndex < 0) return null;

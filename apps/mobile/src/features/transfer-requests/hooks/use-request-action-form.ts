@@ -15,7 +15,7 @@ type Options<Values> = {
   successMessage: string;
 };
 
-/** The first submission carries the version at which the dialog opened, so that nobody decides on data they have not seen. */
+/** The first submission carries the version at which the dialog opened, so that a concurrent change causes a conflict. */
 export function useRequestActionForm<Values extends FieldValues>(
   { request, onDismiss }: RequestDialogProps,
   { endpoint, defaultValues, successMessage }: Options<Values>,

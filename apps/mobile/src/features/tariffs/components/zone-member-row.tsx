@@ -6,7 +6,7 @@ import { Button, ListRow } from "@/components/ui";
 /** Without `airportName`, `code` is a municipality's. */
 type Props = { code: string; airportName?: string; onRemove: () => void };
 
-export function ZonePlaceRow({ code, airportName, onRemove }: Props): ReactNode {
+export function ZoneMemberRow({ code, airportName, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const municipality = useMunicipality(airportName ? null : code);
   const name = airportName ?? municipality?.name ?? "…";
