@@ -18,10 +18,18 @@ function toCell(value: unknown): Cell {
   return `${date} ${time}`;
 }
 
+/** The reader returns null for a cell of type `e`, such as `#N/A`, which an update would take as a cleared value. */
+function convertErrorCellsToText(part: Uint8Array): Uint8Array {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  if (!xml.includes(' t="e"')) return part;
+  return Buffer.from(xml.toString("latin1").replace(/ t="e"(?=[^<>]{0,80}>)/g, ' t="str"'), "latin1");
+}
+
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     // The reader has no limits of its own, so it receives only parts that have been measured.
-    const archive = zipSync(unpackWorkbook(bytes), { level: 0 });
+    const parts = Object.entries(unpackWorkbook(bytes)).map(([path, part]) => [path, convertErrorCellsToText(part)]);
+    const archive = zipSync(Object.fromEntries(parts), { level: 0 });
     const collectRow = createRowCollector();
     return (await readXlsxFile(archive.buffer as ArrayBuffer)).map(({ sheet, data }) => {
       const rows: SheetRow[] = [];

@@ -8,7 +8,8 @@ const DEPARTURE_PATTERN = /\b(dep|departures?|salidas?|abflug\w*|abreise\w*)\b|^
 const AIRPORT_PATTERN = /\b(aeropuerto|aeroporto?|aerop|airport|flughafen)\b|^[a-z]{3}( t\d)?$|\([a-z]{3}\)/;
 const CANCELLED_PATTERN =
   /\b(cancel(l?ed|lation|ad[ao]|acion|ar)?|anula(d[ao]|cion|r)|canc|cxl|cxld|ca?nx|storn(o|iert|ierung)|annulliert|baja)\b/;
-const QUALIFIER_PATTERN = /\b(no|not|non|nicht|sin|free) (cancel|anula|storn)|pend|request|solicit/;
+const QUALIFIER_PATTERN =
+  /\b(no|not|non|nicht|sin|free) (cancel|anula|storn)|(tion|cion|ierung) (reject|refus|denied|declin|withdr|rechaz|deneg|retir|abgelehnt)|pend|request|solicit/;
 const ACTIVE_PATTERN =
   /^(ok|conf|new|nuev|neu|alta|amend|amd|mod|chang|unchanged|updat|cambi|pend|complet|realiz|activ|book|reserv|acce?pt|acept|as+ign|bestatigt|geandert|anderung|umbuchung|gebucht|offen|abgeschlossen)/;
 const COUNT_TERM_PATTERN = /^(\d{1,3}) ?[\p{L}.]*$/u;
@@ -37,7 +38,7 @@ export function getRouteDirection(pickup: string, dropoff: string): Direction | 
   );
 }
 
-/** `Not cancelled` and `Cancellation requested` are unknown. */
+/** `Not cancelled`, `Cancellation requested` and `Cancellation rejected` are unknown. */
 export function parseBookingStatus(text: string): "active" | "cancelled" | "unknown" {
   const keyword = normalizeKeyword(text);
   if (CANCELLED_PATTERN.test(keyword)) return QUALIFIER_PATTERN.test(keyword) ? "unknown" : "cancelled";

@@ -6,6 +6,7 @@ import { locateTables, type LocatedTable } from "./locate-tables";
 import { getColumnLetters, listCellValues, type CellValue, type Sheet, type SheetRow } from "./sheet";
 
 const MAX_LABEL_LENGTH = 80;
+const MAX_TOTALS_TEXT_COUNT = 2;
 const TOTAL_LABEL_PATTERN = /^((sub|grand )?total(e?s)?|suma|summe|gesamt(summe)?)\b/i;
 const DATE_OR_TIME_PATTERN = /\d[:/]\d|\d[-.]\d\d?[-.]\d/;
 
@@ -20,9 +21,14 @@ export type MappedTable = {
 /** A totals row or, in a booking list, a line of text between or below the bookings. */
 function isAnnotationRow(kind: ImportKind, { cells }: SheetRow): boolean {
   const values = listCellValues(cells).map(String);
-  if (kind !== "services") return /^total(es)?[^a-z]*$/i.test(values.join(" "));
-  const hasTotalLabel = values.some((value) => TOTAL_LABEL_PATTERN.test(value));
-  return values.length === 1 || (hasTotalLabel && !values.some((value) => DATE_OR_TIME_PATTERN.test(value)));
+  if (kind !== "services") return /^(total(es)?[^a-z]*|[^\p{L}\d]+)$/iu.test(values.join(" "));
+  if (values.length === 1) return true;
+  // A booking for `Suma Patel` or `Total Travel` has a date, a time or more text than a totals row.
+  return (
+    values.some((value) => TOTAL_LABEL_PATTERN.test(value)) &&
+    !values.some((value) => DATE_OR_TIME_PATTERN.test(value)) &&
+    values.filter((value) => /^\p{L}/u.test(value)).length <= MAX_TOTALS_TEXT_COUNT
+  );
 }
 
 function truncateLabel(value: CellValue): string {

@@ -3,7 +3,7 @@ import { parseInput } from "../../contract/core/field-errors";
 import { dateField } from "../../contract/core/fields";
 import { driverEndpoints } from "../../contract/drivers";
 import { vehicleEndpoints } from "../../contract/vehicles";
-import { findCountryCode } from "../countries";
+import { findCountryCode, SPAIN_COUNTRY_CODE } from "../countries";
 import { resolveTaxIdentity } from "../customers/tax-identity";
 import { DomainError } from "../errors";
 import type { DocumentType } from "../fleet/documents";
@@ -32,6 +32,14 @@ function readContactFields(reader: RowReader): object {
   };
 }
 
+/** A spreadsheet stores the Spanish postal code 07001 as the number 7001. */
+function readAddress(reader: RowReader, countryCode = SPAIN_COUNTRY_CODE): string {
+  const listedCode = reader.readText("postalCode");
+  const postalCode = countryCode === SPAIN_COUNTRY_CODE ? listedCode?.replace(/^\d{4}$/, "0$&") : listedCode;
+  const parts = [reader.readMultilineText("address"), postalCode, reader.readMultilineText("city")];
+  return parts.filter(Boolean).join(", ").replaceAll("\n", ", ");
+}
+
 /** Each throws `VALIDATION_FAILED`. */
 const FIELD_READERS: Record<RecordImportKind, (reader: RowReader) => object> = {
   drivers: (reader) => ({
@@ -46,13 +54,14 @@ const FIELD_READERS: Record<RecordImportKind, (reader: RowReader) => object> = {
       notes: reader.readMultilineText("notes"),
     }),
   clients(reader) {
+    const countryCode =
+      reader.readValue("countryCode", (cell) => findCountryCode(String(cell)) ?? new InvalidInput("INVALID")) ??
+      undefined;
     const fields = parseInput(clientEndpoints.create.body, {
       ...readContactFields(reader),
       email: reader.readText("email"),
-      address: reader.readMultilineText("address", "postalCode", "city")?.replaceAll("\n", ", "),
-      countryCode:
-        reader.readValue("countryCode", (cell) => findCountryCode(String(cell)) ?? new InvalidInput("INVALID")) ??
-        undefined,
+      address: readAddress(reader, countryCode),
+      countryCode,
     });
     return { ...fields, taxId: resolveTaxIdentity(fields).taxId };
   },

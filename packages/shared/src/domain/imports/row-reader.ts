@@ -7,12 +7,18 @@ import type { MappedColumn, MappedTable } from "./map-tables";
 import { getColumnLetters, listCellValues, type Cell, type CellValue, type SheetRow } from "./sheet";
 
 const EMPTY_MARKER_PATTERN = /^([-–—]+|s\/d|n\/[ad])$/i;
+/** `#N/A`, `#REF!` and the like, in Spanish, English and German. */
+const FORMULA_ERROR_PATTERN = /^#(N\/[AD]|NV|[¡¿]?[A-Z/0]+[!?])$/;
 const MAX_QUOTED_LENGTH = 100;
 
 /** `values` is null if `issues` holds an error. */
 export type ParsedRow<Values> = Pick<ImportRow, "sheetName" | "rowNumber" | "label" | "issues"> & {
   values: Values | null;
 };
+
+function isFormulaError(cell: Cell): boolean {
+  return typeof cell === "string" && FORMULA_ERROR_PATTERN.test(cell);
+}
 
 /** Reads one row by field and collects its issues. An empty cell is null; a field without a column is undefined. */
 export class RowReader {
@@ -21,7 +27,15 @@ export class RowReader {
   constructor(
     private readonly table: MappedTable,
     private readonly row: SheetRow,
-  ) {}
+  ) {
+    if (row.cells.some(isFormulaError)) this.reportFormulaErrors();
+  }
+
+  private reportFormulaErrors(): void {
+    for (const [field, columns] of this.table.columnsByField) {
+      if (field && columns.some((column) => isFormulaError(this.getCell(column)))) this.reportIssue(field, "INVALID");
+    }
+  }
 
   private getCell({ columnIndex }: MappedColumn): Cell {
     const cell = this.row.cells[columnIndex] ?? null;
