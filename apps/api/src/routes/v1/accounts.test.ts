@@ -1,5 +1,6 @@
 import { DEMO_PASSWORD } from "@traslia/dev/demo/demo-logins";
 import { createApiClient } from "@traslia/dev/testing/api-client";
+import { runWithConcurrentUpdate } from "@traslia/dev/testing/concurrent-update";
 import { readEmailedLink } from "@traslia/dev/testing/mail-links";
 import { runDueJobs, runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { addTestUser, createTestCompany, signInTestUser } from "@traslia/dev/testing/test-company";
@@ -61,6 +62,17 @@ it("resets a password once and revokes the user's sessions", async () => {
     status: 200,
   });
 });
+
+it.each(["password_hash = 'changed'", "active = false"])(
+  "refuses a sign-in during which %s commits",
+  async (assignments) => {
+    const { id, email } = (await addTestUser(company, { role: "dispatcher" })).user;
+    const { status } = await runWithConcurrentUpdate(server, { table: "users", id, assignments }, () =>
+      anonymous.send(authEndpoints.login, { body: { companyCode, email, password: DEMO_PASSWORD } }),
+    );
+    expect(status).toBe(401);
+  },
+);
 
 it("answers and limits reset requests identically for active, deactivated and unknown addresses", async () => {
   const [active, deactivated] = await Promise.all([1, 2].map(() => addTestUser(company, { role: "dispatcher" })));

@@ -46,11 +46,11 @@ export function redeemPasswordLink(
   return runForLinkedUser(dependencies, request, async (context, { id, activatedAt }) => {
     await setAuditUser(context, id);
     await deleteSubjectLinkTokens(context, id);
-    if (activatedAt) await deleteUserSessions(context, id);
     const user = await userRepository.update(context, id, {
       passwordHash: await hashPassword(request.password),
       activatedAt: activatedAt ?? context.now,
     });
+    if (activatedAt) await deleteUserSessions(context, id);
     publishEntityChange(context, "office", "users", [id]);
     return issueTokens(context, user);
   });

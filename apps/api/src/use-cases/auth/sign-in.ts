@@ -3,11 +3,15 @@ import { DomainError } from "@traslia/shared/domain/errors";
 import { runInTenantTransaction } from "../../db/tenant-transaction";
 import type { Dependencies } from "../../dependencies";
 import { findCompanyByCode } from "../../repositories/cross-tenant";
-import { findUserByEmail } from "../../repositories/users";
+import { findUserByEmail, userRepository } from "../../repositories/users";
 import { verifyPassword } from "../../security/passwords";
 import { issueTokens } from "./issue-tokens";
 
 type Credentials = { companyCode: string; email: string; password: string };
+
+function createCredentialsError(): DomainError {
+  return new DomainError("INVALID_CREDENTIALS", "companyCode, email or password is incorrect");
+}
 
 /** The password is verified between two transactions, so that hashing holds no database connection. */
 export async function signIn(
@@ -22,8 +26,12 @@ export async function signIn(
     ));
 
   const isPasswordValid = await verifyPassword(user?.passwordHash, password);
-  if (!user?.active || !isPasswordValid)
-    throw new DomainError("INVALID_CREDENTIALS", "companyCode, email or password is incorrect");
+  if (!user || !isPasswordValid) throw createCredentialsError();
 
-  return runInTenantTransaction(dependencies, { companyId: user.companyId }, (context) => issueTokens(context, user));
+  return runInTenantTransaction(dependencies, { companyId: user.companyId }, async (context) => {
+    // A password change or deactivation during the verification has revoked only the sessions that existed then.
+    const currentUser = await userRepository.lock(context, user.id);
+    if (!currentUser.active || currentUser.passwordHash !== user.passwordHash) throw createCredentialsError();
+    return issueTokens(context, currentUser);
+  });
 }
