@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { runWithConcurrentUpdate } from "@traslia/dev/testing/concurrent-update";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
@@ -93,4 +94,20 @@ it("renders the PDF for the longest values that the contract allows", async () =
   const service = await addTestService(company, { ...longNameDriver.assignment, passengers });
   const { bytes, fileName } = await longNameDriver.call(routeSheetEndpoints.getPdf, { params: service });
   expect([fileName, String(bytes.subarray(0, 5))]).toEqual([`Hoja-de-ruta-${service.contractNumber}.pdf`, "%PDF-"]);
+});
+
+it("keeps the sheet of a service that closes while its driver is being renamed", async () => {
+  const service = await addService();
+  const sheet = await getSheet(service);
+  const update = { table: "services", id: service.id, assignments: "state = 'closed'" };
+  await runWithConcurrentUpdate(company.server, update, () =>
+    admin.call(driverEndpoints.update, { params: { id: driverId }, body: { name: "Nuria Soler" } }),
+  );
+  expect(await getSheet(service)).toEqual(sheet);
+});
+
+it.each(["get", "getPdf"])("returns 404 from %s to a driver of another service", async (endpointName) => {
+  const otherDriver = await addTestDriver(company, "Omar Benali");
+  const { status } = await otherDriver.send(routeSheetEndpoints[endpointName], { params: await addService() });
+  expect(status).toBe(404);
 });

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import type { TenantContext } from "../../db/tenant-context";
 import type { RecordRepository } from "../../repositories/core/record-repository";
 import { listOpenRouteSheets, loadParties, type PartyField } from "../../repositories/route-sheets";
@@ -19,7 +20,8 @@ export async function refreshRouteSheets(
     )
     .map(({ id }) => id);
 
-  const services = await lockServices(context, outdatedIds);
+  // A service can finish before its lock is granted.
+  const services = (await lockServices(context, outdatedIds)).filter(({ state }) => OPEN_STATES.includes(state));
   await applyServiceChanges(
     context,
     // `deriveRouteSheets` reloads parties that are null.
