@@ -68,6 +68,10 @@ export async function deleteUserData({ tx, companyId }: TenantContext, { id, dri
       delete from location_pings where company_id = ${companyId} and driver_id = ${driverId}
     ), deleted_error_logs as (
       delete from error_logs where company_id = ${companyId} and user_id = ${id}
+    ), erased_review_reasons as (
+      update audit_entries set reason = ${ERASED_NAME}
+      where company_id = ${companyId} and action = 'apply_review' and (entity_id, at) in (
+        select service_id, resolved_at from action_reviews where company_id = ${companyId} and driver_id = ${driverId})
     )
     update audit_entries set subject = ${ERASED_NAME}, changes = changes - '{name,email,phone}'::text[]
     where company_id = ${companyId} and entity_id in (${id}, ${driverId})`);

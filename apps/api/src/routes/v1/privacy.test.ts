@@ -4,8 +4,9 @@ import { addClosedTestService } from "@traslia/dev/testing/finance-records";
 import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { findTablesContaining } from "@traslia/dev/testing/search-database";
 import { createTestCompany, signInTestUser } from "@traslia/dev/testing/test-company";
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { actionReviewEndpoints } from "@traslia/shared/contract/action-reviews";
 import { documentEndpoints } from "@traslia/shared/contract/documents";
 import { privacyEndpoints } from "@traslia/shared/contract/privacy";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
@@ -85,6 +86,10 @@ it("erases a deactivated driver, except from route sheets until their retention 
   });
   await addClosedTestService(company, driver, { price: 50 });
   const openService = await addTestService(company, driver.assignment);
+  const reviewedService = await addTestService(company, driver.assignment);
+  const refusedAction = { id: crypto.randomUUID(), type: "close", endKm: 1060 };
+  await sendDriverAction(driver, reviewedService.id, refusedAction);
+  await admin.call(actionReviewEndpoints.apply, { body: { actionReviewIds: [refusedAction.id] } });
 
   expect(await eraseDriver()).toMatchObject({ error: { code: "INVALID_TRANSITION" } });
   await admin.call(userEndpoints.update, { params, body: { active: false } });
