@@ -1,17 +1,20 @@
 import { serviceFieldsSchema, type Service, type ServiceFields } from "../../contract/services";
 
-const copiedFieldsSchema = serviceFieldsSchema.omit({
-  start: true,
-  contractedAt: true,
-  driverId: true,
-  vehicleId: true,
-});
+const COPIED_FIELDS = serviceFieldsSchema
+  .omit({
+    start: true,
+    contractedAt: true,
+    driverId: true,
+    vehicleId: true,
+  })
+  .keyof().options;
 
 type CopiedFields = Omit<ServiceFields, "start" | "contractedAt" | "driverId" | "vehicleId">;
 
 /** The booking without its times and assignment. A booking reference identifies one booking, so it is not copied. */
 export function copyServiceFields(service: Service): CopiedFields {
-  return { ...copiedFieldsSchema.parse(service), externalReference: null };
+  const fields = Object.fromEntries(COPIED_FIELDS.map((field) => [field, service[field]])) as CopiedFields;
+  return { ...fields, externalReference: null };
 }
 
 /** The second leg of the same booking: every `pickup…` field swaps with its `dropoff…` twin. */
