@@ -27,8 +27,9 @@ const issueAll = async (month) =>
   (await admin.call(settlementEndpoints.issueAll, { body: { partyType: "agency", ...getMonthPeriod(month) } })).items;
 
 it("counts closed services only, by local month, at the rate that applied when each closed", async () => {
-  await addClosedService({ start: "2027-08-01T00:30:00+02:00" });
+  const firstService = await addClosedService({ start: "2027-08-01T00:30:00+02:00" });
   await admin.call(agencyEndpoints.update, { params: agency, body: { commissionRate: 12.5 } });
+  await admin.call(serviceEndpoints.update, { params: firstService, body: { officeNotes: "Revisado" } });
   await addClosedService({ price: 40.9091 });
   await addClosedService({ start: "2027-09-01T00:30:00+02:00" });
   await addClosedService({ agencyId: null });

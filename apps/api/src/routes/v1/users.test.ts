@@ -66,3 +66,9 @@ it.each([{ active: false }, { role: "dispatcher" }])("refuses %o until another a
   await acceptInvitation(invitedAdmin);
   expect(await company.admin.call(userEndpoints.update, request)).toMatchObject(body);
 });
+
+it("revokes the sessions of an admin who becomes a dispatcher", async () => {
+  const otherAdmin = await addTestUser(company, { role: "admin" });
+  await company.admin.call(userEndpoints.update, { params: otherAdmin.user, body: { role: "dispatcher" } });
+  expect((await otherAdmin.send(userEndpoints.list)).status).toBe(401);
+});

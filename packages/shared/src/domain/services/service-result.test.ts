@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { getWaitingMinutes } from "./service-result";
+import { assertKmOrder, getWaitingMinutes } from "./service-result";
 
 const toInstant = (time) => `2027-08-07T${time}:00.000Z`;
 
@@ -13,4 +13,9 @@ it.each([
 ])("measures the waiting time of %o as %s", (fields, expected) => {
   const service = { state: "started", arrivedAt: toInstant("10:00"), boardedAt: null, ...fields };
   expect(getWaitingMinutes(service, Date.parse(toInstant("11:00")))).toBe(expected);
+});
+
+it("accepts an endKm equal to startKm and rejects a lower one", () => {
+  expect(() => assertKmOrder(1000, 1000)).not.toThrow();
+  expect(() => assertKmOrder(1000, 999)).toThrow("endKm 999 is below startKm 1000");
 });
