@@ -1,4 +1,5 @@
 import type { InvoiceHashFields } from "@traslia/shared/domain/invoices/invoice-hash";
+import { formatFullNumber } from "@traslia/shared/domain/invoices/invoice-types";
 import { getTableColumns, gt, sql } from "drizzle-orm";
 import { invoiceChains, invoices, type InvoiceChain, type InvoiceRow } from "../db/schema/invoices";
 import { verifactuRecords, type VerifactuRecordRow } from "../db/schema/verifactu";
@@ -67,4 +68,27 @@ export function listRecordLinks(context: TenantContext, afterSequenceNumber: num
     .where(whereInCompany(context, verifactuRecords, gt(columns.sequenceNumber, afterSequenceNumber)))
     .orderBy(columns.sequenceNumber)
     .limit(BATCH_SIZE);
+}
+
+/**
+ * The first missing invoice of each series. A number was issued if the chain or the audit log names it, or if it lies
+ * between two such numbers.
+ */
+export async function listFirstMissingNumbers({ tx, companyId }: TenantContext): Promise<string[]> {
+  const { rows } = await tx.execute<{ series: string; number: number }>(sql`
+    with recorded (full_number) as (
+      select unnest(array[full_number, prev_full_number]) from invoices where company_id = ${companyId}
+      union select last_invoice ->> 'fullNumber' from invoice_chains where company_id = ${companyId}
+      union select subject from audit_entries
+        where company_id = ${companyId} and category = 'money' and entity = 'invoices'
+    ), parsed (series, number) as (
+      select substring(full_number from '^(.*)-'), substring(full_number from '[0-9]{1,10}$')::bigint from recorded
+    ), missing as (
+      table parsed
+      union select series, least(number + 1, max(number) over (partition by series)) from parsed
+      except select series, number from invoices where company_id = ${companyId}
+    )
+    select series, min(number)::float8 as number from missing
+    where (series, number) is not null group by series order by series`);
+  return rows.map(({ series, number }) => formatFullNumber(series, number));
 }

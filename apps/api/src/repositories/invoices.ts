@@ -68,19 +68,11 @@ export function listSuccessors(context: TenantContext, originalId: string): Prom
 export async function findLastInSeries(
   context: TenantContext,
   series: string,
-  belowNumber?: number,
 ): Promise<Pick<InvoiceRow, "number" | "type"> | undefined> {
   const [invoice] = await context.tx
     .select({ number: invoices.number, type: invoices.type })
     .from(invoices)
-    .where(
-      whereInCompany(
-        context,
-        invoices,
-        eq(invoices.series, series),
-        belowNumber ? lt(invoices.number, belowNumber) : undefined,
-      ),
-    )
+    .where(whereInCompany(context, invoices, eq(invoices.series, series)))
     .orderBy(desc(invoices.number))
     .limit(1);
   return invoice;
@@ -122,8 +114,16 @@ export async function updateInvoices(
     .where(whereInCompany(context, invoices, isAnyId(invoices.id, ids)));
 }
 
-/** Hides the invoices, and those that rectify them, from partners. */
+/** Hides from partners the invoices, those that rectify them and those that they replace. */
 export async function clearInvoiceAgency(context: TenantContext, ids: readonly string[]): Promise<void> {
-  const where = whereInCompany(context, invoices, or(isAnyId(invoices.id, ids), isAnyId(invoices.originalId, ids)));
-  await context.tx.update(invoices).set({ agencyId: null }).where(where);
+  const { id, originalId } = invoices;
+  const replacedIds = context.tx
+    .select({ originalId })
+    .from(invoices)
+    .where(whereInCompany(context, invoices, isAnyId(id, ids)));
+  const isRelated = or(isAnyId(id, ids), isAnyId(originalId, ids), sql`${id} = any(array${replacedIds})`);
+  await context.tx
+    .update(invoices)
+    .set({ agencyId: null })
+    .where(whereInCompany(context, invoices, isRelated));
 }

@@ -55,6 +55,8 @@ const verificationSchema = z.object({
       fullNumber: z.string(),
     })
     .nullable(),
+  /** With `invoice_missing`, the first missing invoice of each series. */
+  missingFullNumbers: z.array(z.string()),
 });
 
 const invoiceFiguresSchema = z.object({

@@ -37,6 +37,9 @@ it("numbers each series separately and chains all of them by the specified hash"
     "F1 A/27-000459",
   ]);
   expect(first.hash).toBe(createHash("sha256").update("B12345674|A/27-000458|2027-08-10|110.00|").digest("hex"));
+  expect(invoices[1].hash).toBe(
+    createHash("sha256").update(`B12345674|FS-000001|2027-08-10|110.00|${first.hash}`).digest("hex"),
+  );
   expect(invoices.map(({ prevHash }) => prevHash)).toEqual(["", ...invoices.slice(0, 3).map(({ hash }) => hash)]);
 
   const updateSettings = async (body) => (await company.admin.send(companyEndpoints.update, { body })).error?.code;
@@ -77,6 +80,11 @@ describe("refusals", async () => {
     expect((await admin.send(invoiceEndpoints.issue, { body })).error.code).toBe(code);
     expect((await admin.call(invoiceEndpoints.list)).items).toEqual([]);
   });
+});
+
+it("issues a simplified invoice of exactly 3,000.00", async () => {
+  const invoice = await issueTestInvoice(await createCompany(), { clientId: null, lines: createLines(2727.2727) });
+  expect(invoice).toMatchObject({ type: "F2", total: 3000 });
 });
 
 it("issues what it previewed, and keeps that content and PDF when client and company change", async () => {
@@ -221,7 +229,7 @@ it("shows a partner only the invoices whose every line is their agency's, withou
   const { id: agencyId } = await admin.call(agencyEndpoints.create, { body: { name: "Levante", commissionRate: 10 } });
   const partner = await addTestUser(company, { role: "partner", agencyId });
   const addServiceId = async (fields) => (await addTestService(company, { price: 50, agencyId, ...fields })).id;
-  const ownInvoice = await issueTestInvoice(company, { serviceIds: [await addServiceId()] });
+  const ownInvoice = await issueTestInvoice(company, { serviceIds: [await addServiceId()], isSimplified: true });
   const hiddenInvoices = [
     await issueTestInvoice(company, { serviceIds: [await addServiceId(), await addServiceId({ agencyId: null })] }),
     await issueTestInvoice(company, { serviceIds: [await addServiceId()], lines: createLines(5) }),
@@ -230,11 +238,15 @@ it("shows a partner only the invoices whose every line is their agency's, withou
   expect((await partner.call(invoiceEndpoints.list)).items).toMatchObject([{ id: ownInvoice.id }]);
   expect(await partner.call(invoiceEndpoints.get, { params: ownInvoice })).not.toHaveProperty("payments");
   expect((await partner.send(invoiceEndpoints.getPdf, { params: ownInvoice })).status).toBe(200);
+  const replacement = await admin.call(invoiceEndpoints.replace, {
+    params: ownInvoice,
+    body: { clientId: company.client.id },
+  });
   await admin.call(serviceEndpoints.update, {
     params: { id: ownInvoice.lines[0].serviceId },
     body: { agencyId: null },
   });
-  for (const params of [...hiddenInvoices, ownInvoice]) {
+  for (const params of [...hiddenInvoices, ownInvoice, replacement]) {
     expect((await partner.send(invoiceEndpoints.get, { params })).status).toBe(404);
     expect((await partner.send(invoiceEndpoints.getPdf, { params })).status).toBe(404);
   }

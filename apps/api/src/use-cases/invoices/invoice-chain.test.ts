@@ -64,22 +64,33 @@ it("leaves no gap and no partial invoice when any write fails", async () => {
   });
 });
 
+/** Verifies inside a transaction that runs `statement` without triggers and is then rolled back. */
+async function verifyChainsAfter(company, statement) {
+  const client = await pool.connect();
+  onTestFinished(() => client.query("rollback").finally(() => client.release()));
+  await client.query(`begin; set local session_replication_role = replica; ${statement}`);
+  return verifyChains({ tx: getDatabase(client), companyId: company.id });
+}
+
+it.each([
+  ["sequence_number between 3 and 5", ["F-000002", "FS-000002"]],
+  ["sequence_number in (1, 4)", ["F-000001", "FS-000002"]],
+  ["sequence_number >= 5", ["F-000003", "FS-000003"]],
+])("names the first missing invoice of each series after deleting %s", async (condition, expected) => {
+  const company = await createCompany();
+  for (let index = 0; index < 6; index += 1) await issueTestInvoice(company, { isSimplified: index % 2 === 1 });
+  const statement = `delete from invoices where company_id = '${company.id}' and ${condition}`;
+  expect((await verifyChainsAfter(company, statement)).missingFullNumbers).toEqual(expected);
+});
+
 describe("tampering", async () => {
   const company = await createCompany();
   const invoices = [await issueTestInvoice(company), await issueTestInvoice(company), await issueTestInvoice(company)];
   const whereSequenceNumber = (value) => `where company_id = '${company.id}' and sequence_number = ${value}`;
 
-  /** Verifies inside a transaction that runs `statement` without triggers and is then rolled back. */
-  async function verifyAfter(statement) {
-    const client = await pool.connect();
-    onTestFinished(() => client.query("rollback").finally(() => client.release()));
-    await client.query(`begin; set local session_replication_role = replica; ${statement}`);
-    return verifyChains({ tx: getDatabase(client), companyId: company.id });
-  }
-
   it.each([1, 2])("names the first of two consecutive missing invoices, at position %d", async (position) => {
     const statements = [position, position + 1].map((number) => `delete from invoices ${whereSequenceNumber(number)}`);
-    const { problem } = await verifyAfter(statements.join(";"));
+    const { problem } = await verifyChainsAfter(company, statements.join(";"));
     expect(problem).toEqual({ kind: "invoice_missing", fullNumber: invoices[position - 1].fullNumber });
   });
 
@@ -95,7 +106,7 @@ describe("tampering", async () => {
   ])("refuses and detects: %s, at position %d", async (command, position, kind, namedNumber, invalidNumber) => {
     const statement = `${command} ${whereSequenceNumber(position)}`;
     await expect(pool.query(statement)).rejects.toThrow("is immutable");
-    expect(await verifyAfter(statement)).toMatchObject({
+    expect(await verifyChainsAfter(company, statement)).toMatchObject({
       isValid: false,
       firstInvalidId: invoices[invalidNumber - 1].id,
       problem: { kind, fullNumber: `F-00000${namedNumber}` },

@@ -1,20 +1,19 @@
 import type { InvoiceVerification } from "@traslia/shared/contract/invoice-endpoints";
-import { formatFullNumber, parseFullNumber } from "@traslia/shared/domain/invoices/invoice-types";
 import type { TenantContext } from "../../db/tenant-context";
 import {
   findInvoiceChain,
+  type InvoiceLink,
+  listFirstMissingNumbers,
   listInvoiceLinks,
   listRecordLinks,
   preferIndexOrder,
-  type InvoiceLink,
   type RecordLink,
 } from "../../repositories/invoice-chains";
-import { findLastInSeries } from "../../repositories/invoices";
 import { computeInvoiceHash, computeRecordHash } from "../../security/invoice-hashes";
 
 type ChainHead = { invoiceId: string; sequenceNumber: number; fullNumber: string; hash: string };
 type ChainLink = ChainHead & { prevHash: string; prevFullNumber: string | null; isIntact: boolean };
-type ChainDefect = { kind: "altered" | "missing"; invoiceId: string; fullNumber: string; missingCount?: number };
+type ChainDefect = { kind: "altered" | "missing"; invoiceId: string; fullNumber: string };
 
 function describeInvoiceLink(invoice: InvoiceLink): ChainLink {
   const { id: invoiceId, sequenceNumber, fullNumber, hash, prevHash, prevFullNumber } = invoice;
@@ -33,15 +32,8 @@ function findDefect(
   previous: ChainLink | undefined,
   head: ChainHead | undefined,
 ): ChainDefect | undefined {
-  const missingCount = link.sequenceNumber - (previous?.sequenceNumber ?? 0) - 1;
-  if (missingCount > 0) {
-    return {
-      kind: "missing",
-      invoiceId: link.invoiceId,
-      fullNumber: link.prevFullNumber ?? link.fullNumber,
-      missingCount,
-    };
-  }
+  if (link.sequenceNumber > (previous?.sequenceNumber ?? 0) + 1)
+    return { kind: "missing", invoiceId: link.invoiceId, fullNumber: link.prevFullNumber ?? link.fullNumber };
   const differsFromHead = link.sequenceNumber === head?.sequenceNumber && link.hash !== head.hash;
   if (!link.isIntact || differsFromHead) return { ...link, kind: "altered" };
   // An intact link that disagrees with its predecessor shows that the predecessor was rewritten with a new hash.
@@ -63,20 +55,8 @@ async function verifyChain(
     }
     linkCount += links.length;
   }
-  if (head && linkCount < head.sequenceNumber)
-    defect ??= { ...head, kind: "missing", missingCount: head.sequenceNumber - linkCount };
+  if (head && linkCount < head.sequenceNumber) defect ??= { ...head, kind: "missing" };
   return { linkCount, defect };
-}
-
-/** The chain names only the last invoice of a gap. The gap's first invoice in that series follows from the numbering. */
-async function findFirstMissingNumber(
-  context: TenantContext,
-  lastFullNumber: string,
-  missingCount: number,
-): Promise<string> {
-  const { series, number } = parseFullNumber(lastFullNumber);
-  const predecessor = await findLastInSeries(context, series, number);
-  return formatFullNumber(series, Math.max(predecessor?.number ?? 0, number - missingCount) + 1);
 }
 
 export async function verifyChains(context: TenantContext): Promise<InvoiceVerification> {
@@ -90,22 +70,19 @@ export async function verifyChains(context: TenantContext): Promise<InvoiceVerif
     async (sequenceNumber) => (await listRecordLinks(context, sequenceNumber)).map(describeRecordLink),
     lastRecord ? { ...lastRecord, hash: lastRecord.recordHash } : undefined,
   );
-  if (invoices.defect?.missingCount) {
-    invoices.defect.fullNumber = await findFirstMissingNumber(
-      context,
-      invoices.defect.fullNumber,
-      invoices.defect.missingCount,
-    );
-  }
-
   const defect = invoices.defect ?? records.defect;
+  const missingFullNumbers = invoices.defect?.kind === "missing" ? await listFirstMissingNumbers(context) : [];
   return {
     isValid: !defect,
     invoiceCount: invoices.linkCount,
     recordCount: records.linkCount,
     firstInvalidId: defect?.invoiceId ?? null,
     problem: defect
-      ? { kind: `${invoices.defect ? "invoice" : "record"}_${defect.kind}`, fullNumber: defect.fullNumber }
+      ? {
+          kind: `${invoices.defect ? "invoice" : "record"}_${defect.kind}`,
+          fullNumber: missingFullNumbers[0] ?? defect.fullNumber,
+        }
       : null,
+    missingFullNumbers,
   };
 }

@@ -34,8 +34,3 @@ export function isSimplifiedType(type: InvoiceType): boolean {
 export function formatFullNumber(series: string, number: number): string {
   return `${series}-${String(number).padStart(6, "0")}`;
 }
-
-export function parseFullNumber(fullNumber: string): { series: string; number: number } {
-  const separatorIndex = fullNumber.lastIndexOf("-");
-  return { series: fullNumber.slice(0, separatorIndex), number: Number(fullNumber.slice(separatorIndex + 1)) };
-}

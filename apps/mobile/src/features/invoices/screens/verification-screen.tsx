@@ -16,7 +16,7 @@ export function VerificationScreen(): ReactNode {
   return (
     <Screen title={t("invoices.verification.title")}>
       <QueryBoundary query={query}>
-        {({ problem, firstInvalidId, invoiceCount, recordCount }) => (
+        {({ problem, missingFullNumbers, firstInvalidId, invoiceCount, recordCount }) => (
           <>
             {problem ? (
               <Notice
@@ -26,6 +26,13 @@ export function VerificationScreen(): ReactNode {
             ) : (
               <Notice tone="success" message={t("invoices.verification.valid")} />
             )}
+            {missingFullNumbers.slice(1).map((fullNumber) => (
+              <Notice
+                key={fullNumber}
+                tone="error"
+                message={t("invoices.verification.problems.invoice_missing", { fullNumber })}
+              />
+            ))}
             <Row isWrapping gap="md">
               <MetricCard value={formatNumber(invoiceCount)} label={t("invoices.verification.invoiceCount")} />
               {recordCount > 0 && (
