@@ -1,8 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { fileURLToPath } from "node:url";
 import { parseInput } from "@traslia/shared/contract/core/field-errors";
 import { z } from "zod";
+import { resolvePackagePath } from "./package-paths";
 import { toVerifactuConfig, verifactuEnvironmentSchema } from "./verifactu-environment";
 
 const databaseEnvironmentSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
@@ -46,7 +46,7 @@ const configSchema = databaseEnvironmentSchema
     vtcRegisterUrl: environment.VTC_REGISTER_URL,
     vtcSignatureHash: environment.VTC_SIGNATURE_HASH,
     verifactu: toVerifactuConfig(environment),
-    webBuildDirectory: fileURLToPath(new URL("../../../mobile/dist/web", import.meta.url)),
+    webBuildDirectory: resolvePackagePath("../mobile/dist/web"),
   }));
 
 export type Config = z.output<typeof configSchema>;

@@ -1,6 +1,6 @@
 import type { Municipality } from "@traslia/shared/contract/municipalities";
 import { groupBy } from "@traslia/shared/domain/collections";
-import type { MunicipalityRecord, Point } from "./load-municipalities";
+import type { MunicipalityRecord, Point } from "./gazetteer-data";
 import { listNameVariants } from "./normalize-place-name";
 import { RESORTS } from "./resorts";
 

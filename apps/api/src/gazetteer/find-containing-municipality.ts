@@ -1,6 +1,6 @@
 import type { Municipality } from "@traslia/shared/contract/municipalities";
 import { polygonContains } from "d3-polygon";
-import type { MunicipalityRecord, Point } from "./load-municipalities";
+import type { MunicipalityRecord, Point } from "./gazetteer-data";
 
 /** Null at sea and abroad. The borders are simplified, so a point within some hundred metres of one can be misplaced. */
 export function findContainingMunicipality(

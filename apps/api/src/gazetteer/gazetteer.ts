@@ -1,25 +1,20 @@
+import { readFileSync } from "node:fs";
 import type { Municipality } from "@traslia/shared/contract/municipalities";
 import { buildNameIndex, type NamedPlace } from "./build-name-index";
 import { findContainingMunicipality } from "./find-containing-municipality";
-import { loadAirports, type Airport } from "./load-airports";
-import { loadMunicipalities, type MunicipalityRecord, type Point } from "./load-municipalities";
+import { GAZETTEER_DATA_PATH, type GazetteerData, type Point } from "./gazetteer-data";
 import { listNameVariants } from "./normalize-place-name";
 
-type Gazetteer = {
-  /** By descending population. */
-  records: MunicipalityRecord[];
+type Gazetteer = GazetteerData & {
   municipalitiesByCode: Map<string, Municipality>;
   placesByName: Map<string, NamedPlace[]>;
   provinceCodesByName: Map<string, string>;
-  airports: Airport[];
 };
 
 let gazetteer: Gazetteer | undefined;
 
 function loadGazetteer(): Gazetteer {
-  const records = loadMunicipalities().sort(
-    (left, right) => (right.towns[0]?.population ?? 0) - (left.towns[0]?.population ?? 0),
-  );
+  const { records, airports }: GazetteerData = JSON.parse(readFileSync(GAZETTEER_DATA_PATH, "utf8"));
   const provinces = new Map(records.map(({ municipality }) => [municipality.province, municipality.code.slice(0, 2)]));
   return {
     records,
@@ -28,11 +23,11 @@ function loadGazetteer(): Gazetteer {
     provinceCodesByName: new Map(
       [...provinces].flatMap(([name, code]) => listNameVariants(name).map((variant) => [variant, code] as const)),
     ),
-    airports: loadAirports(records),
+    airports,
   };
 }
 
-/** The first call in a process reads the data packages synchronously, so the server makes it before it listens. */
+/** The first call in a process reads the data file synchronously, so the server makes it before it listens. */
 export function getGazetteer(): Gazetteer {
   return (gazetteer ??= loadGazetteer());
 }

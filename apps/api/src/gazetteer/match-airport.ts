@@ -1,6 +1,5 @@
-import { getGazetteer } from "./gazetteer";
-import type { Airport } from "./load-airports";
-import type { Point } from "./load-municipalities";
+import { findMunicipality, getGazetteer } from "./gazetteer";
+import type { Airport, Point } from "./gazetteer-data";
 import { normalizePlaceName } from "./normalize-place-name";
 import { selectCandidate } from "./select-candidate";
 
@@ -11,7 +10,8 @@ const AIRPORT_WORD_PATTERN =
 const EXPLICIT_CODE_PATTERN = /^([a-z]{3})(?:[\s,-]+(?:t|terminal ?)\d\w?)?$|\(([a-z]{3})\)/i;
 const MUNICIPALITY_NAME_SCORE = 0.5;
 
-function scoreAirport({ terms, municipality }: Airport, paddedText: string): number {
+function scoreAirport({ terms, municipalityCode }: Airport, paddedText: string): number {
+  const municipality = findMunicipality(municipalityCode);
   const termCount = terms.filter((term) => paddedText.includes(` ${term} `)).length;
   const hasMunicipalityName = municipality && paddedText.includes(` ${normalizePlaceName(municipality.name)} `);
   return termCount + (hasMunicipalityName ? MUNICIPALITY_NAME_SCORE : 0);

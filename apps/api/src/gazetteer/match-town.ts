@@ -1,6 +1,6 @@
 import type { NamedPlace } from "./build-name-index";
 import { getGazetteer } from "./gazetteer";
-import type { Point } from "./load-municipalities";
+import type { Point } from "./gazetteer-data";
 import { normalizePlaceName } from "./normalize-place-name";
 import { selectCandidate } from "./select-candidate";
 

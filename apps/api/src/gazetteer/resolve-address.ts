@@ -1,7 +1,7 @@
 import type { Municipality } from "@traslia/shared/contract/municipalities";
 import type { CompanyRow } from "../db/schema/companies";
 import { findMunicipality } from "./gazetteer";
-import type { Point } from "./load-municipalities";
+import type { Point } from "./gazetteer-data";
 import { matchAirport } from "./match-airport";
 import { matchTown } from "./match-town";
 
@@ -11,10 +11,12 @@ export type ResolvedAddress = Point & { municipality: Municipality | null; airpo
 /** Resolves free text offline. Null if it names no known place, or homonyms among which `near` does not decide. */
 export function resolveAddress(text: string, near: Point | null = null): ResolvedAddress | null {
   const airport = matchAirport(text, near);
-  const match = airport ?? matchTown(text, near);
-  return (
-    match && { lat: match.lat, lng: match.lng, municipality: match.municipality, airportCode: airport?.code ?? null }
-  );
+  if (airport) {
+    const { lat, lng, code, municipalityCode } = airport;
+    return { lat, lng, municipality: findMunicipality(municipalityCode), airportCode: code };
+  }
+  const town = matchTown(text, near);
+  return town && { lat: town.lat, lng: town.lng, municipality: town.municipality, airportCode: null };
 }
 
 /** The municipality in the company's settings, else that of its address. */

@@ -1,5 +1,5 @@
 import { getTravelKm } from "@traslia/shared/domain/assignment/travel";
-import type { Point } from "./load-municipalities";
+import type { Point } from "./gazetteer-data";
 
 const NEARBY_RADIUS_KM = 200;
 

@@ -22,7 +22,7 @@ export type PdfDocument = Letterhead &
     preamble?: Content;
   };
 
-export default async function layOutPdf(document: PdfDocument): Promise<RenderedPdf> {
+export async function layOutPdf(document: PdfDocument): Promise<RenderedPdf> {
   const { company, logo, title, reference, preamble = [], content, ...options } = document;
   const fullTitle = [title, reference].filter(Boolean).join(" ");
   const pdf = pdfMake.createPdf({

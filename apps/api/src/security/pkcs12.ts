@@ -51,7 +51,7 @@ function selectCredentials(bags: readonly forge.pkcs12.Bag[]): CertificateCreden
 }
 
 /** Key derivation can take seconds, so call this through `runInWorker`. */
-export default function readPkcs12({ bytes, password }: { bytes: Uint8Array; password: string }): Pkcs12Result {
+export function readPkcs12({ bytes, password }: { bytes: Uint8Array; password: string }): Pkcs12Result {
   try {
     return selectCredentials(decryptBags(bytes, password)) ?? { errorCode: "INVALID_CERTIFICATE" };
   } catch (error) {

@@ -1,7 +1,7 @@
 import { encodeWorkbook, LIST_VARIANTS } from "@traslia/dev/testing/list-variants";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
-import parseImportFile from "./parse-import-file";
+import { parseImportFile } from "./parse-import-file";
 
 function parseList(content, options = {}) {
   const bytes = Array.isArray(content) ? Buffer.from(content.join("\n")) : content;

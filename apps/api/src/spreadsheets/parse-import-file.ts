@@ -40,7 +40,7 @@ async function parseRows({ kind, bytes, settings }: ImportFile): Promise<ParsedF
 }
 
 /** A worker task. A refusal is returned, because a thrown error loses its code between threads. */
-export default function parseImportFile(
+export function parseImportFile(
   file: ImportFile,
 ): Promise<ParsedFile | { refusal: Pick<DomainError, "code" | "message" | "details"> }> {
   return parseRows(file).catch((error: unknown) => {

@@ -1,26 +1,27 @@
 import { MessageChannel } from "node:worker_threads";
 import { Piscina } from "piscina";
 import { CompanyLimiter } from "../concurrency/company-limiter";
+import type { Task, TaskMessage, TaskName } from "./run-task";
 
 const MAX_THREAD_COUNT = 4;
 const MAX_THREAD_COUNT_PER_COMPANY = 3;
 const IDLE_TIMEOUT_MS = 60_000;
 
 const limiter = new CompanyLimiter(MAX_THREAD_COUNT, MAX_THREAD_COUNT_PER_COMPANY);
-let pool: Piscina | undefined;
+let pool: Piscina<TaskMessage> | undefined;
 
 /**
- * Runs the default export of the module at `moduleUrl` on a worker thread, so that CPU-bound work delays no request.
+ * Runs a task of `run-task.ts` on a worker thread, so that CPU-bound work delays no request.
  * `input` and the result are copied by structured clone. Aborting `signal` ends the thread and throws its reason.
  * The task's second argument is a function whose calls reach `onProgress`.
  */
-export async function runInWorker<Task extends (input: never) => unknown>(
+export async function runInWorker<Name extends TaskName>(
   companyId: string,
-  moduleUrl: URL,
-  input: Parameters<Task>[0],
+  taskName: Name,
+  input: Parameters<Task<Name>>[0],
   signal?: AbortSignal,
   onProgress?: (progress: number) => void,
-): Promise<Awaited<ReturnType<Task>>> {
+): Promise<Awaited<ReturnType<Task<Name>>>> {
   pool ??= new Piscina({
     filename: new URL("worker-entry.js", import.meta.url).href,
     minThreads: 1,
@@ -32,7 +33,7 @@ export async function runInWorker<Task extends (input: never) => unknown>(
   if (onProgress) listenerPort.on("message", onProgress);
   try {
     return await limiter.runTask(companyId, () =>
-      pool!.run({ moduleUrl: moduleUrl.href, input, progressPort }, { signal, transferList: [progressPort] }),
+      pool!.run({ taskName, input, progressPort }, { signal, transferList: [progressPort] }),
     );
   } finally {
     listenerPort.close();

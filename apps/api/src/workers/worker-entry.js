@@ -1,8 +1,6 @@
 import { register } from "tsx/esm/api";
 
-// A worker thread does not inherit the main thread's TypeScript loader.
+// A worker thread does not inherit the main thread's TypeScript loader. The build emits `run-task.ts` under this name.
 register();
 
-export default async function runTask({ moduleUrl, input, progressPort }) {
-  return (await import(moduleUrl)).default(input, (progress) => progressPort.postMessage(progress));
-}
+export default (await import("./run-task.ts")).default;

@@ -1,7 +1,7 @@
 import type { SavedAddress, SavedAddressFields } from "@traslia/shared/contract/addresses";
 import type { TenantContext } from "../../db/tenant-context";
 import { findMunicipality, findMunicipalityAt } from "../../gazetteer/gazetteer";
-import type { Point } from "../../gazetteer/load-municipalities";
+import type { Point } from "../../gazetteer/gazetteer-data";
 import { normalizePlaceName } from "../../gazetteer/normalize-place-name";
 import { findCompanyMunicipality, resolveAddress, type ResolvedAddress } from "../../gazetteer/resolve-address";
 import { listSavedAddressesByKeys } from "../../repositories/addresses";

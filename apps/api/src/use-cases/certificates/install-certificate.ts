@@ -4,7 +4,7 @@ import { createValidationError, DomainError } from "@traslia/shared/domain/error
 import type { TenantContext, TenantSession } from "../../db/tenant-context";
 import { deleteCertificate, saveCertificate } from "../../repositories/certificates";
 import { encryptSecret } from "../../security/encryption";
-import type { CertificateCredentials, default as readPkcs12 } from "../../security/pkcs12";
+import type { CertificateCredentials } from "../../security/pkcs12";
 import { runInWorker } from "../../workers/run-in-worker";
 import { resumeSubmission } from "../verifactu/submission-queue";
 import { resumeVtcCommunication } from "../vtc/resume-vtc-communication";
@@ -41,8 +41,7 @@ export async function uploadCertificate(
   bytes: Uint8Array,
   password: string,
 ): Promise<Certificate> {
-  const moduleUrl = new URL("../../security/pkcs12.ts", import.meta.url);
-  const result = await runInWorker<typeof readPkcs12>(session.companyId, moduleUrl, { bytes, password });
+  const result = await runInWorker(session.companyId, "readPkcs12", { bytes, password });
   if (!("errorCode" in result)) return session.runInTransaction((context) => installCertificate(context, result));
   throw createValidationError(
     result.errorCode === "INVALID_CERTIFICATE"

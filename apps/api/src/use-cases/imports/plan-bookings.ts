@@ -13,10 +13,7 @@ import { getServices, lockServices } from "../../repositories/services";
 import { runInWorker } from "../../workers/run-in-worker";
 import { loadAssignmentContext } from "../services/load-assignment-context";
 import { loadTripPricer } from "../tariffs/load-trip-pricer";
-import type findMatchIndexes from "./match-bookings-task";
 import { planBooking, type BookingPlan, type BookingWrite, type KnownService } from "./plan-booking";
-
-const MATCH_TASK_URL = new URL("match-bookings-task.ts", import.meta.url);
 
 type PlanOptions = ImportOptions & { isLocking?: boolean };
 
@@ -44,11 +41,7 @@ async function matchServices(
 ): Promise<Map<Booking, KnownService | undefined>> {
   if (services.length === 0) return new Map();
   const knownBookings = services.map(({ current, imported }, index) => ({ current, imported, index }));
-  const indexes = await runInWorker<typeof findMatchIndexes>(companyId, MATCH_TASK_URL, {
-    bookings,
-    knownBookings,
-    timeZone,
-  });
+  const indexes = await runInWorker(companyId, "findMatchIndexes", { bookings, knownBookings, timeZone });
   return new Map(bookings.map((booking, index) => [booking, services[indexes[index]!]]));
 }
 

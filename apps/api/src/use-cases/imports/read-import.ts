@@ -6,10 +6,9 @@ import type { TenantContext, TenantSession } from "../../db/tenant-context";
 import { agencyRepository, clientRepository } from "../../repositories/customers";
 import { getImportProfile } from "../../repositories/imports";
 import { createLimitError } from "../../spreadsheets/file-errors";
-import type { default as parseImportFile, ParsedFile } from "../../spreadsheets/parse-import-file";
+import type { ParsedFile } from "../../spreadsheets/parse-import-file";
 import { runInWorker } from "../../workers/run-in-worker";
 
-const PARSER_URL = new URL("../../spreadsheets/parse-import-file.ts", import.meta.url);
 const PARSE_TIMEOUT_MS = 60_000;
 
 export function mergeOptions(options: ImportOptions, corrections: ImportOptions = {}): ImportOptions {
@@ -42,11 +41,9 @@ export async function readImport(
 
   const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
   const input = { kind, bytes, settings: { ...options, ...calendar } };
-  const file = await runInWorker<typeof parseImportFile>(session.companyId, PARSER_URL, input, signal).catch(
-    (error: unknown) => {
-      throw signal.aborted ? createLimitError(PARSE_TIMEOUT_MS, "ms of parsing") : error;
-    },
-  );
+  const file = await runInWorker(session.companyId, "parseImportFile", input, signal).catch((error: unknown) => {
+    throw signal.aborted ? createLimitError(PARSE_TIMEOUT_MS, "ms of parsing") : error;
+  });
   if ("refusal" in file) throw new DomainError(file.refusal.code, file.refusal.message, file.refusal.details);
   return { file, options };
 }

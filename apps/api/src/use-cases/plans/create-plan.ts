@@ -6,9 +6,7 @@ import { deletePlansBefore, insertPlan } from "../../repositories/plans";
 import { runInWorker } from "../../workers/run-in-worker";
 import { defineOperation } from "../operations/define-operation";
 import { loadPlannerInput } from "./load-planner-input";
-import type planDay from "./plan-day-task";
 
-const TASK_URL = new URL("plan-day-task.ts", import.meta.url);
 const RETENTION_MS = 30 * DAY_MS;
 
 export async function savePlan(
@@ -32,7 +30,7 @@ export async function savePlan(
 export const planOperation = defineOperation(planEndpoints.create, {
   async run({ companyId, runInTransaction, signal, reportProgress }, { body }) {
     const { input, baseline } = await runInTransaction((context) => loadPlannerInput(context, body));
-    const proposal = await runInWorker<typeof planDay>(companyId, TASK_URL, input, signal, reportProgress);
+    const proposal = await runInWorker(companyId, "planDay", input, signal, reportProgress);
     return runInTransaction((context) => savePlan(context, body, baseline, proposal));
   },
 });

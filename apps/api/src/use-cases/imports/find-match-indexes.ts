@@ -4,7 +4,7 @@ import { matchBookings, type KnownBooking } from "@traslia/shared/domain/imports
 type MatchInput = { bookings: Booking[]; knownBookings: (KnownBooking & { index: number })[]; timeZone: string };
 
 /** A worker task. Returns, for each booking, the `index` of its match or -1. */
-export default function findMatchIndexes({ bookings, knownBookings, timeZone }: MatchInput): number[] {
+export function findMatchIndexes({ bookings, knownBookings, timeZone }: MatchInput): number[] {
   const matches = matchBookings(bookings, knownBookings, timeZone);
   return bookings.map((booking) => matches.get(booking)?.index ?? -1);
 }

@@ -1,1 +1,0 @@
-export { planDay as default } from "@traslia/shared/domain/planner/plan-day";
