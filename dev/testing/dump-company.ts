@@ -2,15 +2,19 @@ import type { LocalServer } from "../server/start-local-server";
 
 type RowsByTable = Record<string, Record<string, unknown>[]>;
 
-/** Every row of one company, by table. */
-export async function dumpCompany({ dependencies: { pool } }: LocalServer, companyId: string): Promise<RowsByTable> {
+/** The rows of one company, by table. `getClause` continues the condition on `company_id`. */
+export async function dumpCompany(
+  { dependencies: { pool } }: LocalServer,
+  companyId: string,
+  getClause: (tableName: string) => string = () => "order by id",
+): Promise<RowsByTable> {
   const { rows: tables } = await pool.query<{ name: string }>(
     "select table_name as name from information_schema.columns where table_schema = 'public' and column_name = 'company_id'",
   );
   const rowsByTable: RowsByTable = {};
   for (const { name } of tables) {
     const { rows } = await pool.query<Record<string, unknown>>(
-      `select * from ${name} where company_id = $1 order by id`,
+      `select * from ${name} where company_id = $1 ${getClause(name)}`,
       [companyId],
     );
     rowsByTable[name] = rows;

@@ -34,7 +34,8 @@ export function findRecordId(rowsByTable: RowsByTable, name: string): string {
     TABLE_BY_NAME[name] ??
     [pluralName, ...Object.keys(rowsByTable)].find((table) => table in rowsByTable && pluralName.endsWith(table)) ??
     "";
-  const row = rowsByTable[tableName]?.find(ROW_FILTER_BY_TABLE[tableName] ?? Boolean);
+  const rows = rowsByTable[tableName] ?? [];
+  const row = rows.find(ROW_FILTER_BY_TABLE[tableName] ?? Boolean) ?? rows[0];
   if (!row) throw new Error(`No demo row for id "${name}": add demo data or an entry in TABLE_BY_NAME`);
   return String(row.id);
 }

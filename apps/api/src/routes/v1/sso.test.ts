@@ -1,5 +1,5 @@
-import { hash } from "node:crypto";
 import { buildRequestPath, createApiClient } from "@traslia/dev/testing/api-client";
+import { buildAuthorizationQuery, CODE_VERIFIER, followSsoRedirects } from "@traslia/dev/testing/sso-redirects";
 import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { authEndpoints } from "@traslia/shared/contract/auth";
@@ -15,35 +15,12 @@ const { admin } = company;
 const { connection } = server.identityProvider;
 await admin.call(ssoEndpoints.saveSettings, { body: connection });
 
-const CODE_VERIFIER = "v".repeat(43);
-const AUTHORIZATION_QUERY = {
-  client_id: company.code,
-  redirect_uri: "traslia://sso",
-  state: "app-state",
-  code_challenge: hash("sha256", CODE_VERIFIER, "base64url"),
-  code_challenge_method: "S256",
-};
+const AUTHORIZATION_QUERY = buildAuthorizationQuery(company.code);
 
-/** Follows the redirects as a browser would, submits the provider's form, and returns the query that the app receives. */
-async function authorizeUser(form, providerQuery = {}) {
-  const cookies = [];
-  let url = new URL(buildRequestPath(ssoEndpoints.authorize, { query: AUTHORIZATION_QUERY }), server.url);
-  while (url.protocol === "http:") {
-    if (url.pathname === "/auth")
-      for (const [name, value] of Object.entries(providerQuery)) url.searchParams.set(name, value);
-    const response = await fetch(url, {
-      redirect: "manual",
-      headers: { Cookie: cookies.join("; ") },
-      ...(url.pathname.startsWith("/interaction/") && {
-        method: "POST",
-        body: new URLSearchParams({ isVerified: "on", ...form }),
-      }),
-    });
-    cookies.unshift(...response.headers.getSetCookie().map((cookie) => cookie.split(";")[0]));
-    expect(response.headers.get("Location"), await response.text()).not.toBeNull();
-    url = new URL(response.headers.get("Location"), url);
-  }
-  return Object.fromEntries(url.searchParams);
+/** Returns the query that the app receives. */
+function authorizeUser(form, providerQuery = {}) {
+  const url = new URL(buildRequestPath(ssoEndpoints.authorize, { query: AUTHORIZATION_QUERY }), server.url);
+  return followSsoRedirects(url, { form, providerQuery });
 }
 
 function exchangeCode({ code }, codeVerifier = CODE_VERIFIER) {
