@@ -8,7 +8,7 @@ import { getInvoice } from "@traslia/api/repositories/invoices";
 import { insertOperation, updateRunningOperation } from "@traslia/api/repositories/operations";
 import { listServices } from "@traslia/api/repositories/service-lists";
 import { userRepository } from "@traslia/api/repositories/users";
-import { upsertQueue } from "@traslia/api/repositories/verifactu";
+import { upsertQueue } from "@traslia/api/repositories/verifactu-queues";
 import { installCertificate } from "@traslia/api/use-cases/certificates/install-certificate";
 import { addPayment } from "@traslia/api/use-cases/invoices/invoice-payments";
 import { invoiceRunOperation } from "@traslia/api/use-cases/invoices/invoice-run";

@@ -6,7 +6,7 @@ import { ANSWER_NAMES } from "@traslia/shared/domain/transfer-requests/answer-na
 import type { AnswerKind } from "@traslia/shared/domain/transfer-requests/request-states";
 import type { CompanyRow } from "../db/schema/companies";
 import type { MailMessage } from "../gateways/mail";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 
 const TEXTS = {
   reason: { es: "Motivo", en: "Reason" },

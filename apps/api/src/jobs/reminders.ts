@@ -1,7 +1,10 @@
 import type { TenantSession } from "../db/tenant-context";
-import { listAllCompanyIds } from "../repositories/cross-tenant";
-import { listCompanyIdsWithDueEmails, listCompanyIdsWithDueReminders } from "../repositories/cross-tenant-reminders";
-import { deleteObsoleteFleetRows } from "../repositories/fleet-cleanup";
+import {
+  listAllCompanyIds,
+  listCompanyIdsWithDueEmails,
+  listCompanyIdsWithDueReminders,
+} from "../repositories/cross-tenant";
+import { deleteObsoleteAlertRows } from "../repositories/expired-records";
 import { reminderPassJob } from "../use-cases/reminders/request-reminder-pass";
 import { runReminderPass } from "../use-cases/reminders/run-reminder-pass";
 import { sendExpiryEmails } from "../use-cases/reminders/send-expiry-emails";
@@ -18,6 +21,6 @@ export const reminderJobs: JobBinding[] = [
     sendExpiryEmails,
   ),
   bindSchedule({ name: "fleet-cleanup", cron: "5 2 * * *", listCompanyIds: listAllCompanyIds }, (session) =>
-    session.runInTransaction(deleteObsoleteFleetRows),
+    session.runInTransaction(deleteObsoleteAlertRows),
   ),
 ];

@@ -1,4 +1,4 @@
-import { listCompanyIdsWithPendingRecords } from "../repositories/cross-tenant-verifactu";
+import { listCompanyIdsWithPendingRecords } from "../repositories/cross-tenant";
 import { submissionJob } from "../use-cases/verifactu/submission-queue";
 import { submitRecords } from "../use-cases/verifactu/submit-records";
 import { bindJob, bindSchedule, type JobBinding } from "./core/bind-job";

@@ -1,4 +1,4 @@
-import { listCompanyIdsWithDueVtcCalls } from "../repositories/cross-tenant-vtc";
+import { listCompanyIdsWithDueVtcCalls } from "../repositories/cross-tenant";
 import { vtcSyncJob } from "../use-cases/vtc/request-vtc-sync";
 import { syncDueServices } from "../use-cases/vtc/sync-due-services";
 import { bindJob, bindSchedule, type JobBinding } from "./core/bind-job";

@@ -4,7 +4,7 @@ import type { Language } from "@traslia/shared/domain/languages";
 import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names";
 import type { CompanyRow } from "../db/schema/companies";
 import type { DayListRow } from "../repositories/day-list";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 import { DAY_LIST_TEXTS } from "../texts/service-texts";
 import type { RenderedPdf } from "./lay-out-pdf";
 import { PDF_TABLE_LAYOUT } from "./pdf-styles";

@@ -5,8 +5,8 @@ import { isSimplifiedType } from "@traslia/shared/domain/invoices/invoice-types"
 import type { Content } from "pdfmake/interfaces";
 import type { CompanyRow } from "../db/schema/companies";
 import type { InvoiceRow } from "../db/schema/invoices";
+import { INVOICE_TEXTS } from "../texts/invoice-texts";
 import { buildInvoiceTotals, buildLineTable } from "./invoice-tables";
-import { INVOICE_TEXTS } from "./invoice-texts";
 import { buildLabelledValue } from "./pdf-blocks";
 import { renderPdf } from "./render-pdf";
 

@@ -1,7 +1,7 @@
 import type { InvoiceContent } from "@traslia/shared/contract/invoices";
 import type { Formatter } from "@traslia/shared/domain/formatter";
 import type { Content, TableCell } from "pdfmake/interfaces";
-import { INVOICE_TEXTS } from "./invoice-texts";
+import { INVOICE_TEXTS } from "../texts/invoice-texts";
 import { buildTotalsTable } from "./pdf-blocks";
 import { PDF_TABLE_LAYOUT } from "./pdf-styles";
 

@@ -1,12 +1,12 @@
 import { capitalizeText, getFormatter } from "@traslia/shared/domain/formatter";
 import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
 import type { Language } from "@traslia/shared/domain/languages";
-import { getAmountToCollect } from "@traslia/shared/domain/money/amount-to-collect";
+import { getAmountToCollect, isPaidOnBoard } from "@traslia/shared/domain/money/amount-to-collect";
 import { countPassengers } from "@traslia/shared/domain/services/passengers";
 import type { Content } from "pdfmake/interfaces";
 import type { CompanyRow } from "../db/schema/companies";
 import type { ServiceRow } from "../db/schema/services";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 import { VOUCHER_TEXTS } from "../texts/passenger-texts";
 import type { RenderedPdf } from "./lay-out-pdf";
 import { PDF_COLORS, PDF_TABLE_LAYOUT } from "./pdf-styles";
@@ -24,7 +24,7 @@ export type VoucherDocument = {
 
 function describePayment({ service, company, language }: VoucherDocument): string {
   const { paymentMethod } = service;
-  if (paymentMethod !== "cash" && paymentMethod !== "card") return VOUCHER_TEXTS.nothingToPay[language];
+  if (!isPaidOnBoard(paymentMethod)) return VOUCHER_TEXTS.nothingToPay[language];
   const amount = getAmountToCollect(service);
   const { formatAmount } = getFormatter(language)(company.timeZone);
   return [VOUCHER_TEXTS[paymentMethod][language], amount && formatAmount(amount)].filter(Boolean).join(": ");

@@ -67,11 +67,14 @@ export async function markSupersededDocuments({ tx, companyId }: TenantContext, 
 }
 
 /** Confines a caller outside the office to the documents of their own driver record, if any. */
-export function whereReadableDocument({ actor }: TenantContext): SQL | undefined {
+function whereReadableDocument({ actor }: TenantContext): SQL | undefined {
   return actor && !hasPermission(actor.role, "fleet:manage")
     ? sql`${documents.ownerId} = ${actor.driverId}`
     : undefined;
 }
+
+export const listReadableDocuments: typeof documentRepository.list = (context, query) =>
+  documentRepository.list(context, query, whereReadableDocument(context));
 
 export async function isOnReadableDocument(context: UserContext, fileId: string): Promise<boolean> {
   const where = whereInCompany(context, documents, eq(documents.fileId, fileId), whereReadableDocument(context));

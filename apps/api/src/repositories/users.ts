@@ -1,10 +1,12 @@
+import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import { and, eq, getTableColumns, isNotNull, isNull } from "drizzle-orm";
-import { users, type UserRow } from "../db/schema/users";
+import { type UserRow, users } from "../db/schema/users";
 import type { TenantContext } from "../db/tenant-context";
 import { createRecordRepository } from "./core/record-repository";
 import { whereInCompany } from "./core/tenant-filter";
+import { agencyRepository } from "./customers";
 
-export const IS_NOT_ERASED = isNull(users.erasedAt);
+const IS_NOT_ERASED = isNull(users.erasedAt);
 
 export const userRepository = createRecordRepository({
   table: users,
@@ -37,4 +39,17 @@ export async function lockActiveAdminIds(context: TenantContext): Promise<string
     .orderBy(users.id)
     .for("no key update");
   return admins.map((admin) => admin.id);
+}
+
+export function listUsers(context: TenantContext, query: PageQuery): Promise<Page<UserRow>> {
+  return userRepository.list(context, query, IS_NOT_ERASED);
+}
+
+export async function listAgencyUsers(
+  context: TenantContext,
+  agencyId: string,
+  query: PageQuery,
+): Promise<Page<UserRow>> {
+  const agency = await agencyRepository.get(context, agencyId);
+  return userRepository.list(context, query, and(eq(users.agencyId, agency.id), IS_NOT_ERASED));
 }

@@ -1,4 +1,4 @@
-import { createHash, hkdfSync, randomBytes } from "node:crypto";
+import { hash, hkdfSync, randomBytes } from "node:crypto";
 import { idField } from "@traslia/shared/contract/core/fields";
 
 /** The company id prefix lets the lookup run in that company's tenant transaction. */
@@ -16,5 +16,5 @@ export function getTokenCompanyId(token: string): string | undefined {
 }
 
 export function hashOpaqueToken(token: string): string {
-  return createHash("sha256").update(token).digest("hex");
+  return hash("sha256", token);
 }

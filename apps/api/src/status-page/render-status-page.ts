@@ -4,7 +4,7 @@ import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { Language } from "@traslia/shared/domain/languages";
 import { PROGRESS_STAGES, type TripStage } from "@traslia/shared/domain/services/trip-stage";
 import type { CompanyRow } from "../db/schema/companies";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 import { STAGE_HEADLINES, STATUS_PAGE_TEXTS as TEXTS, VOUCHER_TEXTS } from "../texts/passenger-texts";
 import { PAGE_SCRIPT, PAGE_STYLE } from "./page-assets";
 

@@ -1,5 +1,6 @@
 import type { AgencyCommission } from "../repositories/commissions";
-import { COMMON_TEXTS, SETTLEMENT_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
+import { SETTLEMENT_TEXTS } from "../texts/settlement-texts";
 import type { TableDefinition } from "./export-table";
 
 export const COMMISSION_TABLE: TableDefinition<AgencyCommission> = {

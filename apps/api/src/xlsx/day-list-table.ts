@@ -1,7 +1,7 @@
 import { countPassengers } from "@traslia/shared/domain/services/passengers";
 import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names";
 import type { DayListRow } from "../repositories/day-list";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 import { DAY_LIST_TEXTS } from "../texts/service-texts";
 import type { TableDefinition } from "./export-table";
 

@@ -1,6 +1,7 @@
 import type { Quote } from "@traslia/shared/contract/quotes";
 import { getGrossAmount } from "@traslia/shared/domain/money/vat";
-import { COMMON_TEXTS, QUOTE_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
+import { QUOTE_TEXTS } from "../texts/quote-texts";
 import type { TableDefinition } from "./export-table";
 
 export const QUOTE_TABLE: TableDefinition<Quote> = {

@@ -1,5 +1,5 @@
 import type { ReportQuery, ReportRow } from "@traslia/shared/contract/reports";
-import { COMMON_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
 import type { TableDefinition } from "./export-table";
 
 export function createReportTable({ groupBy, from, to }: ReportQuery): TableDefinition<ReportRow> {

@@ -1,5 +1,6 @@
 import { SETTLEMENT_ITEM_KINDS, type Settlement, type SettlementItem } from "@traslia/shared/contract/settlements";
-import { COMMON_TEXTS, getItemConcept, SETTLEMENT_TEXTS } from "../texts/finance-texts";
+import { COMMON_TEXTS } from "../texts/common-texts";
+import { getItemConcept, SETTLEMENT_TEXTS } from "../texts/settlement-texts";
 import type { TableDefinition } from "./export-table";
 
 const ADJUSTMENT_TEXT = { es: "Ajuste", en: "Adjustment" };

@@ -1,6 +1,6 @@
 import { getColumnLetters } from "@traslia/shared/domain/imports/sheet";
-import { HOUR_MS, MINUTE_MS } from "@traslia/shared/domain/time/clock";
-import { toZonedDateTime } from "@traslia/shared/domain/time/local-time";
+import { DAY_MS } from "@traslia/shared/domain/time/clock";
+import { toWallClockMs } from "@traslia/shared/domain/time/wall-clock";
 import { CELL_STYLES, SPREADSHEET_NAMESPACE, XML_DECLARATION } from "./workbook-parts";
 
 const UNIX_EPOCH_SERIAL_DAY = 25_569;
@@ -23,8 +23,8 @@ function escapeText(text: string): string {
 /** A spreadsheet date has no zone, so an instant becomes the wall-clock time in `timeZone`. */
 function toCellNumber({ type, value }: Cell, timeZone: string): number {
   if (type !== "date" && type !== "instant") return Number(value);
-  const offsetMs = type === "instant" ? toZonedDateTime(String(value), timeZone).offset * MINUTE_MS : 0;
-  return UNIX_EPOCH_SERIAL_DAY + (Date.parse(String(value)) + offsetMs) / (24 * HOUR_MS);
+  const instantMs = Date.parse(String(value));
+  return UNIX_EPOCH_SERIAL_DAY + (type === "instant" ? toWallClockMs(instantMs, timeZone) : instantMs) / DAY_MS;
 }
 
 /** Text is an inline string, which no spreadsheet evaluates. */

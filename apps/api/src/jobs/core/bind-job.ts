@@ -1,5 +1,5 @@
 import type { TenantSession } from "../../db/tenant-context";
-import { runInTenantTransaction } from "../../db/tenant-transaction";
+import { createTenantSession } from "../../db/tenant-session";
 import type { Dependencies } from "../../dependencies";
 import { defineJob, type JobDefinition, type JobPayload } from "./define-job";
 
@@ -17,14 +17,7 @@ export function bindJob<Data>(
     name,
     options,
     handlePayload: (dependencies, { companyId, data }) =>
-      handler(
-        {
-          companyId: companyId!,
-          dependencies,
-          runInTransaction: (work) => runInTenantTransaction(dependencies, { companyId: companyId! }, work),
-        },
-        data as Data,
-      ),
+      handler(createTenantSession(dependencies, companyId!), data as Data),
   };
 }
 
@@ -32,7 +25,7 @@ type Schedule = {
   name: string;
   /** Five fields, in UTC. */
   cron: string;
-  /** The companies that have work at `now`: a query of `repositories/cross-tenant*`. */
+  /** The companies that have work at `now`: a query of `repositories/cross-tenant.ts`. */
   listCompanyIds: (pool: Dependencies["pool"], now: string) => Promise<string[]>;
 };
 

@@ -6,7 +6,7 @@ import { invoices } from "../../db/schema/invoices";
 import { services } from "../../db/schema/services";
 import { verifactuQueues } from "../../db/schema/verifactu";
 import { COMPANY_PLACEHOLDER, whereInCompany } from "../core/tenant-filter";
-import { countPendingRecords } from "../verifactu";
+import { countPendingRecords } from "../verifactu-records";
 import { defineAlertSource, MAX_ALERT_COUNT } from "./alert-source";
 import { defineServiceAlertQuery } from "./service-alert-query";
 

@@ -10,7 +10,7 @@ export const DELIVERY_GRACE_MINUTES = 2;
 
 const { serviceId, driverId, serviceVersion, change, knownStart, pendingSince } = pendingDeliveries;
 
-// A confirmation proves that an assignment arrived; a decline or a close makes any change moot.
+// A confirmation proves that an assignment arrived; a decline or a close makes any change irrelevant.
 const isStillRelevant = sql`case ${change}
   when 'assignment' then ${services.state} = 'assigned' and ${services.driverId} = ${driverId}
   when 'update' then ${services.state} not in ('draft', 'closed') and ${services.driverId} = ${driverId}

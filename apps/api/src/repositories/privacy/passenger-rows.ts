@@ -1,6 +1,7 @@
 import { ERASED_NAME } from "@traslia/shared/domain/privacy/passenger-data";
 import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
 import { and, eq, isNotNull, lt, notInArray, or, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { updateRows } from "../../db/bulk-write";
 import { auditEntries } from "../../db/schema/audit-entries";
 import { clients } from "../../db/schema/customers";
 import { importedBookings, imports } from "../../db/schema/imports";
@@ -9,7 +10,7 @@ import { services, type ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import type { TenantTable } from "../../db/tenant-table";
 import { isAnyId, whereInCompany } from "../core/tenant-filter";
-import type { BookingSource } from "./passenger-sources";
+import { type BookingSource, DEPENDENT_SOURCES } from "./passenger-sources";
 
 const RETENTION_BATCH_SIZE = 500;
 
@@ -27,7 +28,7 @@ function containsName(values: SQLWrapper[], name: string): SQL | undefined {
   return or(...values.map((value) => sql`strpos(${normalizeJson(value)}, (select ${searchText})) > 0`));
 }
 
-export async function lockRows<Row = StoredRow>(
+async function lockRows<Row = StoredRow>(
   context: TenantContext,
   table: TenantTable,
   condition: SQL | undefined,
@@ -76,15 +77,15 @@ export async function deleteImportedBookings(context: TenantContext, serviceIds:
     .where(whereInCompany(context, importedBookings, isAnyId(importedBookings.id, serviceIds)));
 }
 
-function lockFinishedServices(context: TenantContext, before: string, condition: SQL): Promise<ServiceRow[]> {
-  const isFinished = notInArray(services.state, [...OPEN_STATES]);
-  return lockRows(context, services, and(lt(services.start, before), isFinished, condition), RETENTION_BATCH_SIZE);
+function lockPastServices(context: TenantContext, before: string, condition: SQL): Promise<ServiceRow[]> {
+  const isNotOpen = notInArray(services.state, [...OPEN_STATES]);
+  return lockRows(context, services, and(lt(services.start, before), isNotOpen, condition), RETENTION_BATCH_SIZE);
 }
 
 /** One batch of the services that started before `before` and still name a passenger. */
 export function lockExpiredServices(context: TenantContext, before: string): Promise<ServiceRow[]> {
   const hasName = sql`exists (select from jsonb_array_elements(${services.passengers}) as passenger where passenger ->> 'name' <> ${ERASED_NAME})`;
-  return lockFinishedServices(context, before, hasName);
+  return lockPastServices(context, before, hasName);
 }
 
 /** One batch of the services that started before `before` and whose route sheet names an erased person. */
@@ -93,7 +94,7 @@ export function lockExpiredRouteSheets(context: TenantContext, before: string): 
   const hasErasedPerson = sql`(${parties} ? 'retainedPassengers'
     or (${parties} ->> 'driverName' <> ${ERASED_NAME} and driver_id in (select id from drivers where name = ${ERASED_NAME}))
     or (${parties} ->> 'clientName' <> ${ERASED_NAME} and client_id in (select id from clients where name = ${ERASED_NAME})))`;
-  return lockFinishedServices(context, before, hasErasedPerson);
+  return lockPastServices(context, before, hasErasedPerson);
 }
 
 export function lockExpiredBookings(
@@ -106,4 +107,24 @@ export function lockExpiredBookings(
     table,
     sql`${dateColumn} < ${before}::timestamptz and ${nameColumns[0]}::text <> ${ERASED_NAME}`,
   );
+}
+
+export function updateBookings(
+  { tx }: TenantContext,
+  table: TenantTable,
+  rows: readonly StoredRow[],
+  transform: (row: StoredRow) => StoredRow,
+): Promise<void> {
+  return updateRows(tx, table, rows, transform);
+}
+
+/** Applies `transform` to every row of `DEPENDENT_SOURCES` that belongs to one of `parentIds`. */
+export async function updateDependentRows(
+  context: TenantContext,
+  parentIds: readonly string[],
+  transform: (row: StoredRow) => StoredRow,
+): Promise<void> {
+  for (const { table, parentColumn } of DEPENDENT_SOURCES) {
+    await updateRows(context.tx, table, await lockRows(context, table, isAnyId(parentColumn, parentIds)), transform);
+  }
 }

@@ -1,6 +1,7 @@
 import { certificateEndpoints } from "@traslia/shared/contract/certificate";
 import { findCertificate } from "../../repositories/certificates";
-import { removeCertificate, uploadCertificate } from "../../use-cases/certificates/install-certificate";
+import { uploadCertificate } from "../../use-cases/certificates/install-certificate";
+import { removeCertificate } from "../../use-cases/certificates/remove-certificate";
 import { bindEndpoint, bindMultiTransactionEndpoint, type Route } from "../bind-endpoint";
 
 export const certificateRoutes: Route[] = [

@@ -1,18 +1,17 @@
 import { invoiceEndpoints as endpoints } from "@traslia/shared/contract/invoice-endpoints";
 import { invoiceRunEndpoints } from "@traslia/shared/contract/invoice-runs";
-import { verifactuEndpoints } from "@traslia/shared/contract/verifactu";
 import { getInvoiceFigures, listInvoices } from "../../repositories/invoices";
 import { getInvoiceDetail } from "../../use-cases/invoices/get-invoice-detail";
 import { addPayment, removePayment } from "../../use-cases/invoices/invoice-payments";
-import { getInvoicePdf, sendInvoice } from "../../use-cases/invoices/invoice-pdf";
+import { getInvoicePdf } from "../../use-cases/invoices/invoice-pdf";
 import { previewInvoiceRun } from "../../use-cases/invoices/invoice-run";
 import { issueInvoice, previewInvoice } from "../../use-cases/invoices/issue-invoice";
 import { draftRectification, rectifyInvoice } from "../../use-cases/invoices/rectify-invoice";
 import { draftReplacement, replaceInvoice } from "../../use-cases/invoices/replace-invoice";
 import { runInChainTransaction } from "../../use-cases/invoices/run-in-chain-transaction";
+import { sendInvoice } from "../../use-cases/invoices/send-invoice";
 import { verifyChains } from "../../use-cases/invoices/verify-chains";
 import { annulInvoice, correctRecord } from "../../use-cases/verifactu/amend-record";
-import { getVerifactuStatus, resumeSubmission } from "../../use-cases/verifactu/submission-queue";
 import { exportTable } from "../../xlsx/export-table";
 import { INVOICE_BOOK_TABLE, INVOICE_TABLE, toBookEntries } from "../../xlsx/invoice-tables";
 import { bindEndpoint, bindMultiTransactionEndpoint, type Route } from "../bind-endpoint";
@@ -65,6 +64,4 @@ export const invoiceRoutes: Route[] = [
   bindEndpoint(endpoints.removePayment, (context, { params }) =>
     removePayment(context, params.id, params.invoicePaymentId),
   ),
-  bindEndpoint(verifactuEndpoints.getStatus, getVerifactuStatus),
-  bindEndpoint(verifactuEndpoints.retry, resumeSubmission),
 ];

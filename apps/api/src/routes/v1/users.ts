@@ -1,5 +1,5 @@
 import { userEndpoints } from "@traslia/shared/contract/users";
-import { IS_NOT_ERASED, userRepository } from "../../repositories/users";
+import { listUsers, userRepository } from "../../repositories/users";
 import { inviteUser } from "../../use-cases/users/invite-user";
 import { renewInvitation } from "../../use-cases/users/issue-invitation";
 import { issueResetLink } from "../../use-cases/users/reset-password";
@@ -8,7 +8,7 @@ import { updateUser } from "../../use-cases/users/update-user";
 import { bindEndpoint, type Route } from "../bind-endpoint";
 
 export const userRoutes: Route[] = [
-  bindEndpoint(userEndpoints.list, (context, { query }) => userRepository.list(context, query, IS_NOT_ERASED)),
+  bindEndpoint(userEndpoints.list, (context, { query }) => listUsers(context, query)),
   bindEndpoint(userEndpoints.get, (context, { params }) => userRepository.get(context, params.id)),
   bindEndpoint(userEndpoints.invite, (context, { body }) => inviteUser(context, body)),
   bindEndpoint(userEndpoints.update, (context, { params, body }) => updateUser(context, params.id, body)),

@@ -1,7 +1,7 @@
 import type { AddressSuggestion } from "@traslia/shared/contract/addresses";
 import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
 import type { UserContext } from "../../db/tenant-context";
-import { getGazetteer } from "../../gazetteer/gazetteer";
+import { listAirportAddresses } from "../../gazetteer/list-airport-addresses";
 import { searchMunicipalities } from "../../gazetteer/search-municipalities";
 import { countAddressUses, savedAddressRepository } from "../../repositories/addresses";
 import { getLookupKey } from "./load-address-book";
@@ -11,15 +11,7 @@ const MIN_GAZETTEER_SEARCH_LENGTH = 3;
 
 type Candidate = AddressSuggestion & { useCount: number; searchValues: (string | null)[] };
 
-export function listAirportAddresses(): { code: string; name: string; address: string }[] {
-  return getGazetteer().airports.map(({ code, name }) => ({
-    code,
-    name,
-    address: `Aeropuerto de ${name.replace(/ (International|Airport)\b/g, "")} (${code})`,
-  }));
-}
-
-function suggestPublicPlaces(search: string): AddressSuggestion[] {
+function suggestGazetteerAddresses(search: string): AddressSuggestion[] {
   if (search.length < MIN_GAZETTEER_SEARCH_LENGTH) return [];
   return [
     ...listAirportAddresses()
@@ -56,6 +48,8 @@ export async function suggestAddresses(context: UserContext, search: string): Pr
   const knownAddresses = [...new Set(candidatesByKey.values())]
     .filter(({ searchValues }) => matchesSearch(search, searchValues))
     .sort((left, right) => right.useCount - left.useCount);
-  const publicPlaces = suggestPublicPlaces(search).filter(({ address }) => !candidatesByKey.has(getLookupKey(address)));
-  return [...knownAddresses, ...publicPlaces].slice(0, MAX_SUGGESTION_COUNT);
+  const gazetteerAddresses = suggestGazetteerAddresses(search).filter(
+    ({ address }) => !candidatesByKey.has(getLookupKey(address)),
+  );
+  return [...knownAddresses, ...gazetteerAddresses].slice(0, MAX_SUGGESTION_COUNT);
 }

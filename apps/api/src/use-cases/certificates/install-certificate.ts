@@ -1,8 +1,8 @@
 import { X509Certificate } from "node:crypto";
 import type { Certificate } from "@traslia/shared/contract/certificate";
-import { createValidationError, DomainError } from "@traslia/shared/domain/errors";
+import { createValidationError } from "@traslia/shared/domain/errors";
 import type { TenantContext, TenantSession } from "../../db/tenant-context";
-import { deleteCertificate, saveCertificate } from "../../repositories/certificates";
+import { saveCertificate } from "../../repositories/certificates";
 import { encryptSecret } from "../../security/encryption";
 import type { CertificateCredentials } from "../../security/pkcs12";
 import { runInWorker } from "../../workers/run-in-worker";
@@ -52,12 +52,4 @@ export async function uploadCertificate(
         }
       : { field: "password", code: result.errorCode, message: "Does not decrypt file" },
   );
-}
-
-export async function removeCertificate(context: TenantContext): Promise<null> {
-  if (context.company.invoicingRegime === "verifactu") {
-    throw new DomainError("CERTIFICATE_IN_USE", "invoicingRegime verifactu needs a certificate; replace it instead");
-  }
-  await deleteCertificate(context);
-  return null;
 }

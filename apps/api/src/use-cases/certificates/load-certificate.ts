@@ -1,3 +1,4 @@
+import { getCertificateStatus } from "@traslia/shared/domain/certificate-expiry";
 import { DomainError } from "@traslia/shared/domain/errors";
 import type { TenantContext } from "../../db/tenant-context";
 import { findCertificate } from "../../repositories/certificates";
@@ -5,7 +6,8 @@ import { decryptSecret } from "../../security/encryption";
 import type { CertificateCredentials } from "../../security/pkcs12";
 
 export function assertUnexpired(expiresAt: string, now: string): void {
-  if (expiresAt < now) throw new DomainError("CERTIFICATE_EXPIRED", `The certificate expired at ${expiresAt}`);
+  if (getCertificateStatus(expiresAt, now) === "expired")
+    throw new DomainError("CERTIFICATE_EXPIRED", `The certificate expired at ${expiresAt}`);
 }
 
 /** The key and chain with which a gateway authenticates or signs. Throws `CERTIFICATE_MISSING` or `CERTIFICATE_EXPIRED`. */

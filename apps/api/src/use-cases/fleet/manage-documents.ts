@@ -1,7 +1,7 @@
 import type { FleetDocument } from "@traslia/shared/contract/documents";
 import type { TenantContext } from "../../db/tenant-context";
 import { acquireCompanyLock } from "../../repositories/core/company-lock";
-import { documentRepository, markSupersededDocuments, whereReadableDocument } from "../../repositories/documents";
+import { documentRepository, listReadableDocuments, markSupersededDocuments } from "../../repositories/documents";
 import { assertAttachableFile } from "../files/file-access";
 import { requestReminderPass } from "../reminders/request-reminder-pass";
 import { refreshRouteSheets } from "../route-sheets/refresh-route-sheets";
@@ -19,7 +19,7 @@ async function writeDocument(context: TenantContext, write: () => Promise<FleetD
 
 export const documentUseCases: typeof documentRepository = {
   ...documentRepository,
-  list: (context, query) => documentRepository.list(context, query, whereReadableDocument(context)),
+  list: listReadableDocuments,
   async create(context, values) {
     await assertAttachableFile(context, values.fileId, "document");
     const { id } = await writeDocument(context, () => documentRepository.create(context, values));

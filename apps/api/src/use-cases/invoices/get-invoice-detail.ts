@@ -3,7 +3,7 @@ import { getEffectiveLines } from "@traslia/shared/domain/invoices/rectification
 import type { TenantContext } from "../../db/tenant-context";
 import { listPayments } from "../../repositories/invoice-payments";
 import { getInvoice, listSuccessors, type StoredInvoice } from "../../repositories/invoices";
-import { listInvoiceRecords } from "../../repositories/verifactu";
+import { listInvoiceRecords } from "../../repositories/verifactu-records";
 
 export async function getInvoiceDetail(context: TenantContext, id: string): Promise<Invoice & StoredInvoice> {
   const invoice = await getInvoice(context, id);

@@ -1,7 +1,7 @@
 import { indexById } from "@traslia/shared/domain/collections";
 import { DomainError } from "@traslia/shared/domain/errors";
 import { hasAssignment } from "@traslia/shared/domain/services/former-assignments";
-import type { ServiceState } from "@traslia/shared/domain/services/service-states";
+import { isPlannedState } from "@traslia/shared/domain/services/service-states";
 import type { PlanRow } from "../../db/schema/plans";
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
@@ -10,8 +10,6 @@ import { getPlan, updatePlanState } from "../../repositories/plans";
 import { lockServices } from "../../repositories/services";
 import { editServices } from "../services/edit-services";
 import { findOutdatedService, listPlanServiceIds } from "./check-plan";
-
-const REVERSIBLE_STATES: readonly ServiceState[] = ["draft", "assigned", "confirmed"];
 
 type Assignment = Pick<ServiceRow, "driverId" | "vehicleId">;
 type PlanItem = { service: ServiceRow; previous: Assignment; proposed: Assignment };
@@ -60,7 +58,7 @@ export async function undoPlan(context: TenantContext, id: string): Promise<Plan
     ({ previous, proposed }) => !hasAssignment(previous, proposed),
   );
   const reversibleItems = items.filter(
-    ({ service, proposed }) => REVERSIBLE_STATES.includes(service.state) && hasAssignment(service, proposed),
+    ({ service, proposed }) => isPlannedState(service.state) && hasAssignment(service, proposed),
   );
   await editServices(
     context,

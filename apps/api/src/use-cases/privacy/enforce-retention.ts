@@ -14,7 +14,7 @@ import { applyServiceChanges } from "../services/apply-service-changes";
 import { eraseBookings, eraseServices } from "./erase-rows";
 
 /** Removes erased people from one batch of route sheets whose legal retention has ended. Returns the batch's size. */
-async function releaseRouteSheets(context: TenantContext): Promise<number> {
+async function anonymizeExpiredRouteSheets(context: TenantContext): Promise<number> {
   const services = await lockExpiredRouteSheets(context, addMilliseconds(context.now, -ROUTE_SHEET_RETENTION_MS));
   const findParty = await loadParties(context, services);
   const changes = services.map((service) => {
@@ -44,7 +44,7 @@ async function eraseExpiredPassengers(context: TenantContext): Promise<number> {
 }
 
 export async function enforceRetention(session: TenantSession): Promise<void> {
-  for (const processBatch of [eraseExpiredPassengers, releaseRouteSheets]) {
+  for (const processBatch of [eraseExpiredPassengers, anonymizeExpiredRouteSheets]) {
     let rowCount: number;
     do rowCount = await session.runInTransaction(processBatch);
     while (rowCount > 0);

@@ -1,12 +1,14 @@
 import { erasePassengerData, type PassengerFilter } from "@traslia/shared/domain/privacy/passenger-data";
 import { eraseServicePassengers } from "@traslia/shared/domain/privacy/route-sheet-retention";
-import { updateRows } from "../../db/bulk-write";
 import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import type { TenantTable } from "../../db/tenant-table";
-import { isAnyId } from "../../repositories/core/tenant-filter";
-import { deleteImportedBookings, lockRows, type StoredRow } from "../../repositories/privacy/passenger-rows";
-import { DEPENDENT_SOURCES } from "../../repositories/privacy/passenger-sources";
+import {
+  deleteImportedBookings,
+  type StoredRow,
+  updateBookings,
+  updateDependentRows,
+} from "../../repositories/privacy/passenger-rows";
 import { applyServiceChanges } from "../services/apply-service-changes";
 
 export async function eraseDependentRows(
@@ -17,10 +19,7 @@ export async function eraseDependentRows(
   if (parents.length === 0) return;
   const parentIds = parents.map(({ id }) => id);
   await deleteImportedBookings(context, parentIds);
-  for (const { table, parentColumn } of DEPENDENT_SOURCES) {
-    const rows = await lockRows(context, table, isAnyId(parentColumn, parentIds));
-    await updateRows(context.tx, table, rows, (row) => erasePassengerData(row, filter));
-  }
+  await updateDependentRows(context, parentIds, (row) => erasePassengerData(row, filter));
 }
 
 export async function eraseBookings(
@@ -29,7 +28,7 @@ export async function eraseBookings(
   rows: StoredRow[],
   filter: PassengerFilter,
 ): Promise<void> {
-  await updateRows(context.tx, table, rows, (row) => erasePassengerData(row, filter));
+  await updateBookings(context, table, rows, (row) => erasePassengerData(row, filter));
   await eraseDependentRows(context, rows, filter);
 }
 

@@ -3,8 +3,8 @@ import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import { privacyEndpoints } from "@traslia/shared/contract/privacy";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantSession, UserContext } from "../../db/tenant-context";
-import { runInTenantTransaction } from "../../db/tenant-transaction";
+import type { UserContext } from "../../db/tenant-context";
+import { createTenantSession } from "../../db/tenant-session";
 import type { Dependencies } from "../../dependencies";
 import { recordAuditEvent } from "../../repositories/audit-log";
 import { consumeLinkToken, createInvalidLinkError, insertLinkToken } from "../../repositories/link-tokens";
@@ -30,10 +30,6 @@ export async function exportCompany(dependencies: Dependencies, token: string): 
     await consumeLinkToken(context, "company_export", token);
     return { company: context.company, now: context.now, tables: await listExportTables(context) };
   });
-  const session: TenantSession = {
-    companyId: company.id,
-    dependencies,
-    runInTransaction: (work) => runInTenantTransaction(dependencies, { companyId: company.id }, work),
-  };
+  const session = createTenantSession(dependencies, company.id);
   return streamArchive(session, tables, `traslia-${company.code}-${getLocalDate(now, company.timeZone)}.zip`);
 }

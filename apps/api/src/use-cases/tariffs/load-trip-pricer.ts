@@ -8,7 +8,7 @@ import { loadAddressBook, type AddressBook } from "../addresses/load-address-boo
 
 export type TripPricer = (trip: PricedTrip) => TariffPrice | null;
 
-function countPlaces(zone: Zone): number {
+function countZoneMembers(zone: Zone): number {
   return zone.municipalityCodes.length + zone.airportCodes.length;
 }
 
@@ -17,10 +17,10 @@ function listZoneIds(zones: readonly Zone[], addressBook: AddressBook, text: str
   const { airportCode, municipality } = addressBook.resolveAddress(text) ?? {};
   const airportZones = zones.filter((zone) => airportCode && zone.airportCodes.includes(airportCode));
   const townZones = zones.filter((zone) => municipality && zone.municipalityCodes.includes(municipality.code));
-  const placeZones = (airportZones.length > 0 ? airportZones : townZones).sort(
-    (left, right) => countPlaces(left) - countPlaces(right),
+  const containingZones = (airportZones.length > 0 ? airportZones : townZones).sort(
+    (left, right) => countZoneMembers(left) - countZoneMembers(right),
   );
-  return [addressBook.findSavedAddress(text)?.zoneId ?? [], ...placeZones.map(({ id }) => id)].flat();
+  return [addressBook.findSavedAddress(text)?.zoneId ?? [], ...containingZones.map(({ id }) => id)].flat();
 }
 
 function getPairKey(...zoneIds: string[]): string {

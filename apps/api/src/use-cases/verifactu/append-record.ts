@@ -8,7 +8,7 @@ import { getRecordFlags, type RecordKind } from "@traslia/shared/domain/verifact
 import type { InvoiceRow } from "../../db/schema/invoices";
 import { buildRecordXml, type Recipient } from "../../gateways/aeat/build-record-xml";
 import { updateInvoices } from "../../repositories/invoices";
-import { insertRecord, listInvoiceRecords } from "../../repositories/verifactu";
+import { insertRecord, listInvoiceRecords } from "../../repositories/verifactu-records";
 import { computeRecordHash } from "../../security/invoice-hashes";
 import type { ChainContext } from "../invoices/run-in-chain-transaction";
 import { getVerifactuConfig } from "./get-verifactu-config";

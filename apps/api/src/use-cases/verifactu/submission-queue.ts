@@ -1,7 +1,8 @@
 import type { VerifactuStatus } from "@traslia/shared/contract/verifactu";
 import type { TenantContext } from "../../db/tenant-context";
 import { defineJob } from "../../jobs/core/define-job";
-import { countPendingRecords, findQueue, upsertQueue } from "../../repositories/verifactu";
+import { findQueue, upsertQueue } from "../../repositories/verifactu-queues";
+import { countPendingRecords } from "../../repositories/verifactu-records";
 
 /** Submits at once if the waiting time allows. Otherwise, and after any failure, the schedule does. */
 export const submissionJob = defineJob<null>("verifactu-submission", { policy: "short", retryLimit: 0 });

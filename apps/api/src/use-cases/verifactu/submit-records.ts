@@ -6,13 +6,13 @@ import type { TenantContext, TenantSession } from "../../db/tenant-context";
 import { AEAT_TIMEOUT_MS } from "../../gateways/aeat/aeat-client";
 import type { AeatFailure, AeatResponse, AeatSubmission } from "../../gateways/aeat/aeat-gateway";
 import { publishEntityChange } from "../../realtime/publish-events";
+import { upsertQueue } from "../../repositories/verifactu-queues";
 import {
   addUnansweredAttempts,
   countPendingRecords,
   listNextBatch,
   saveAnswers,
-  upsertQueue,
-} from "../../repositories/verifactu";
+} from "../../repositories/verifactu-records";
 import { loadCertificate } from "../certificates/load-certificate";
 
 const LEASE_MS = 2 * AEAT_TIMEOUT_MS;

@@ -15,7 +15,7 @@ import { describeAttempt } from "./describe-attempt";
 import { loadRegisterSender } from "./load-register-sender";
 import { saveVtcStates } from "./save-vtc-states";
 
-/** Throws if the register contradicts the reference. If it gives no answer about it, the office's word counts. */
+/** Throws if the register contradicts the reference. Without an answer, the reference is stored as `isManual`. */
 function verifyReference(response: VtcResponse | undefined, data: VtcData, isLate: boolean): Partial<VtcRegistration> {
   if (response?.type === "refused" && getResultFailure(response.resultCode) === "unknown_reference") {
     const message = "The register has no service with this id";

@@ -17,9 +17,9 @@ export type Endpoint = {
   body?: z.ZodType;
   /** Makes `body` a multipart form of text fields and one `file` (`uploadField`) of at most this size. */
   maxUploadBytes?: number;
-  /** `fileResponseSchema` for a file. */
   /** The work runs as an operation: the reply is `response` if ready within 10 s, else 202 with `operationId`. */
   isLongRunning?: true;
+  /** `fileResponseSchema` for a file. */
   response: z.ZodType;
   /** Narrower responses for roles that must not see every field of `response`. */
   responseByRole?: Partial<Record<Role, z.ZodType>>;

@@ -5,7 +5,7 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 type PricedService = { paymentMethod: PaymentMethod; price: number | null; vatRate: number };
 
-export function isPaidOnBoard(paymentMethod: PaymentMethod): boolean {
+export function isPaidOnBoard(paymentMethod: PaymentMethod): paymentMethod is "cash" | "card" {
   return paymentMethod === "cash" || paymentMethod === "card";
 }
 

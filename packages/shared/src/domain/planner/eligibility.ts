@@ -30,7 +30,7 @@ export type PlannerDriver = {
   entries: ScheduleEntry[];
 };
 
-export type Fleet = { drivers: PlannerDriver[]; vehicles: PlannerVehicle[] };
+export type PlannerFleet = { drivers: PlannerDriver[]; vehicles: PlannerVehicle[] };
 
 type EligibilityContext = AssignmentContext & {
   jobs: readonly Job[];
@@ -99,7 +99,7 @@ function buildDriver(driver: Driver, context: EligibilityContext): PlannerDriver
 }
 
 /** Evaluates once the assignment rules that do not depend on the other proposed services. */
-export function buildFleet(input: PlannerInput, jobs: readonly Job[]): Fleet {
+export function buildFleet(input: PlannerInput, jobs: readonly Job[]): PlannerFleet {
   const context: EligibilityContext = {
     ...buildAssignmentContext(input),
     jobs,

@@ -7,7 +7,7 @@ import { listUnassignedJobs, restoreSnapshots, sumRouteCosts, takeSnapshots, typ
 const ITERATIONS_PER_JOB = 650;
 const MAX_ITERATION_COUNT = 500_000;
 
-// The first rounds penalise jobs that stay unassigned; the last descend from the best solution and even out the work.
+// The first rounds penalise jobs that stay unassigned; the last descend from the best solution and balance the workload.
 const PENALTY_ROUND_COUNT = 23;
 const ANNEALING_ROUND_COUNT = 45;
 const ROUND_COUNT = 50;

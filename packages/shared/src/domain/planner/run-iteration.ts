@@ -12,7 +12,7 @@ export type Search = {
   generator: RandomGenerator;
   /** In order of start. */
   unassignedJobs: Job[];
-  /** By job index: the cost in metres of leaving it out. It grows while the job is out, until an easier job gives way. */
+  /** By job index: the cost in metres of leaving it unassigned. It grows until the job displaces another. */
   penalties: Float64Array;
   penaltyIncrement: number;
   temperature: number;

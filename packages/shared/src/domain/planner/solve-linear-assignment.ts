@@ -5,8 +5,8 @@ export const MAX_COST = 100_000_000;
 const UNMATCHED = -1;
 const SCALING_FACTOR = 6;
 
-/** Raises the price of the row's cheapest column until it is `epsilon` dearer than the second, and returns it. */
-function placeBid(costs: Int32Array, prices: Float64Array, epsilon: number): number {
+/** Raises the price of the row's cheapest column until its cost exceeds the second by `epsilon`, and returns it. */
+function submitBid(costs: Int32Array, prices: Float64Array, epsilon: number): number {
   let bestColumn = 0;
   let bestCost = Infinity;
   let secondCost = Infinity;
@@ -42,7 +42,7 @@ export function solveLinearAssignment(
     rowByColumn.fill(UNMATCHED);
     for (let firstRow = 0; firstRow < costRows.length; firstRow += 1) {
       for (let row = firstRow; row !== UNMATCHED;) {
-        const column = placeBid(costRows[row]!, prices, epsilon);
+        const column = submitBid(costRows[row]!, prices, epsilon);
         const outbidRow = rowByColumn[column]!;
         rowByColumn[column] = row;
         row = outbidRow;

@@ -1,11 +1,6 @@
 import { MAX_BATCH_SIZE } from "@traslia/shared/domain/verifactu/flow-control";
 import { eq, sql } from "drizzle-orm";
-import {
-  verifactuQueues,
-  verifactuRecords,
-  type VerifactuQueue,
-  type VerifactuRecordRow,
-} from "../db/schema/verifactu";
+import { type VerifactuRecordRow, verifactuRecords } from "../db/schema/verifactu";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
 import { isAnyId, whereInCompany } from "./core/tenant-filter";
@@ -68,23 +63,4 @@ export async function saveAnswers({ tx, companyId }: TenantContext, answers: rea
       select from verifactu_records later
       where later.company_id = ${companyId} and later.invoice_id = answered.invoice_id
         and later.sequence_number > answered.sequence_number)`);
-}
-
-export async function findQueue(context: TenantContext): Promise<VerifactuQueue | undefined> {
-  const [queue] = await context.tx.select().from(verifactuQueues).where(whereInCompany(context, verifactuQueues));
-  return queue;
-}
-
-/** Creates the company's queue if necessary, applies `changes`, and holds the row until the transaction ends. */
-export async function upsertQueue(
-  { tx, companyId }: TenantContext,
-  changes: Partial<VerifactuQueue> = {},
-): Promise<VerifactuQueue> {
-  const values = { ...changes, companyId, id: companyId };
-  const [queue] = await tx
-    .insert(verifactuQueues)
-    .values(values)
-    .onConflictDoUpdate({ target: [verifactuQueues.companyId, verifactuQueues.id], set: values })
-    .returning();
-  return queue!;
 }

@@ -1,8 +1,4 @@
-import { agencyUserEndpoints } from "@traslia/shared/contract/agency-users";
 import { transferRequestEndpoints as endpoints } from "@traslia/shared/contract/transfer-request-endpoints";
-import { voucherEndpoints } from "@traslia/shared/contract/vouchers";
-import { renderVoucherPdf } from "../../pdf/voucher-pdf";
-import { listAgencyUsers } from "../../repositories/agency-users";
 import { getRequest, listRequests } from "../../repositories/transfer-requests";
 import { acceptAmendment, declineAmendment } from "../../use-cases/transfer-requests/answer-amendment";
 import { acceptRequest, declineRequest } from "../../use-cases/transfer-requests/answer-request";
@@ -12,13 +8,9 @@ import {
   withdrawAmendment,
 } from "../../use-cases/transfer-requests/submit-amendment";
 import { createRequest, updateRequest, withdrawRequest } from "../../use-cases/transfer-requests/submit-request";
-import { inviteAgencyUser } from "../../use-cases/users/invite-agency-user";
-import { issueStatusLink, loadVoucherDocument } from "../../use-cases/vouchers/issue-voucher";
-import { bindEndpoint, bindMultiTransactionEndpoint, type Route } from "../bind-endpoint";
+import { bindEndpoint, type Route } from "../bind-endpoint";
 
-export const portalRoutes: Route[] = [
-  bindEndpoint(agencyUserEndpoints.list, (context, { params, query }) => listAgencyUsers(context, params.id, query)),
-  bindEndpoint(agencyUserEndpoints.invite, (context, { params, body }) => inviteAgencyUser(context, params.id, body)),
+export const transferRequestRoutes: Route[] = [
   bindEndpoint(endpoints.list, (context, { query }) => listRequests(context, query)),
   bindEndpoint(endpoints.get, (context, { params }) => getRequest(context, params.id)),
   bindEndpoint(endpoints.create, (context, { body }) => createRequest(context, body)),
@@ -33,12 +25,4 @@ export const portalRoutes: Route[] = [
   bindEndpoint(endpoints.decline, (context, { params, body }) => declineRequest(context, params.id, body)),
   bindEndpoint(endpoints.acceptAmendment, (context, { params, body }) => acceptAmendment(context, params.id, body)),
   bindEndpoint(endpoints.declineAmendment, (context, { params, body }) => declineAmendment(context, params.id, body)),
-  bindEndpoint(voucherEndpoints.getStatusLink, (context, { params, query }) =>
-    issueStatusLink(context, params.id, query.language),
-  ),
-  bindMultiTransactionEndpoint(voucherEndpoints.getPdf, (session, { params, query }) =>
-    session
-      .runInTransaction((context) => loadVoucherDocument(context, params.id, query.language))
-      .then(renderVoucherPdf),
-  ),
 ];
