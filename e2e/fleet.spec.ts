@@ -99,6 +99,30 @@ test("shows a driver's shifts, absence and expired CAP on the agenda", async ({ 
   await expect(getButton(page, "CAP Not entered")).toBeVisible();
 });
 
+test("replans the confirmed service of a driver who falls ill", async ({ openApp, company }) => {
+  const [absentDriver, otherDriver] = [await addTestDriver(company), await addTestDriver(company, "Omar Benali")];
+  const params = await addTestService(company, absentDriver.assignment);
+  const laterService = await addTestService(company, {
+    ...absentDriver.assignment,
+    start: "2027-08-08T12:00:00+02:00",
+  });
+  await advanceTestService(absentDriver, params.id, "confirmed");
+  const page = await openApp("/dashboard", company.admin);
+
+  await pressButton(page, /^Nuria Campos/);
+  await pressButton(page, "Add absence");
+  await saveForm(page);
+  await expect(page.getByText("Unavailable for 1 assigned service.")).toBeVisible();
+  await pressButton(page, "Unassign and replan");
+  await pressButton(page, "Apply plan");
+
+  await expect(getButton(page.getByRole("group", { name: "Omar Benali" }), /^12:00/)).toBeVisible();
+  expect(await company.admin.call(serviceEndpoints.get, { params })).toMatchObject(otherDriver.assignment);
+  expect(await company.admin.call(serviceEndpoints.get, { params: laterService })).toMatchObject(
+    absentDriver.assignment,
+  );
+});
+
 test("logs maintenance and a workshop period on a phone, and charts km and costs", async ({ openApp, company }) => {
   const driver = await addTestDriver(company);
   await advanceTestService(driver, (await addTestService(company, driver.assignment)).id, "closed");

@@ -28,6 +28,7 @@ export const absenceEndpoints = addListFilter(
     entity: "absences",
     path: "/absences",
     permission: "fleet:manage",
+    affects: ["alerts"],
     record: absenceSchema,
     create: absenceFieldsSchema.extend({ ...requestIdShape, driverId: idField }),
     update: absenceFieldsSchema.partial().extend(expectedVersionShape),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { UNAVAILABILITY_CAUSES } from "../domain/fleet/availability";
 import { DOCUMENT_OWNER_TYPES } from "../domain/fleet/documents";
 import { DELIVERY_CHANGES } from "../domain/services/driver-changes";
 import { AMENDMENT_KINDS, ANSWER_KINDS } from "../domain/transfer-requests/request-states";
@@ -48,8 +49,9 @@ export const ALERT_KINDS = {
     severity: "critical",
     details: serviceSummarySchema.extend({
       ...documentSummarySchema.pick({ ownerType: true, ownerName: true }).shape,
-      /** Null if the driver or vehicle is archived. */
+      /** Both are null if the driver or vehicle is archived. */
       document: documentExpirySchema.nullable(),
+      unavailabilityCause: z.enum(UNAVAILABILITY_CAUSES).nullable(),
     }),
   },
   vtc_not_sent: { severity: "critical", details: vtcSummarySchema },

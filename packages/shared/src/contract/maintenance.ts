@@ -87,6 +87,7 @@ export const maintenanceWindowEndpoints = addListFilter(
     entity: "maintenanceWindows",
     path: "/maintenance-windows",
     permission: "fleet:manage",
+    affects: ["alerts"],
     record: windowSchema,
     create: windowFieldsSchema.extend(newRecordShape),
     update: windowFieldsSchema.partial().extend(expectedVersionShape),

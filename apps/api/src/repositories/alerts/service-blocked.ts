@@ -8,31 +8,58 @@ import { defineAlertSource, MAX_ALERT_COUNT } from "./alert-source";
 import { isRecentOrFuture } from "./service-alert-query";
 
 const { companyId } = COMPANY_PLACEHOLDER;
+const timeZone = sql.placeholder("timeZone");
 
 /** Per owner, the current document that lapses first. */
 const earliestExpiries = sql`
   select distinct on (owner_id) owner_id, type, expiry,
-    (expiry + 1)::timestamp at time zone ${sql.placeholder("timeZone")} as lapses_at
+    (expiry + 1)::timestamp at time zone ${timeZone} as lapses_at
   from documents where company_id = ${companyId} and not is_superseded
   order by owner_id, expiry`;
 
-/** `offset 0` keeps the subquery lateral: one index probe per driver or vehicle, whatever the number of services. */
-function selectBlockedServices(ownerType: DocumentOwnerType, nameColumn: string): SQL {
+const NAME_COLUMNS = { driver: sql`name`, vehicle: sql`plate` };
+
+/** Absences and maintenance windows that may cover a service that `isRecentOrFuture`. `ends_at` is exclusive. */
+const UNAVAILABLE_PERIODS = {
+  driver: sql`
+    select driver_id as owner_id, 'absence' as cause, start_date::timestamp at time zone ${timeZone} as starts_at,
+      (end_date + 1)::timestamp at time zone ${timeZone} as ends_at
+    from absences where company_id = ${companyId} and end_date >= (${NOW_PLACEHOLDER} - interval '3 days')::date`,
+  vehicle: sql`
+    select vehicle_id as owner_id, 'maintenance' as cause, start as starts_at, "end" as ends_at
+    from maintenance_windows where company_id = ${companyId} and "end" >= ${NOW_PLACEHOLDER} - interval '24 hours'`,
+};
+
+function selectOwners(ownerType: DocumentOwnerType): SQL {
   return sql`
-    select blocked.*, ${ownerType}::text as "ownerType", owner.${sql.raw(nameColumn)} as "ownerName",
-      case when owner.active then json_build_object('type', type, 'expiry', expiry) end as document
-    from (
-      select id, active, ${sql.raw(nameColumn)} from ${sql.raw(`${ownerType}s`)} where company_id = ${companyId}
-    ) as owner
+    select id, active, ${ownerType}::text as "ownerType", ${NAME_COLUMNS[ownerType]} as "ownerName"
+    from ${sql.raw(`${ownerType}s`)} where company_id = ${companyId}`;
+}
+
+/** `offset 0` keeps the subquery lateral: one index probe per row of `owner`, whatever the number of services. */
+function selectPlannedServices(ownerType: DocumentOwnerType, startCondition: SQL): SQL {
+  return sql`
+    select services.id as "serviceId", start, pickup, dropoff, name as "driverName", phone as "driverPhone"
+    from services left join drivers on drivers.company_id = services.company_id and drivers.id = driver_id
+    where services.company_id = ${companyId} and ${services[`${ownerType}Id`]} = owner.id
+      and state in ('draft', 'assigned', 'confirmed') and ${isRecentOrFuture} and ${startCondition}
+    offset 0`;
+}
+
+function selectBlockedServices(ownerType: DocumentOwnerType): SQL {
+  const isAfterLapse = sql`
+    start >= case when not owner.active or lapses_at <= ${NOW_PLACEHOLDER} then '-infinity' else lapses_at end`;
+  return sql`
+    select planned.*, "ownerType", "ownerName", null as "unavailabilityCause",
+      case when owner.active then jsonb_build_object('type', type, 'expiry', expiry) end as document
+    from (${selectOwners(ownerType)}) as owner
     left join earliest_expiries on owner_id = owner.id
-    cross join lateral (
-      select services.id as "serviceId", start, pickup, dropoff, name as "driverName", phone as "driverPhone"
-      from services left join drivers on drivers.company_id = services.company_id and drivers.id = driver_id
-      where services.company_id = ${companyId} and ${services[`${ownerType}Id`]} = owner.id
-        and state in ('draft', 'assigned', 'confirmed') and ${isRecentOrFuture}
-        and start >= case when not owner.active or lapses_at <= ${NOW_PLACEHOLDER} then '-infinity' else lapses_at end
-      offset 0
-    ) as blocked`;
+    cross join lateral (${selectPlannedServices(ownerType, isAfterLapse)}) as planned
+    union all
+    select distinct planned.*, "ownerType", "ownerName", cause, null::jsonb
+    from (${selectOwners(ownerType)}) as owner
+    join (${UNAVAILABLE_PERIODS[ownerType]}) as period on owner_id = owner.id and owner.active
+    cross join lateral (${selectPlannedServices(ownerType, sql`start >= starts_at and start < ends_at`)}) as planned`;
 }
 
 const getQuery = definePreparedQuery((tx) =>
@@ -40,17 +67,15 @@ const getQuery = definePreparedQuery((tx) =>
     .with(tx.$with("earliest_expiries", {}).as(earliestExpiries))
     .select({
       targetId: sql<string>`"serviceId"`,
-      variant: sql<string>`"ownerType"`,
+      variant: sql<string>`coalesce("unavailabilityCause", "ownerType")`,
       details: sql<AlertDetails<"service_blocked">>`to_json(alerts)`,
     })
-    .from(
-      sql`(${selectBlockedServices("driver", "name")} union all ${selectBlockedServices("vehicle", "plate")}) as alerts`,
-    )
+    .from(sql`(${selectBlockedServices("driver")} union all ${selectBlockedServices("vehicle")}) as alerts`)
     .orderBy(sql`start, "serviceId", "ownerType"`)
     .limit(MAX_ALERT_COUNT),
 );
 
-/** Services yet to start whose driver or vehicle could no longer be assigned to them. */
+/** Services yet to start whose driver or vehicle is archived, has a lapsed document or is unavailable at their start. */
 export const serviceBlockedAlerts = defineAlertSource("service_blocked", "services:manage", (context) =>
   getQuery(context.tx).execute({ ...context, timeZone: context.company.timeZone }),
 );

@@ -97,7 +97,7 @@ const ALERT_VIEWS: { [Kind in AlertKind]: (alert: Alert<Kind>, context: AlertVie
     title: t("alerts.titles.declined"),
     note: details.reason,
   }),
-  service_blocked: ({ details: { document, ...details } }, context) => ({
+  service_blocked: ({ details: { document, unavailabilityCause, ...details } }, context) => ({
     ...buildServiceView(details, context),
     icon: "ban-outline",
     title: t(document ? "alerts.titles.lapsed" : "alerts.titles.archived"),
@@ -106,7 +106,10 @@ const ALERT_VIEWS: { [Kind in AlertKind]: (alert: Alert<Kind>, context: AlertVie
           describeDocument({ ...details, ...document }),
           describeExpiry(document.expiry, context.today, context.formatter),
         )
-      : joinParts(formatOwnerName(details), t("records.archived")),
+      : joinParts(
+          formatOwnerName(details),
+          t(unavailabilityCause ? `fleet.offCauses.${unavailabilityCause}` : "records.archived"),
+        ),
     phone: null,
   }),
   service_unassigned: ({ details }, context) => ({

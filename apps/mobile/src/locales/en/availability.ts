@@ -22,6 +22,11 @@ export const availability = {
     leave: "Leave",
     other: "Other reason",
   },
+  uncovered_one: "Unavailable for {{count}} assigned service.",
+  uncovered_other: "Unavailable for {{count}} assigned services.",
+  unassignAndReplan: "Unassign and replan",
+  unassigned_one: "{{count}} service is now unassigned",
+  unassigned_other: "{{count}} services are now unassigned",
   firstDay: "First day",
   lastDay: "Last day",
 };

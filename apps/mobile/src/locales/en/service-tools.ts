@@ -11,6 +11,7 @@ export const serviceTools = {
     cancel: "Cancel",
     invoice: "Invoice",
   },
+  unassign: "Leave unassigned",
   assignTitle_one: "Assign {{count}} service",
   assignTitle_other: "Assign {{count}} services",
   cancelTitle_one: "Cancel {{count}} service",

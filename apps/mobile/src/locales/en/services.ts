@@ -2,6 +2,7 @@ import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names
 
 export const services = {
   service: "Service",
+  upcoming: "Upcoming services",
   new: "New service",
   edit: "Edit service",
   serviceCount_one: "{{count}} service",

@@ -22,6 +22,11 @@ export const availability = {
     leave: "Baja o permiso",
     other: "Otro motivo",
   },
+  uncovered_one: "Tiene asignado {{count}} servicio que no podrá hacer.",
+  uncovered_other: "Tiene asignados {{count}} servicios que no podrá hacer.",
+  unassignAndReplan: "Quitar asignación y replanificar",
+  unassigned_one: "{{count}} servicio queda sin asignar",
+  unassigned_other: "{{count}} servicios quedan sin asignar",
   firstDay: "Primer día",
   lastDay: "Último día",
 };

@@ -11,6 +11,7 @@ export const serviceTools = {
     cancel: "Cancelar",
     invoice: "Facturar",
   },
+  unassign: "Dejar sin asignar",
   assignTitle_one: "Asignar {{count}} servicio",
   assignTitle_other: "Asignar {{count}} servicios",
   cancelTitle_one: "Cancelar {{count}} servicio",

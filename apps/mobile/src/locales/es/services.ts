@@ -2,6 +2,7 @@ import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names
 
 export const services = {
   service: "Servicio",
+  upcoming: "Próximos servicios",
   new: "Nuevo servicio",
   edit: "Editar servicio",
   serviceCount_one: "{{count}} servicio",

@@ -4,17 +4,19 @@ import { useTranslation } from "react-i18next";
 import { DateField, FieldRow, FormScreen, SelectField, TextField, useRecordForm } from "@/components/form";
 import { createRecordScreen, DeleteRecordButton, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
+import { useToday } from "@/hooks/use-now";
 import { useDriver } from "../hooks/use-fleet";
 
 type Props = { record: Absence | undefined; driverId: string };
 
 function AbsenceEditor({ record, driverId }: Props): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
   const form = useRecordForm({
     endpoints: absenceEndpoints,
     schema: absenceEndpoints.create.body,
     record,
-    defaultValues: { driverId, reason: "holiday" },
+    defaultValues: { driverId, reason: "holiday", startDate: today, endDate: today },
     onSuccess: useCloseAfterSave(),
   });
   const { control } = form;

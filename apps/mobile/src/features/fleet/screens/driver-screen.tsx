@@ -9,9 +9,12 @@ import { DriverAccountCard } from "@/features/users";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { AbsencesCard } from "../components/absences-card";
 import { DocumentsCard } from "../components/documents-card";
+import { ResourceServicesCard } from "../components/resource-services-card";
 import { ResourceStatusBadge } from "../components/resource-status-badge";
 import { ShiftsCard } from "../components/shifts-card";
+import { UnassignServicesPrompt } from "../components/unassign-services-prompt";
 import { useVehicle } from "../hooks/use-fleet";
+import { useResourceServices } from "../hooks/use-resource-services";
 import { DriverEditorScreen } from "./driver-editor-screen";
 
 type Props = { record: Driver | undefined };
@@ -20,12 +23,14 @@ function DriverRecord({ record: driver }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const vehicle = useVehicle(driver?.defaultVehicleId);
+  const { services, uncoveredServices } = useResourceServices(driver);
   if (!driver) return <DriverEditorScreen id={NEW_RECORD_ID} />;
 
   const { id, name, phone } = driver;
   return (
     <Screen
       title={name}
+      footer={uncoveredServices.length > 0 && <UnassignServicesPrompt services={uncoveredServices} />}
       actions={
         <Button
           isIconOnly
@@ -57,6 +62,7 @@ function DriverRecord({ record: driver }: Props): ReactNode {
         <DetailRow label={t("fleet.account")} value={t(`fleet.accountStatuses.${driver.accountStatus}`)} />
         <DetailRow label={t("fields.notes")} value={driver.notes} />
       </Card>
+      <ResourceServicesCard services={services} />
       <DocumentsCard ownerType="driver" ownerId={id} />
       <ShiftsCard driver={driver} />
       <AbsencesCard driverId={id} />

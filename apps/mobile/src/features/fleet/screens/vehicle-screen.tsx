@@ -8,9 +8,12 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 import { DocumentsCard } from "../components/documents-card";
 import { MaintenanceLogCard } from "../components/maintenance-log-card";
 import { MaintenanceWindowsCard } from "../components/maintenance-windows-card";
+import { ResourceServicesCard } from "../components/resource-services-card";
 import { ResourceStatusBadge } from "../components/resource-status-badge";
+import { UnassignServicesPrompt } from "../components/unassign-services-prompt";
 import { VehicleUsageCard } from "../components/vehicle-usage-card";
 import { describeVehicle } from "../describe-vehicle";
+import { useResourceServices } from "../hooks/use-resource-services";
 import { VehicleEditorScreen } from "./vehicle-editor-screen";
 
 type Props = { record: Vehicle | undefined };
@@ -19,6 +22,7 @@ function VehicleRecord({ record: vehicle }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatKm } = useFormatter();
   const openScreen = useOpenScreen();
+  const { services, uncoveredServices } = useResourceServices(vehicle);
   if (!vehicle) return <VehicleEditorScreen id={NEW_RECORD_ID} />;
 
   const { id, odometerKm } = vehicle;
@@ -27,6 +31,7 @@ function VehicleRecord({ record: vehicle }: Props): ReactNode {
     <Screen
       title={label}
       subtitle={description}
+      footer={uncoveredServices.length > 0 && <UnassignServicesPrompt services={uncoveredServices} />}
       actions={
         <Button
           isIconOnly
@@ -45,6 +50,7 @@ function VehicleRecord({ record: vehicle }: Props): ReactNode {
         />
         <DetailRow label={t("fields.notes")} value={vehicle.notes} />
       </Card>
+      <ResourceServicesCard services={services} />
       <DocumentsCard ownerType="vehicle" ownerId={id} />
       <MaintenanceLogCard vehicle={vehicle} />
       <MaintenanceWindowsCard vehicleId={id} />

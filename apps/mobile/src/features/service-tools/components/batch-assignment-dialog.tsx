@@ -1,5 +1,6 @@
 import { serviceBatchEndpoints } from "@traslia/shared/contract/service-batches";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormDialog, SelectField, useApiForm } from "@/components/form";
 import { toRecordOptions } from "@/components/records";
@@ -19,13 +20,14 @@ export function BatchAssignmentDialog({ serviceIds, onDone, onDismiss }: BatchDi
       mutateApi(serviceBatchEndpoints.assign, { body: { ...values, id } }).then(showBatchResult),
     onSuccess: onDone,
   });
+  const hasAssignee = useWatch({ control: form.control, name: ["driverId", "vehicleId"] }).some(Boolean);
   const selectProps = { control: form.control, emptyLabel: t("services.states.draft") };
 
   return (
     <FormDialog
       form={form}
       title={t("serviceTools.assignTitle", { count: serviceIds.length })}
-      submitLabel={t("serviceTools.actions.assign")}
+      submitLabel={t(hasAssignee ? "serviceTools.actions.assign" : "serviceTools.unassign")}
       onDismiss={onDismiss}
     >
       <SelectField

@@ -33,7 +33,7 @@ export function SelectionActions({ date, services, onDone }: Props): ReactNode {
 
   return (
     <>
-      <FieldRow minFieldWidth={170}>
+      <FieldRow>
         <Button
           {...describeAction("assign")}
           variant="primary"
@@ -45,6 +45,8 @@ export function SelectionActions({ date, services, onDone }: Props): ReactNode {
           icon="receipt-outline"
           onPress={() => openScreen("InvoiceRun", { date, serviceIds: idsByAction.invoice.join() })}
         />
+      </FieldRow>
+      <FieldRow>
         <VtcRunButton serviceIds={unsentIds} isDisabled={unsentIds.length === 0} />
         <Button
           {...describeAction("cancel")}
