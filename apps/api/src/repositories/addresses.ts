@@ -1,8 +1,9 @@
 import type { SavedAddress } from "@traslia/shared/contract/addresses";
-import { desc, eq, getTableColumns, sql } from "drizzle-orm";
-import { services } from "../db/schema/services";
+import { desc, eq, getTableColumns, gte, isNull, or, sql } from "drizzle-orm";
+import { services, type ServiceRow } from "../db/schema/services";
 import { savedAddresses } from "../db/schema/tariffs";
 import type { TenantContext } from "../db/tenant-context";
+import { isOneOf } from "../db/tenant-table";
 import { findMunicipality } from "../gazetteer/gazetteer";
 import { createRecordRepository } from "./core/record-repository";
 import { whereInCompany } from "./core/tenant-filter";
@@ -44,4 +45,19 @@ export async function countAddressUses(
       from ${latestServices} as latest group by 1 order by 2 desc, 1`,
   );
   return rows;
+}
+
+/** Services yet to start, from the last 24 hours on, whose pickup or drop-off has no municipality. */
+export function listUnlocatedServices(
+  context: TenantContext,
+): Promise<Pick<ServiceRow, "id" | "pickup" | "dropoff">[]> {
+  const { id, pickup, dropoff, state, start, pickupMunicipalityCode, dropoffMunicipalityCode } = services;
+  const where = whereInCompany(
+    context,
+    services,
+    isOneOf(state, ["draft", "assigned", "confirmed"]),
+    gte(start, sql`${context.now}::timestamptz - interval '24 hours'`),
+    or(isNull(pickupMunicipalityCode), isNull(dropoffMunicipalityCode)),
+  );
+  return context.tx.select({ id, pickup, dropoff }).from(services).where(where);
 }

@@ -40,6 +40,7 @@ export const savedAddressEndpoints = defineResource({
   entity: "savedAddresses",
   path: "/saved-addresses",
   permission: "tariffs:manage",
+  affects: ["services"],
   record: savedAddressSchema,
   create: savedAddressFieldsSchema.extend(requestIdShape),
   update: savedAddressFieldsSchema.partial().extend(expectedVersionShape),

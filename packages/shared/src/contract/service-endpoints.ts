@@ -48,6 +48,8 @@ const serviceChangesSchema = serviceFieldsSchema.partial().extend({
   reason: allowBlank(reasonField).optional(),
   /** With `reason`: the odometer reading of the vehicle that was in use. */
   handoverKm: odometerField.nullish(),
+  /** Adds each address that gets its first municipality to the saved addresses. */
+  savesAddresses: z.boolean().optional(),
   ...serviceResultSchema.partial().shape,
 });
 

@@ -3,8 +3,10 @@ import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-compan
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { absenceEndpoints } from "@traslia/shared/contract/absences";
 import { alertEndpoints } from "@traslia/shared/contract/alerts";
 import { driverEndpoints } from "@traslia/shared/contract/drivers";
+import { maintenanceWindowEndpoints } from "@traslia/shared/contract/maintenance";
 import { reminderEndpoints } from "@traslia/shared/contract/reminders";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { vehicleEndpoints } from "@traslia/shared/contract/vehicles";
@@ -137,6 +139,38 @@ it.each([
     );
   },
 );
+
+it("alerts once on each service that starts during an absence or a maintenance window", async () => {
+  const starts = ["08-09T23:59", "08-10T00:00", "08-10T23:59", "08-11T00:00"];
+  const services = await Promise.all(
+    starts.map((start) => addTestService(company, { driverId, vehicleId, start: `2027-${start}:00+02:00` })),
+  );
+  for (const reason of ["leave", "day_off"]) {
+    const body = { driverId, reason, startDate: "2027-08-10", endDate: "2027-08-10" };
+    await admin.call(absenceEndpoints.create, { body });
+  }
+  await admin.call(maintenanceWindowEndpoints.create, {
+    body: { vehicleId, start: "2027-08-11T00:00:00+02:00", end: "2027-08-11T12:00:00+02:00" },
+  });
+
+  const absenceAlert = { kind: "service_blocked", details: { ownerType: "driver", unavailabilityCause: "absence" } };
+  expect(await listAlerts()).toMatchObject([
+    { ...absenceAlert, targetId: services[1].id },
+    { ...absenceAlert, targetId: services[2].id },
+    { targetId: services[3].id, details: { ownerType: "vehicle", unavailabilityCause: "maintenance", document: null } },
+  ]);
+  for (const service of services) await updateService(service, { driverId: null, vehicleId: null });
+  expect(await listAlerts()).toEqual([]);
+});
+
+it("alerts a day ahead on an assigned VTC service that lacks data for the register", async () => {
+  const trip = { driverId, vehicleId, kind: "vtc", dropoff: "HOTEL CALA JAZMIN" };
+  const { id } = await addTestService(company, { ...trip, start: "2027-08-08T04:20:00+02:00" });
+  await addTestService(company, { ...trip, start: "2027-08-08T11:00:00+02:00" });
+  expect(await listAlerts()).toMatchObject([
+    { kind: "vtc_not_sent", targetId: id, details: { failure: "incomplete" } },
+  ]);
+});
 
 describe("delivery tracking", () => {
   async function listUndelivered() {

@@ -122,3 +122,29 @@ it("suggests the most used addresses first, and no other customer's to a partner
   expect(await listSuggestions("svq", partner)).toEqual([expect.stringContaining("(SVQ)")]);
   expect(await listSuggestions("frigil", partner)).toEqual(["Frigiliana, Málaga"]);
 });
+
+it("with savesAddresses, gives a chosen municipality to planned and later services at the same address", async () => {
+  const { admin } = company;
+  server.clock.setTime("2027-08-07T10:00+02:00");
+  const addService = (fields) => addTestService(company, { start: "2027-08-08T10:00:00Z", pickup: "AGP", ...fields });
+  const getService = (params) => admin.call(serviceEndpoints.get, { params });
+  const dropoff = "HOTEL CALA JAZMIN";
+  const [exception, editedService] = [await addService({ dropoff }), await addService({ dropoff })];
+  const returnService = await addService({ pickup: "Hotel Cala Jazmín", dropoff: "HOTEL BRISA SERENA" });
+
+  await admin.call(serviceEndpoints.update, { params: exception, body: { dropoffMunicipalityCode: "29069" } });
+  expect(await getService(returnService)).toMatchObject({ pickupMunicipalityCode: null });
+
+  const body = { dropoffMunicipalityCode: "29075", savesAddresses: true };
+  await admin.call(serviceEndpoints.update, { params: editedService, body });
+  expect(await getService(returnService)).toMatchObject({
+    pickupMunicipalityCode: "29075",
+    pickupLat: expect.closeTo(36.75, 1),
+    dropoffMunicipalityCode: null,
+  });
+  expect(await getService(exception)).toMatchObject({ dropoffMunicipalityCode: "29069" });
+  expect(await addService({ dropoff })).toMatchObject({ dropoffMunicipalityCode: "29075" });
+  expect((await admin.call(savedAddressEndpoints.list)).items).toMatchObject([
+    { address: dropoff, municipalityName: "Nerja" },
+  ]);
+});

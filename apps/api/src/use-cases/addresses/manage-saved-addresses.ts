@@ -6,6 +6,7 @@ import { findCompanyMunicipality } from "../../gazetteer/resolve-address";
 import { listSavedAddressesByKeys, savedAddressRepository } from "../../repositories/addresses";
 import { acquireCompanyLock } from "../../repositories/core/company-lock";
 import { getLookupKey, resolveSavedAddress } from "./load-address-book";
+import { locatePlannedServices } from "./locate-planned-services";
 
 type DerivedColumns = { lookupKeys: string[]; municipalityCode: string | null };
 
@@ -24,28 +25,34 @@ function deriveColumns({ company }: TenantContext, fields: SavedAddressFields): 
   };
 }
 
-async function assertUniqueKeys<Saved extends SavedAddress & DerivedColumns>(
-  context: TenantContext,
-  saved: Saved,
-): Promise<Saved> {
+async function assertUniqueKeys(context: TenantContext, saved: SavedAddress & DerivedColumns): Promise<void> {
   await acquireCompanyLock(context, "saved-addresses");
   const other = (await listSavedAddressesByKeys(context, saved.lookupKeys)).find(({ id }) => id !== saved.id);
-  if (!other) return saved;
+  if (!other) return;
   const field = other.lookupKeys.includes(getLookupKey(saved.address)) ? "address" : "aliases";
   const message = `Saved address ${other.id} has the same address or alias`;
   throw new DomainError("DUPLICATE_VALUE", message, { fields: [{ field, code: "DUPLICATE", message }] });
 }
 
+async function applySavedAddress<Saved extends SavedAddress & DerivedColumns>(
+  context: TenantContext,
+  saved: Saved,
+): Promise<Saved> {
+  await assertUniqueKeys(context, saved);
+  await locatePlannedServices(context, saved);
+  return saved;
+}
+
 export const savedAddressUseCases: typeof savedAddressRepository = {
   ...savedAddressRepository,
   async create(context, values) {
-    return assertUniqueKeys(
+    return applySavedAddress(
       context,
       await savedAddressRepository.create(context, { ...values, ...deriveColumns(context, values) }),
     );
   },
   async update(context, id, changes) {
     const columns = deriveColumns(context, { ...(await savedAddressRepository.lock(context, id)), ...changes });
-    return assertUniqueKeys(context, await savedAddressRepository.update(context, id, { ...changes, ...columns }));
+    return applySavedAddress(context, await savedAddressRepository.update(context, id, { ...changes, ...columns }));
   },
 };

@@ -4,7 +4,7 @@ import { assertKnownMunicipality } from "../../gazetteer/assert-known-municipali
 import { findMunicipality, findMunicipalityAt } from "../../gazetteer/gazetteer";
 import type { AddressBook } from "../addresses/load-address-book";
 
-const ADDRESS_FIELDS = ["pickup", "dropoff"] as const;
+export const ADDRESS_FIELDS = ["pickup", "dropoff"] as const;
 
 type AddressField = (typeof ADDRESS_FIELDS)[number];
 type Route = Pick<

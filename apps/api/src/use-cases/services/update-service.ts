@@ -4,6 +4,7 @@ import { assertCurrentVersion } from "@traslia/shared/domain/errors";
 import { resolveCorrection } from "@traslia/shared/domain/services/service-result";
 import type { TenantContext } from "../../db/tenant-context";
 import { lockService } from "../../repositories/services";
+import { saveLocatedAddresses } from "../addresses/save-located-addresses";
 import { applyServiceChanges } from "./apply-service-changes";
 import { editFollowingServices } from "./edit-following-services";
 import { editServices } from "./edit-services";
@@ -15,6 +16,7 @@ export async function updateService(
     version,
     reason,
     appliesToFollowing,
+    savesAddresses,
     handoverKm,
     startKm,
     endKm,
@@ -35,5 +37,6 @@ export async function updateService(
     { service: correctedService, changes, action: "update", reason, handoverKm },
   ]);
   if (appliesToFollowing) await editFollowingServices(context, service, changes);
+  if (savesAddresses) await saveLocatedAddresses(context, service, updatedService!);
   return updatedService!;
 }

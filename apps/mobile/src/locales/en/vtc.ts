@@ -107,6 +107,8 @@ export const vtc = {
   data: {
     title: "Details for the register",
     edit: "Edit register details",
+    saveAddress: "Remember the municipality",
+    saveAddressHint: "It applies to the other services with this address, future ones included.",
     farthestHint: "Only if the service leaves the municipality and returns to it.",
   },
   manual: {

@@ -104,6 +104,8 @@ export const vtc = {
   data: {
     title: "Datos para el registro",
     edit: "Editar datos del registro",
+    saveAddress: "Recordar el municipio",
+    saveAddressHint: "Se aplica a los demás servicios con esta dirección, también a los futuros.",
     farthestHint: "Solo si el servicio sale del municipio y vuelve a él.",
   },
   manual: {

@@ -1,19 +1,20 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { serviceFieldsSchema, type ServiceWithRecords } from "@traslia/shared/contract/services";
-import type { ReactNode } from "react";
+import type { ServiceWithRecords } from "@traslia/shared/contract/services";
+import { useEffect, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { DateTimeField, FormScreen, TextField, useRecordForm } from "@/components/form";
+import { CheckboxField, DateTimeField, FormScreen, TextField, useRecordForm } from "@/components/form";
 import { MunicipalityField } from "@/components/municipalities";
 import { createRecordScreen, useCloseAfterSave } from "@/components/records";
 import { Card } from "@/components/ui";
 
-const vtcDataSchema = serviceFieldsSchema.pick({
+const vtcDataSchema = serviceEndpoints.update.body.pick({
   pickupMunicipalityCode: true,
   dropoffMunicipalityCode: true,
   farthestAddress: true,
   farthestMunicipalityCode: true,
   contractedAt: true,
+  savesAddresses: true,
 });
 
 type Props = { record: ServiceWithRecords | undefined };
@@ -26,8 +27,12 @@ function VtcDataEditor({ record }: Props): ReactNode {
     record,
     onSuccess: useCloseAfterSave(),
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [pickupCode, dropoffCode] = useWatch({ control, name: ["pickupMunicipalityCode", "dropoffMunicipalityCode"] });
+  const hasNewMunicipality = Boolean(
+    (pickupCode && !record?.pickupMunicipalityCode) || (dropoffCode && !record?.dropoffMunicipalityCode),
+  );
+  useEffect(() => setValue("savesAddresses", hasNewMunicipality), [hasNewMunicipality, setValue]);
 
   return (
     <FormScreen form={form} title={t("vtc.data.title")} subtitle={record?.contractNumber}>
@@ -41,6 +46,14 @@ function VtcDataEditor({ record }: Props): ReactNode {
             hint={record?.[field]}
           />
         ))}
+        {hasNewMunicipality && (
+          <CheckboxField
+            control={control}
+            name="savesAddresses"
+            label={t("vtc.data.saveAddress")}
+            hint={t("vtc.data.saveAddressHint")}
+          />
+        )}
         {(pickupCode === dropoffCode || record?.vtcMissingFields.includes("farthestPoint")) && (
           <>
             <TextField
