@@ -1,3 +1,4 @@
+import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
 import type { Content } from "pdfmake/interfaces";
 import type { CompanyRow } from "../db/schema/companies";
 
@@ -11,7 +12,7 @@ export type Letterhead = {
 };
 
 export function buildLetterhead({ company, logo, title, reference = "" }: Letterhead): Content {
-  const contact = [company.phone, company.email].filter(Boolean).join(" · ");
+  const contact = [formatPhone(company.phone ?? null), company.email].filter(Boolean).join(" · ");
   const details = [`NIF ${company.taxId}`, company.address, contact].filter(Boolean).join("\n");
   const logoNodes: Content[] = logo
     ? [{ image: `data:image/png;base64,${Buffer.from(logo).toString("base64")}`, fit: [140, 48], marginBottom: 6 }]

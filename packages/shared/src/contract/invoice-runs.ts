@@ -47,6 +47,7 @@ const invoiceRunPreviewSchema = z.object({
 
 const invoiceRunResultSchema = z.object({
   invoiceIds: z.array(z.string()),
+  invoices: z.array(z.object({ id: z.string(), fullNumber: z.string(), clientId: z.string() })),
   total: z.number(),
   /** The invoices that a rule refused. */
   failures: z.array(z.object({ clientName: z.string(), error: operationErrorSchema })),

@@ -102,7 +102,12 @@ it("hides the cause of a fault, and runs a failed operation again when its reque
     status: 500,
     error: { message: "Unexpected server error" },
   });
-  expect(await admin.call(invoiceRunEndpoints.issue, { body })).toEqual({ invoiceIds: [], total: 0, failures: [] });
+  expect(await admin.call(invoiceRunEndpoints.issue, { body })).toEqual({
+    invoiceIds: [],
+    invoices: [],
+    total: 0,
+    failures: [],
+  });
 });
 
 it("answers 202 after 10 s, and fails an operation whose job is delivered again after an instance stopped", async () => {

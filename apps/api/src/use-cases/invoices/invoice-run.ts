@@ -40,13 +40,14 @@ export async function previewInvoiceRun(context: TenantContext, period: InvoiceP
 async function issuePeriodInvoices(session: OperationSession, period: InvoicePeriod): Promise<InvoiceRunResult> {
   const { invoices } = await session.runInTransaction((context) => previewInvoiceRun(context, period));
 
-  const result: InvoiceRunResult = { invoiceIds: [], total: 0, failures: [] };
-  for (const [index, { serviceIds, clientName }] of invoices.entries()) {
+  const result: InvoiceRunResult = { invoiceIds: [], invoices: [], total: 0, failures: [] };
+  for (const [index, { serviceIds, clientId, clientName }] of invoices.entries()) {
     try {
-      const { id, total } = await runInChainTransaction(session, (context) =>
+      const { id, fullNumber, total } = await runInChainTransaction(session, (context) =>
         issueInvoice(context, { serviceIds, isSimplified: false }),
       );
       result.invoiceIds.push(id);
+      result.invoices.push({ id, fullNumber, clientId });
       result.total = sumAmounts([result.total, total]);
     } catch (error) {
       if (session.signal.aborted || !(error instanceof DomainError)) throw error;

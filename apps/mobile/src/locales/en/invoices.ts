@@ -133,6 +133,10 @@ export const invoices = {
     cancelled: "Stopped. The invoices already issued remain; the rest are listed below.",
     emptyTitle: "Nothing left to invoice",
     emptyMessage: "The period's closed services on account and cancellation fees appear here.",
+    sendEmails_one: "Email {{count}} invoice",
+    sendEmails_other: "Email {{count}} invoices",
+    noEmail: "The client has no email address",
+    emailStatuses: { sent: "Sent", failed: "Not sent" },
     excluded: "Left out",
     reasons: {
       client_data_incomplete: "The client lacks a tax ID or address",

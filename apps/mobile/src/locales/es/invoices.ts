@@ -133,6 +133,10 @@ export const invoices = {
     cancelled: "Detenido. Las facturas ya emitidas se conservan; abajo están las que faltan.",
     emptyTitle: "Nada pendiente de facturar",
     emptyMessage: "Aquí aparecen los servicios finalizados a crédito y los gastos de cancelación del periodo.",
+    sendEmails_one: "Enviar {{count}} factura por correo",
+    sendEmails_other: "Enviar {{count}} facturas por correo",
+    noEmail: "El cliente no tiene correo",
+    emailStatuses: { sent: "Enviada", failed: "No enviada" },
     excluded: "Quedan fuera",
     reasons: {
       client_data_incomplete: "Al cliente le falta NIF o dirección",

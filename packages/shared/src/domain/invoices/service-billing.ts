@@ -6,11 +6,11 @@ import { getGrossAmount } from "../money/vat";
 import { getLocalDate } from "../time/local-time";
 
 type PricedService = Pick<Service, "state" | "price" | "cancellationFee" | "vatRate">;
-type DescribedService = Pick<Service, "state" | "pickup" | "dropoff" | "passengers" | "externalReference">;
+type DescribedService = Pick<Service, "state" | "outcome" | "pickup" | "dropoff" | "passengers" | "externalReference">;
 
 const LINE_TEXTS = {
-  es: { trip: "Traslado", cancellation: "Cancelación de traslado" },
-  en: { trip: "Transfer", cancellation: "Cancelled transfer" },
+  es: { trip: "Traslado", cancellation: "Cancelación de traslado", noShow: "Traslado (no presentado)" },
+  en: { trip: "Transfer", cancellation: "Cancelled transfer", noShow: "Transfer (no-show)" },
 };
 
 /** The net amount to invoice: the fee of a cancelled service, else the price. */
@@ -29,7 +29,8 @@ export function getServicePaidAmount(
 }
 
 function describeService(service: DescribedService, language: Language): string {
-  const title = LINE_TEXTS[language][service.state === "cancelled" ? "cancellation" : "trip"];
+  const tripKind = service.outcome === "no_show" ? "noShow" : "trip";
+  const title = LINE_TEXTS[language][service.state === "cancelled" ? "cancellation" : tripKind];
   const reference = service.externalReference && `Ref. ${service.externalReference}`;
   return [`${title}: ${service.pickup} – ${service.dropoff}`, service.passengers[0]?.name, reference]
     .filter(Boolean)

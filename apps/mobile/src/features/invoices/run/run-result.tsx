@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui";
 import { describeError } from "@/services/i18n/describe-error";
 import { useFormatter } from "@/services/i18n/use-formatter";
+import { IssuedInvoicesCard } from "./issued-invoices-card";
 
 type Props = {
   /** Null after a cancellation. */
@@ -28,6 +29,7 @@ export function RunResult({ result }: Props): ReactNode {
           message={`${clientName}: ${describeError(new DomainError(code, message, details))}`}
         />
       ))}
+      {count > 0 && <IssuedInvoicesCard key={result.invoiceIds[0]} invoices={result.invoices} />}
     </>
   );
 }
