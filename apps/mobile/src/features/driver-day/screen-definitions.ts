@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from "@/navigation/screen-definition";
+import { useUnconfirmedUpcomingCount } from "./hooks/use-upcoming-services";
 import { CloseServiceScreen } from "./screens/close-service-screen";
 import { DriverServiceScreen } from "./screens/driver-service-screen";
 import { ExpensesScreen } from "./screens/expenses-screen";
@@ -32,7 +33,7 @@ export const driverDayScreens: ScreenDefinition[] = [
     path: "upcoming",
     titleKey: "driverDay.upcoming",
     component: UpcomingScreen,
-    menu: { icon: "calendar" },
+    menu: { icon: "calendar", useBadgeCount: useUnconfirmedUpcomingCount },
   },
   {
     name: "RouteSheet",

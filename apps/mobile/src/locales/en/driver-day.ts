@@ -5,6 +5,7 @@ export const driverDay = {
   noUpcoming: "You have no services in the coming days",
   unconfirmed_one: "{{count}} service to confirm",
   unconfirmed_other: "{{count}} services to confirm",
+  nextService: "Next: {{date}} at {{time}}",
   past: "Past services",
   noPast: "No services this month",
   noPastMessage: "The services that you close appear here.",

@@ -5,6 +5,7 @@ export const driverDay = {
   noUpcoming: "No tienes servicios los próximos días",
   unconfirmed_one: "{{count}} servicio por confirmar",
   unconfirmed_other: "{{count}} servicios por confirmar",
+  nextService: "Próximo: {{date}} a las {{time}}",
   past: "Servicios anteriores",
   noPast: "Ningún servicio este mes",
   noPastMessage: "Aquí verás los que hayas finalizado.",

@@ -1,5 +1,6 @@
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { OfficeContactCard } from "@/components/office-contact-card";
 import { Card, ListRow, Screen } from "@/components/ui";
 import { ShellContext } from "@/navigation/screen-definition";
 import { MenuBadge } from "@/navigation/shell/menu-badge";
@@ -9,7 +10,7 @@ import { AccountCard } from "../components/account-card";
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { company } = useSessionUser();
+  const { company, role } = useSessionUser();
   const { menuScreens, bottomBarScreens, hasSidebar } = use(ShellContext);
   const openScreen = useOpenScreen();
   const otherScreens = hasSidebar ? [] : menuScreens.filter((screen) => !bottomBarScreens.includes(screen));
@@ -29,6 +30,7 @@ export function MoreScreen(): ReactNode {
           ))}
         </Card>
       )}
+      {(role === "driver" || role === "partner") && <OfficeContactCard />}
       <AccountCard />
     </Screen>
   );

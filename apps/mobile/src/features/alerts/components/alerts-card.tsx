@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
 import { FailureMessage } from "@/components/feedback/failure-message";
 import { Card, ListRow, Text } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -8,8 +9,10 @@ import { AlertRow } from "./alert-row";
 
 const MAX_ROW_COUNT = 4;
 
+type Props = { style: StyleProp<ViewStyle> };
+
 /** The most severe alerts. Renders nothing while there are none. */
-export function AlertsCard(): ReactNode {
+export function AlertsCard({ style }: Props): ReactNode {
   const { t } = useTranslation();
   const openScreen = useOpenScreen();
   const { data: alerts, error, refetch } = useAlerts();
@@ -19,6 +22,7 @@ export function AlertsCard(): ReactNode {
   return (
     <Card
       isFlush
+      style={style}
       title={t("alerts.title")}
       icon="notifications-outline"
       accessory={<Text variant="subheading">{alerts.length}</Text>}

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import { use, useEffect, useEffectEvent, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Column, Icon, Row, Text, Touchable } from "@/components/ui";
+import { ShellContext } from "@/navigation/screen-definition";
 import { colors, radii, shadows, sizes, spacing } from "@/theme/tokens";
 import type { AlertView } from "../alert-views";
 
@@ -13,6 +14,7 @@ type Props = { view: AlertView; onHide: () => void };
 export function EventBanner({ view, onHide }: Props): ReactNode {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { hasSidebar } = use(ShellContext);
   const hideBanner = useEffectEvent(onHide);
   useEffect(() => {
     const timer = setTimeout(hideBanner, DISPLAY_DURATION_MS);
@@ -25,7 +27,7 @@ export function EventBanner({ view, onHide }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.overlay, { top }]}>
+    <View style={[styles.overlay, hasSidebar && styles.cornerOverlay, { top }]}>
       <Row role="status" aria-live="polite" aria-label={t("alerts.newAlert")} gap="none" style={styles.banner}>
         <Touchable onPress={openTarget} style={styles.content}>
           <Icon name={view.icon} size={24} color={colors.primary} />
@@ -51,6 +53,8 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     pointerEvents: "box-none",
   },
+  // Over the wordmark and the page's title, where it covers no control.
+  cornerOverlay: { alignSelf: "flex-start", maxWidth: 440 },
   banner: {
     overflow: "hidden",
     backgroundColor: colors.card,

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { NEW_RECORD_ID } from "@/components/records";
 import { Card, ListRow, StatusBadge } from "@/components/ui";
+import { useCompany } from "@/features/settings";
 import { useUsers } from "@/features/users";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useApiQuery } from "@/services/api/queries";
@@ -16,15 +17,21 @@ export function SetupChecklist({ overview: { fleet } }: Props): ReactNode {
   const openScreen = useOpenScreen();
   const { data: users } = useUsers();
   const { data: firstServicePage } = useApiQuery(serviceEndpoints.list, { query: { limit: 1 } });
-  if (!firstServicePage) return null;
+  const { data: company } = useCompany();
+  if (!firstServicePage || !company) return null;
 
   const newRecord = { id: NEW_RECORD_ID };
+  const adminSteps = users
+    ? ([
+        { name: "invitation", isDone: users.length > 1, onPress: () => openScreen("InviteUser") },
+        { name: "company", isDone: Boolean(company.address), onPress: () => openScreen("CompanySettings") },
+        { name: "invoicing", isDone: Boolean(company.invoicingRegime), onPress: () => openScreen("InvoicingSettings") },
+      ] as const)
+    : [];
   const steps = [
     { name: "vehicle", isDone: fleet.vehiclesById.size > 0, onPress: () => openScreen("Vehicle", newRecord) },
     { name: "driver", isDone: fleet.driversById.size > 0, onPress: () => openScreen("Driver", newRecord) },
-    ...(users
-      ? [{ name: "invitation", isDone: users.length > 1, onPress: () => openScreen("InviteUser") } as const]
-      : []),
+    ...adminSteps,
     {
       name: "service",
       isDone: firstServicePage.items.length > 0,

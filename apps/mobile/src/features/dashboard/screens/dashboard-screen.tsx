@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { QueryBoundary } from "@/components/feedback";
 import { FieldRow } from "@/components/form";
 import { MetricCard, Row, Screen } from "@/components/ui";
@@ -10,6 +11,7 @@ import { useOpenScreen } from "@/navigation/use-open-screen";
 import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
+import { NextServicesCard } from "../components/next-services-card";
 import { ResourceStatusCard } from "../components/resource-status-card";
 import { SetupChecklist } from "../components/setup-checklist";
 import { useDayOverview } from "../hooks/use-day-overview";
@@ -43,7 +45,10 @@ export function DashboardScreen(): ReactNode {
                 />
               ))}
             </Row>
-            <AlertsCard />
+            <Row isWrapping gap="md" style={styles.cardRow}>
+              <AlertsCard style={styles.card} />
+              <NextServicesCard overview={overview} style={styles.card} />
+            </Row>
             <FieldRow minFieldWidth={340}>
               <ResourceStatusCard type="driver" overview={overview} />
               <ResourceStatusCard type="vehicle" overview={overview} />
@@ -54,3 +59,8 @@ export function DashboardScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cardRow: { alignItems: "flex-start" },
+  card: { flexGrow: 1, flexShrink: 1, flexBasis: 480 },
+});

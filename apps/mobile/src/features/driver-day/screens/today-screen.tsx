@@ -12,11 +12,13 @@ import { sendOutbox } from "@/services/outbox/send-outbox";
 import { useSessionUser } from "@/store/session-store";
 import { DriverServiceCard } from "../components/driver-service-card";
 import { DriverServiceRow } from "../components/driver-service-row";
+import { NextDayCard } from "../components/next-day-card";
 import { OwnRecordsCard } from "../components/own-records-card";
 import { ScheduleBoundary } from "../components/schedule-boundary";
 import { UnlistedReviews } from "../components/unlisted-reviews";
 import { useOwnServices } from "../hooks/use-own-services";
 import { findCurrentService, listTodayServices } from "../select-services";
+import { isOpenService } from "../service-predicates";
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +51,7 @@ export function TodayScreen(): ReactNode {
             {service === currentService && service.state === "started" && <OwnRecordsCard service={service} />}
           </Fragment>
         ))}
+        {!services.some(isOpenService) && <NextDayCard />}
       </>
     );
   }

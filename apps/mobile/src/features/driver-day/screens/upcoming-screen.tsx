@@ -1,19 +1,14 @@
-import { getEndOfDay } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Screen } from "@/components/ui";
-import { useToday } from "@/hooks/use-now";
-import { useFormatter } from "@/services/i18n/use-formatter";
 import { DayList } from "../components/day-list";
 import { ScheduleBoundary } from "../components/schedule-boundary";
-import { useOwnServices } from "../hooks/use-own-services";
-import { needsConfirmation } from "../service-predicates";
+import { useUnconfirmedUpcomingCount, useUpcomingServices } from "../hooks/use-upcoming-services";
 
 export function UpcomingScreen(): ReactNode {
   const { t } = useTranslation();
-  const endOfToday = getEndOfDay(useToday(), useFormatter().timeZone);
-  const services = (useOwnServices().data ?? []).filter(({ start }) => start >= endOfToday);
-  const unconfirmedCount = services.filter(needsConfirmation).length;
+  const services = useUpcomingServices();
+  const unconfirmedCount = useUnconfirmedUpcomingCount();
 
   return (
     <Screen

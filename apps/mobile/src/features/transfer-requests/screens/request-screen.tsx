@@ -2,6 +2,7 @@ import { transferRequestEndpoints } from "@traslia/shared/contract/transfer-requ
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
+import { OfficeContactCard } from "@/components/office-contact-card";
 import { Screen } from "@/components/ui";
 import { useApiQuery } from "@/services/api/queries";
 import { AmendmentCard } from "../detail/amendment-card";
@@ -11,7 +12,6 @@ import { TrackingCard } from "../detail/tracking-card";
 import { useAudience } from "../hooks/use-audience";
 import { useDismissAnswerAlert } from "../hooks/use-dismiss-answer-alert";
 import { OfficeActions } from "../office/office-actions";
-import { OfficeContactCard } from "../partner/office-contact-card";
 import { PartnerActions } from "../partner/partner-actions";
 
 type Props = { id: string };

@@ -1,6 +1,6 @@
 import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
 import type { ReactNode } from "react";
-import { Card, ContactButtons, ListRow, Row } from "@/components/ui";
+import { Card, ContactButtons, ListRow, Row } from "./ui";
 import { useSessionUser } from "@/store/session-store";
 
 export function OfficeContactCard(): ReactNode {
