@@ -4,10 +4,21 @@ import { ROLES } from "../domain/permissions";
 import { defineEndpoint } from "./core/endpoint";
 import { createNormalizedField, emailField } from "./core/fields";
 
+function normalizeCompanyCode(text: string): string | null {
+  return /^[a-z\d]{6,12}$/i.test(text) ? text.toUpperCase() : null;
+}
+
+const COMPANY_CODE_MESSAGE = "Must be 6 to 12 letters and digits";
+
 export const companyCodeField = createNormalizedField(
-  (text) => (/^[a-z\d]{6,12}$/i.test(text) ? text.toUpperCase() : null),
+  normalizeCompanyCode,
   "INVALID_COMPANY_CODE",
-  "Must be 6 to 12 letters and digits",
+  COMPANY_CODE_MESSAGE,
+);
+export const newCompanyCodeField = createNormalizedField(
+  normalizeCompanyCode,
+  "INVALID_NEW_COMPANY_CODE",
+  COMPANY_CODE_MESSAGE,
 );
 
 export const MIN_PASSWORD_LENGTH = 8;

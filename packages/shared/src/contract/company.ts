@@ -1,6 +1,6 @@
 import { IANAZone } from "luxon";
 import { z } from "zod";
-import { companyCodeField, newPasswordField } from "./auth";
+import { newCompanyCodeField, newPasswordField } from "./auth";
 import { phoneField, spanishTaxIdField } from "./core/contact-fields";
 import { defineEndpoint } from "./core/endpoint";
 import { describeIssue } from "./core/field-errors";
@@ -84,7 +84,7 @@ const companyFieldsSchema = z.object({
 });
 
 export const newCompanySchema = z.object({
-  code: companyCodeField,
+  code: newCompanyCodeField,
   name: nameField,
   taxId: spanishTaxIdField,
   timeZone: timeZoneField.optional(),

@@ -1,6 +1,7 @@
 import { parseDate } from "@traslia/shared/domain/input/parse-date";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
+import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import type { FieldProps } from "./field-frame";
 import { PickerInput } from "./picker-input";
@@ -9,10 +10,11 @@ import { useParsedField } from "./use-parsed-field";
 /** Holds a calendar date, `YYYY-MM-DD`. */
 export function DateField<Values extends FieldValues>({ control, name, ...props }: FieldProps<Values>): ReactNode {
   const { formatDate } = useFormatter();
+  const today = useToday();
   const { inputRef, draft, error, setDraft, normalizeDraft } = useParsedField<Values, string, string>(
     { control, name },
     {
-      parseDraft: (text) => (text.trim() ? parseDate(text) : null),
+      parseDraft: (text) => (text.trim() ? parseDate(text, { today }) : null),
       formatValue: (date) => (date ? formatDate(date) : ""),
     },
   );

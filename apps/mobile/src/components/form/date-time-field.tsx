@@ -3,6 +3,7 @@ import { InvalidInput } from "@traslia/shared/domain/input/parse-result";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { SegmentedControl } from "../ui";
 import { FieldFrame, type FieldProps } from "./field-frame";
@@ -31,17 +32,20 @@ export function DateTimeField<Values extends FieldValues>({
 }: Props<Values>): ReactNode {
   const { t } = useTranslation();
   const { timeZone, formatDate, formatTime } = useFormatter();
+  const today = useToday();
   const { inputRef, value, draft, error, setDraft, normalizeDraft } = useParsedField<Values, string, Draft>(
     { control, name },
     {
-      parseDraft: ({ date, time }) => (date.trim() || time.trim() ? parseLocalDateTime(date, time, timeZone) : null),
+      parseDraft: ({ date, time }) =>
+        date.trim() || time.trim() ? parseLocalDateTime(date, time, { timeZone, today }) : null,
       formatValue: (instant) =>
         instant
           ? { date: formatDate(instant), time: formatTime(instant) }
           : { date: defaultDate ? formatDate(defaultDate) : "", time: "" },
     },
   );
-  const reading = parseLocalDateTime(draft.date, draft.time, timeZone);
+  const reading = parseLocalDateTime(draft.date, draft.time, { timeZone, today });
+  const isDateUnreadable = reading instanceof InvalidInput && reading.code === "INVALID_DATE";
   const occurrences = reading instanceof InvalidInput && reading.code === "AMBIGUOUS_TIME" ? reading.params : undefined;
   const inputProps = { isDisabled, isInvalid: Boolean(error), onBlur: normalizeDraft };
 
@@ -51,6 +55,7 @@ export function DateTimeField<Values extends FieldValues>({
         <PickerInput
           {...inputProps}
           mode="date"
+          ref={isDateUnreadable ? inputRef : undefined}
           label={label}
           value={draft.date}
           onChangeText={(date) => setDraft({ ...draft, date })}
@@ -58,7 +63,7 @@ export function DateTimeField<Values extends FieldValues>({
         <PickerInput
           {...inputProps}
           mode="time"
-          ref={inputRef}
+          ref={isDateUnreadable ? undefined : inputRef}
           label={timeLabel}
           value={draft.time}
           onChangeText={(time) => setDraft({ ...draft, time })}

@@ -1,6 +1,7 @@
 import { parseDate, parseTime } from "@traslia/shared/domain/input/parse-date";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { FormInput } from "./form-input";
 import { PickerButton } from "./picker-button";
@@ -15,7 +16,8 @@ type Props = ComponentProps<typeof FormInput> & {
 export function PickerInput({ mode, ...props }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const parsedValue = mode === "date" ? parseDate(props.value) : parseTime(props.value);
+  const today = useToday();
+  const parsedValue = mode === "date" ? parseDate(props.value, { today }) : parseTime(props.value);
   const pickerButton = (
     <PickerButton
       mode={mode}

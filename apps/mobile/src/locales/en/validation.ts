@@ -12,6 +12,7 @@ export const validation = {
   INVALID_TAX_ID: "The tax ID is not valid. Check its digits and letter.",
   INVALID_PLATE: "Type a plate such as 1234 BCD.",
   INVALID_COMPANY_CODE: "Unknown company code: it has 6 to 12 letters and digits.",
+  INVALID_NEW_COMPANY_CODE: "Use 6 to 12 unaccented letters and digits.",
   INVALID_NUMBER: "Type a number, such as 12.50.",
   INVALID_INTEGER: "Type a whole number.",
   AMBIGUOUS_NUMBER:

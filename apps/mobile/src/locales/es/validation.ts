@@ -12,6 +12,7 @@ export const validation = {
   INVALID_TAX_ID: "El NIF no es válido. Comprueba los números y la letra.",
   INVALID_PLATE: "Escribe una matrícula como 1234 BCD.",
   INVALID_COMPANY_CODE: "Código de empresa desconocido: tiene de 6 a 12 letras y números.",
+  INVALID_NEW_COMPANY_CODE: "Usa de 6 a 12 letras sin tilde y números.",
   INVALID_NUMBER: "Escribe un número, como 12,50.",
   INVALID_INTEGER: "Escribe un número entero.",
   AMBIGUOUS_NUMBER:

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { parseDate, parseTime } from "./parse-date";
+import { parseDate, parseLocalDateTime, parseTime } from "./parse-date";
 
 it.each([
   "07/08/2027",
@@ -36,4 +36,12 @@ it.each([
 
 it.each(["", "24:00", "9:60", "9:5", "13 pm", "noon"])("rejects time %j", (text) => {
   expect(parseTime(text)).toMatchObject({ code: "INVALID_TIME" });
+});
+
+it.each([
+  ["7/8", "2027-08-02", "2027-08-07T08:30:00.000Z"],
+  ["2 ene", "2027-12-28", "2028-01-02T09:30:00.000Z"],
+  ["30/12", "2028-01-02", "2027-12-30T09:30:00.000Z"],
+])("reads %s 10:30, typed on %s, as %s", (dateText, today, expected) => {
+  expect(parseLocalDateTime(dateText, "1030", { timeZone: "Europe/Madrid", today })).toBe(expected);
 });

@@ -72,8 +72,12 @@ export function parseTime(text: string): ParseResult<string> {
 }
 
 /** Reads a date and a wall-clock time in `timeZone` as an instant. A time that occurs twice reports both instants. */
-export function parseLocalDateTime(dateText: string, timeText: string, timeZone: string): ParseResult<string> {
-  const date = parseDate(dateText);
+export function parseLocalDateTime(
+  dateText: string,
+  timeText: string,
+  { timeZone, today }: { timeZone: string; today: string },
+): ParseResult<string> {
+  const date = parseDate(dateText, { today });
   if (date instanceof InvalidInput) return date;
   const time = parseTime(timeText);
   if (time instanceof InvalidInput) return time;

@@ -3,6 +3,7 @@ import { shortenAddress } from "./shorten-address";
 
 it.each([
   ["Málaga Airport (AGP)", "AGP"],
+  ["Aeropuerto de Málaga", "Aerop. Málaga"],
   ["Hotel Miramar, Marbella", "Marbella"],
   ["Calle Larios, 8, 29005 Málaga, España", "Málaga"],
   ["Calle Larios, 8", "Calle Larios"],

@@ -45,7 +45,7 @@ export function QuoteActions({ quote }: Props): ReactNode {
       )}
       {isQuoteActionAllowed(state, "accept") && (
         <Button
-          variant="primary"
+          variant={state === "draft" ? "secondary" : "primary"}
           icon="checkmark"
           label={t("quotes.accept")}
           isLoading={acceptance.isPending}
@@ -55,7 +55,12 @@ export function QuoteActions({ quote }: Props): ReactNode {
       <FieldRow minFieldWidth={170}>
         <OpenFileButton endpoint={quoteEndpoints.getPdf} request={{ params }} label={t("quotes.openPdf")} />
         {isQuoteActionAllowed(state, "send") && (
-          <Button icon="mail-outline" label={t("quotes.send")} onPress={() => setSending(true)} />
+          <Button
+            variant={state === "draft" ? "primary" : "secondary"}
+            icon="mail-outline"
+            label={t("quotes.send")}
+            onPress={() => setSending(true)}
+          />
         )}
       </FieldRow>
       <FieldRow>

@@ -1,6 +1,6 @@
 import { quoteEndpoints, type Quote } from "@traslia/shared/contract/quotes";
-import { addDays } from "@traslia/shared/domain/time/local-time";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { AddressField } from "@/components/addresses";
 import {
@@ -17,26 +17,27 @@ import { Card, Notice } from "@/components/ui";
 import { AgencySelectField, ClientSelectField } from "@/features/customers";
 import { FareFields, ServiceKindField } from "@/features/services";
 import { TariffSuggestion } from "@/features/tariffs";
-import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-
-const DEFAULT_VALIDITY_DAY_COUNT = 15;
+import { useDefaultValidity } from "../hooks/use-default-validity";
 
 type Props = { record: Quote | undefined };
 
 function QuoteEditor({ record }: Props): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
   const replaceScreen = useOpenScreen("replace");
   const closeAfterSave = useCloseAfterSave();
   const form = useRecordForm({
     endpoints: quoteEndpoints,
     schema: quoteEndpoints.create.body,
     record,
-    defaultValues: { kind: "transfer", passengerCount: 1, validUntil: addDays(today, DEFAULT_VALIDITY_DAY_COUNT) },
+    defaultValues: { kind: "transfer", passengerCount: 1 },
     onSuccess: ({ id }) => (record ? closeAfterSave() : replaceScreen("Quote", { id })),
   });
-  const { control } = form;
+  const { control, getFieldState, resetField } = form;
+  const defaultValidity = useDefaultValidity(useWatch({ control, name: "start" }));
+  useEffect(() => {
+    if (!record && !getFieldState("validUntil").isDirty) resetField("validUntil", { defaultValue: defaultValidity });
+  }, [record, defaultValidity, getFieldState, resetField]);
 
   return (
     <FormScreen form={form} title={t(record ? "quotes.edit" : "quotes.new")} subtitle={record?.number}>

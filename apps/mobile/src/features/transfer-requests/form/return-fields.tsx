@@ -3,13 +3,14 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { DateTimeField, TextField } from "@/components/form";
 import { Button } from "@/components/ui";
+import { TariffEstimate } from "@/features/tariffs";
 import type { RequestForm } from "./request-form";
 
 type Props = { form: RequestForm };
 
 export function ReturnFields({ form: { control, setValue, unregister } }: Props): ReactNode {
   const { t } = useTranslation();
-  const returnTrip = useWatch({ control, name: "returnTrip" });
+  const [returnTrip, pickup, dropoff] = useWatch({ control, name: ["returnTrip", "pickup", "dropoff"] });
 
   if (!returnTrip)
     return (
@@ -25,6 +26,7 @@ export function ReturnFields({ form: { control, setValue, unregister } }: Props)
         hint={t("requests.returnHint")}
       />
       <TextField control={control} name="returnTrip.flightNumber" kind="code" label={t("requests.returnFlight")} />
+      <TariffEstimate control={control} trip={{ start: returnTrip.start, pickup: dropoff, dropoff: pickup }} />
       <Button
         variant="plain"
         icon="close"

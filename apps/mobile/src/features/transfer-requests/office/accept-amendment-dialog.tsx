@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormDialog, PriceField } from "@/components/form";
 import { Text } from "@/components/ui";
+import { TariffSuggestion } from "@/features/tariffs";
 import { useRequestActionForm, type RequestDialogProps } from "../hooks/use-request-action-form";
 
 type Props = RequestDialogProps & { kind: Amendment["kind"]; service: BookedService };
@@ -26,7 +27,14 @@ export function AcceptAmendmentDialog({ kind, service: { price, vatRate }, ...pr
     >
       <Text>{t(`requests.acceptEffects.${kind}`)}</Text>
       {kind === "change" ? (
-        <PriceField control={form.control} name="price" vatRate={vatRate} label={t("fields.price")} />
+        <>
+          <PriceField control={form.control} name="price" vatRate={vatRate} label={t("fields.price")} />
+          <TariffSuggestion
+            form={form}
+            trip={{ ...props.request, ...props.request.amendment?.changes }}
+            isNewRecord={false}
+          />
+        </>
       ) : (
         <PriceField
           control={form.control}
