@@ -60,6 +60,7 @@ test("shows the conflict before a service drops on a driver's row, and undoes th
   await expectStoredService(company, service, assignment);
 
   await pressButton(page, "Undo");
+  await expect(page.getByText("Change undone")).toBeVisible();
   await expectStoredService(company, service, { state: "draft", driverId: null, vehicleId: null });
 });
 

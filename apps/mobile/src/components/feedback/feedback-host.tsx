@@ -10,8 +10,9 @@ import { FailureMessage } from "./failure-message";
 const TOAST_DURATION_MS = 3000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-function dismissToast(): void {
-  useFeedbackStore.setState({ toast: null });
+/** Snackbar dismisses itself after its action, which may have shown a newer toast. */
+function dismissToast(sequenceNumber: number): void {
+  if (useFeedbackStore.getState().toast?.sequenceNumber === sequenceNumber) useFeedbackStore.setState({ toast: null });
 }
 
 function dismissFailure(): void {
@@ -36,7 +37,7 @@ export function FeedbackHost(): ReactNode {
           visible
           action={toast.action}
           duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
-          onDismiss={dismissToast}
+          onDismiss={() => dismissToast(toast.sequenceNumber)}
           wrapperStyle={styles.toastWrapper}
           style={styles.toast}
         >
