@@ -1,4 +1,4 @@
 export { ResourceStatusBadge } from "./components/resource-status-badge";
 export { describeVehicle } from "./describe-vehicle";
-export { useDrivers, useVehicles } from "./hooks/use-fleet";
+export { useDrivers, useFleet, useVehicles } from "./hooks/use-fleet";
 export { fleetScreens } from "./screen-definitions";

@@ -3,10 +3,9 @@ import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { Service } from "@traslia/shared/contract/services";
 import type { AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
 import { buildSchedule } from "@traslia/shared/domain/assignment/schedule";
-import { indexById } from "@traslia/shared/domain/collections";
 import { addDays } from "@traslia/shared/domain/time/local-time";
 import { useMemo } from "react";
-import { useDrivers, useVehicles } from "@/features/fleet";
+import { useFleet } from "@/features/fleet";
 import { useCompany } from "@/features/settings";
 import { useToday } from "@/hooks/use-now";
 import { combineQueries, type QueryState } from "@/services/api/combine-queries";
@@ -23,27 +22,25 @@ export function useDayPlan(date: string): QueryState<DayPlan> {
   const today = useToday();
   const query = combineQueries({
     services: useQuery(getDayQueryOptions(date)),
-    drivers: useDrivers(),
-    vehicles: useVehicles(),
+    fleet: useFleet(),
     company: useCompany(),
   });
-  const { services, drivers, vehicles, company } = query.data ?? {};
+  const { services, fleet, company } = query.data ?? {};
   const enabled = services !== undefined;
   const { data: previousServices } = useQuery({ ...getDayQueryOptions(addDays(date, -1)), enabled });
   const { data: nextServices } = useQuery({ ...getDayQueryOptions(addDays(date, 1)), enabled });
 
   const data = useMemo(() => {
-    if (!services || !drivers || !vehicles || !company) return undefined;
+    if (!services || !fleet || !company) return undefined;
     const context: AssignmentContext = {
-      driversById: indexById(drivers),
-      vehiclesById: indexById(vehicles),
+      ...fleet,
       schedule: buildSchedule([...(previousServices ?? []), ...services, ...(nextServices ?? [])]),
       settings: company,
       timeZone: company.timeZone,
       today,
     };
     return { date, services, context };
-  }, [date, services, previousServices, nextServices, drivers, vehicles, company, today]);
+  }, [date, services, previousServices, nextServices, fleet, company, today]);
 
   return { ...query, data };
 }

@@ -1,10 +1,9 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import type { ServiceOutline } from "@traslia/shared/contract/services";
 import type { Fleet } from "@traslia/shared/domain/assignment/check-assignment";
-import { indexById } from "@traslia/shared/domain/collections";
 import { useEffect } from "react";
 import { getDayQueryOptions } from "@/features/assignment";
-import { useDrivers, useVehicles } from "@/features/fleet";
+import { useFleet } from "@/features/fleet";
 import { useCompany } from "@/features/settings";
 import { combineQueries, type QueryState } from "@/services/api/combine-queries";
 import { useApiList } from "@/services/api/queries";
@@ -16,22 +15,14 @@ export type DayOverview = { services: ServiceOutline[]; fleet: Fleet };
 export function useDayOverview(date: string): QueryState<DayOverview> {
   const query = combineQueries({
     services: useApiList(serviceEndpoints.listOutlines, { query: { from: date, to: date } }),
-    drivers: useDrivers(),
-    vehicles: useVehicles(),
+    fleet: useFleet(),
     company: useCompany(),
   });
-  const { data } = query;
-  const isLoaded = data !== undefined;
+  const isLoaded = query.data !== undefined;
 
   useEffect(() => {
     if (isLoaded) void queryClient.prefetchQuery(getDayQueryOptions(date));
   }, [isLoaded, date]);
 
-  return {
-    ...query,
-    data: data && {
-      services: data.services,
-      fleet: { driversById: indexById(data.drivers), vehiclesById: indexById(data.vehicles) },
-    },
-  };
+  return query;
 }

@@ -1,7 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import { driverEndpoints, type Driver } from "@traslia/shared/contract/drivers";
 import { vehicleEndpoints, type Vehicle } from "@traslia/shared/contract/vehicles";
+import type { Fleet } from "@traslia/shared/domain/assignment/check-assignment";
+import { indexById } from "@traslia/shared/domain/collections";
 import { MINUTE_MS } from "@traslia/shared/domain/time/clock";
+import { useMemo } from "react";
+import { combineQueries, type QueryState } from "@/services/api/combine-queries";
 import { useApiList } from "@/services/api/queries";
 
 /** `status` also changes when a shift, an absence or a maintenance window begins or ends. */
@@ -21,4 +25,15 @@ export function useDriver(id: string | null | undefined): Driver | undefined {
 
 export function useVehicle(id: string | null | undefined): Vehicle | undefined {
   return useVehicles().data?.find((vehicle) => vehicle.id === id);
+}
+
+/** Drivers and vehicles by id. `data` keeps its identity until either list changes. */
+export function useFleet(): QueryState<Fleet> {
+  const query = combineQueries({ drivers: useDrivers(), vehicles: useVehicles() });
+  const { drivers, vehicles } = query.data ?? {};
+  const data = useMemo(
+    () => drivers && vehicles && { driversById: indexById(drivers), vehiclesById: indexById(vehicles) },
+    [drivers, vehicles],
+  );
+  return { ...query, data };
 }
