@@ -31,6 +31,12 @@ export function CommissionsScreen(params: Props): ReactNode {
     agencyId: idField.safeParse(params.agencyId).data,
   };
   const query = useApiQuery(commissionEndpoints.list, { query: filter });
+  // Preloads the previous month, which is the usual next step.
+  useApiQuery(
+    commissionEndpoints.list,
+    { query: { ...filter, month: addMonths(filter.month, -1) } },
+    { enabled: query.isSuccess },
+  );
   const { data: agencies = [] } = useApiList(agencyEndpoints.list, {}, { enabled: canSettle });
   const agenciesById = indexById(agencies);
   const agencyOptions = [
