@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radii, sizes, spacing, tones } from "@/theme/tokens";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -47,11 +46,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, surface, !isIconOnly && styles.labelled, isLarge && styles.large, style]}
     >
-      {isLoading ? (
-        <ActivityIndicator aria-hidden size={18} color={color} />
-      ) : (
-        icon && <Icon name={icon} color={color} />
-      )}
+      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
       {!isIconOnly && (
         <Text variant={isLarge ? "heading" : "strong"} color={color} style={styles.label}>
           {label}

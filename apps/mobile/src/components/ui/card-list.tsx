@@ -1,12 +1,10 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
 import { Column } from "./layout";
-import { ListActivity } from "./list-activity";
+import { VirtualList, type VirtualListProps } from "./virtual-list";
 
-type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
-  ref?: Ref<FlashListRef<Item>>;
+type Props<Item> = Omit<VirtualListProps<Item>, "data" | "renderItem"> & {
   items: readonly Item[];
   renderCard: (item: Item) => ReactNode;
   /** Scrolls with the cards, above the first one. */
@@ -17,19 +15,14 @@ type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
 export function CardList<Item extends { id: string }>({ items, renderCard, header, ...props }: Props<Item>): ReactNode {
   return (
     <View style={styles.list}>
-      <ListActivity>
-        <FlashList
-          // Lets the keyboard scroll cards that hold no control.
-          tabIndex={0}
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
-          ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          {...props}
-        />
-      </ListActivity>
+      <VirtualList
+        // Lets the keyboard scroll cards that hold no control.
+        tabIndex={0}
+        data={items}
+        renderItem={({ item }) => <View style={styles.item}>{renderCard(item)}</View>}
+        ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
+        {...props}
+      />
     </View>
   );
 }

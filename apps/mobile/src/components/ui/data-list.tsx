@@ -3,6 +3,7 @@ import { useScreenFrame } from "@/theme/screen-frame";
 import { Card } from "./card";
 import { CardList } from "./card-list";
 import { DataTable, type DataTableProps } from "./data-table";
+import { DeferredContent } from "./deferred-content";
 import { ListRow, type ListRowContent } from "./list-row";
 
 export type DataListProps<Item> = Omit<DataTableProps<Item>, "wrapRow" | "columns"> & {
@@ -23,16 +24,21 @@ export function DataList<Item extends { id: string }>({
   const { items, onPressItem, onEndReached } = props;
 
   if (items.length === 0) return emptyState;
-  if (isWide && columns) return <DataTable {...props} columns={columns} />;
   return (
-    <CardList
-      items={items}
-      onEndReached={() => void onEndReached?.()}
-      renderCard={(item) => (
-        <Card isFlush>
-          <ListRow {...getCardContent(item)} onPress={onPressItem && (() => onPressItem(item))} />
-        </Card>
+    <DeferredContent>
+      {isWide && columns ? (
+        <DataTable {...props} columns={columns} />
+      ) : (
+        <CardList
+          items={items}
+          onEndReached={() => void onEndReached?.()}
+          renderCard={(item) => (
+            <Card isFlush>
+              <ListRow {...getCardContent(item)} onPress={onPressItem && (() => onPressItem(item))} />
+            </Card>
+          )}
+        />
       )}
-    />
+    </DeferredContent>
   );
 }

@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { colors, sizes, spacing } from "@/theme/tokens";
 import { Card } from "./card";
-import { ListActivity } from "./list-activity";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
+import { VirtualList } from "./virtual-list";
 
 export type TableColumn<Item> = {
   title: string;
@@ -68,17 +67,12 @@ export function DataTable<Item extends { id: string }>({
           </View>
         ))}
       </View>
-      <ListActivity>
-        <FlashList
-          tabIndex={onPressItem ? undefined : 0}
-          data={items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}
-          onEndReached={() => void onEndReached?.()}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
-      </ListActivity>
+      <VirtualList
+        tabIndex={onPressItem ? undefined : 0}
+        data={items}
+        renderItem={({ item }) => <>{wrapRow(item, renderRow(item))}</>}
+        onEndReached={() => void onEndReached?.()}
+      />
     </Card>
   );
 }

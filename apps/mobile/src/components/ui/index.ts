@@ -3,6 +3,7 @@ export { Button } from "./button";
 export { Card } from "./card";
 export { ContactButtons } from "./contact-buttons";
 export type { TableColumn } from "./data-table";
+export { DeferredContent } from "./deferred-content";
 export { DetailRow } from "./detail-row";
 export { Dialog } from "./dialog";
 export { EmptyState } from "./empty-state";

@@ -27,7 +27,7 @@ export function Screen({ title, subtitle, actions, footer, hasOwnScroll, isNarro
   const { isWide, isSidePanel, hasBottomBar, goBack } = useScreenFrame();
   const insets = useSafeAreaInsets();
   // The header answers the tap that opens a screen, and the content follows in an interruptible render.
-  const isContentMounted = useDeferredValue(true, !goBack);
+  const isContentMounted = useDeferredValue(true, false);
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -57,7 +57,7 @@ export function Screen({ title, subtitle, actions, footer, hasOwnScroll, isNarro
           {actions}
         </Row>
         {hasOwnScroll ? (
-          <View style={[widthStyle, styles.content, styles.fill]}>{children}</View>
+          <View style={[widthStyle, styles.content, styles.fill]}>{isContentMounted && children}</View>
         ) : (
           <ScrollView
             tabIndex={footer ? undefined : 0}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { createStyleVariants } from "@/theme/style-variants";
 import { radii, spacing, tones, type Tone } from "@/theme/tokens";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -8,9 +9,9 @@ type Props = { label: string; tone: Tone; icon?: IconName };
 
 /** An error always has an icon, because its red is close to the brand colour. */
 export function StatusBadge({ label, tone, icon = tone === "error" ? "alert-circle" : undefined }: Props): ReactNode {
-  const { text, fill, border } = tones[tone];
+  const { text } = tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill, borderColor: border }]}>
+    <View style={[styles.badge, toneStyles[tone]]}>
       {icon && <Icon name={icon} size={13} color={text} />}
       <Text variant="captionStrong" color={text} style={styles.label}>
         {label}
@@ -18,6 +19,11 @@ export function StatusBadge({ label, tone, icon = tone === "error" ? "alert-circ
     </View>
   );
 }
+
+const toneStyles = createStyleVariants(Object.keys(tones) as Tone[], (tone) => ({
+  backgroundColor: tones[tone].fill,
+  borderColor: tones[tone].border,
+}));
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import { use, type ReactNode } from "react";
+import { memo, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,7 @@ import { MenuIcon } from "./menu-icon";
 
 export type MenuProps = { activeName: string | undefined; onSelect: (name: string) => void };
 
-export function BottomBar({ activeName, onSelect }: MenuProps): ReactNode {
+export const BottomBar = memo(function BottomBar({ activeName, onSelect }: MenuProps): ReactNode {
   const { t } = useTranslation();
   const { bottomBarScreens } = use(ShellContext);
   const insets = useSafeAreaInsets();
@@ -42,7 +42,7 @@ export function BottomBar({ activeName, onSelect }: MenuProps): ReactNode {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

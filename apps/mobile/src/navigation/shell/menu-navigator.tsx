@@ -3,9 +3,8 @@ import { useNavigationState, useRoute } from "@react-navigation/native";
 import { use, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { ShellContext } from "../screen-definition";
-import { BottomBar } from "./bottom-bar";
+import { MenuBar } from "./menu-bar";
 import { ScreenHost } from "./screen-host";
-import { Sidebar } from "./sidebar";
 
 /** A browser's Back revisits every page. Android's Back visits each page once, then closes the app. */
 const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
@@ -14,17 +13,11 @@ const Tabs = createBottomTabNavigator();
 
 export function MenuNavigator(): ReactNode {
   const { menuScreens, hasSidebar } = use(ShellContext);
-  const Menu = hasSidebar ? Sidebar : BottomBar;
   return (
     <Tabs.Navigator
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? "left" : "bottom" }}
-      tabBar={({ state, navigation }) => (
-        <Menu
-          activeName={state.routeNames[state.index]}
-          onSelect={(name) => navigation.navigate(name, undefined, { merge: true })}
-        />
-      )}
+      tabBar={(props) => <MenuBar {...props} />}
     >
       {menuScreens.map(({ name }) => (
         <Tabs.Screen key={name} name={name} component={MenuPage} />

@@ -1,36 +1,32 @@
-import { use, type ReactNode } from "react";
+import { memo, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Text, Touchable, Wordmark } from "@/components/ui";
+import { Text, Wordmark } from "@/components/ui";
 import { useSessionUser } from "@/store/session-store";
-import { colors, radii, sizes, spacing } from "@/theme/tokens";
+import { colors, sizes, spacing } from "@/theme/tokens";
 import { ShellContext, type MenuEntry } from "../screen-definition";
 import type { MenuProps } from "./bottom-bar";
-import { MenuBadge } from "./menu-badge";
-import { MenuIcon } from "./menu-icon";
+import { SidebarItem } from "./sidebar-item";
 
-export function Sidebar({ activeName, onSelect }: MenuProps): ReactNode {
+const ACCOUNT_MENU_ENTRY: MenuEntry = { icon: "person-circle" };
+
+export const Sidebar = memo(function Sidebar({ activeName, onSelect }: MenuProps): ReactNode {
   const { t } = useTranslation();
   const { menuScreens } = use(ShellContext);
   const user = useSessionUser();
   const insets = useSafeAreaInsets();
 
   function renderItem(name: string, label: string, menu: MenuEntry): ReactNode {
-    const isActive = name === activeName;
     return (
-      <Touchable
+      <SidebarItem
         key={name}
-        aria-current={isActive && "page"}
-        onPress={() => onSelect(name)}
-        style={[styles.item, isActive && styles.activeItem]}
-      >
-        <MenuIcon menu={menu} isActive={isActive} />
-        <Text variant="strong" color={isActive ? colors.primary : colors.muted} numberOfLines={2} style={styles.label}>
-          {label}
-        </Text>
-        <MenuBadge menu={menu} />
-      </Touchable>
+        name={name}
+        label={label}
+        menu={menu}
+        isActive={name === activeName}
+        onSelect={onSelect}
+      />
     );
   }
 
@@ -47,26 +43,15 @@ export function Sidebar({ activeName, onSelect }: MenuProps): ReactNode {
           .filter(({ name }) => name !== "More")
           .map(({ name, titleKey, menu }) => renderItem(name, t(titleKey), menu))}
       </ScrollView>
-      <View style={styles.account}>{renderItem("More", user.name, { icon: "person-circle" })}</View>
+      <View style={styles.account}>{renderItem("More", user.name, ACCOUNT_MENU_ENTRY)}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   sidebar: { width: sizes.sidebarWidth, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.border },
   brand: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xl, paddingBottom: spacing.md },
   items: { paddingHorizontal: spacing.md, paddingVertical: 2 },
-  item: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.card,
-    borderRadius: radii.md,
-  },
-  activeItem: { backgroundColor: colors.tint },
-  label: { flex: 1 },
   account: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { QueryBoundary } from "@/components/feedback";
-import { Button, EmptyState, Row, SegmentedControl } from "@/components/ui";
+import { Button, DeferredContent, EmptyState, Row, SegmentedControl } from "@/components/ui";
 import { DragArea, useDayPlan, type DayPlan } from "@/features/assignment";
 import { NewServiceButton } from "@/features/services";
 import { useScreenFrame } from "@/theme/screen-frame";
@@ -57,7 +57,9 @@ export function DayAgenda({ selection: { date, view, filter }, onChange }: Selec
           />
         </Row>
         {isTrayOpen && <ResourceTray context={plan.context} />}
-        <DayBoard plan={plan} view={view} filter={filter} />
+        <DeferredContent>
+          <DayBoard plan={plan} view={view} filter={filter} />
+        </DeferredContent>
       </DragArea>
     );
   }

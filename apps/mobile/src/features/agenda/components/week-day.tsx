@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { QueryBoundary } from "@/components/feedback";
-import { Card, StatusBadge, Text, Touchable } from "@/components/ui";
+import { Card, DeferredContent, StatusBadge, Text, Touchable } from "@/components/ui";
+import { VirtualList } from "@/components/ui/virtual-list";
 import { getDayQueryOptions } from "@/features/assignment";
 import { useToday } from "@/hooks/use-now";
 import { capitalizeText } from "@traslia/shared/domain/formatter";
@@ -33,17 +33,18 @@ export function WeekDay({ date, onSelect }: Props): ReactNode {
       </Touchable>
       <QueryBoundary query={query}>
         {() => (
-          <FlashList
-            horizontal={!isWide}
-            data={services}
-            keyExtractor={(service) => service.id}
-            contentContainerStyle={styles.item}
-            renderItem={({ item }) => (
-              <View style={[styles.item, !isWide && styles.rowItem]}>
-                <ServiceBlock service={item} />
-              </View>
-            )}
-          />
+          <DeferredContent>
+            <VirtualList
+              horizontal={!isWide}
+              data={services}
+              contentContainerStyle={styles.item}
+              renderItem={({ item }) => (
+                <View style={[styles.item, !isWide && styles.rowItem]}>
+                  <ServiceBlock service={item} />
+                </View>
+              )}
+            />
+          </DeferredContent>
         )}
       </QueryBoundary>
     </Card>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Row, Screen } from "@/components/ui";
 import { NewServiceButton } from "@/features/services";
@@ -19,6 +19,7 @@ export function AgendaScreen(params: AgendaParams): ReactNode {
   const today = useToday();
   const { date = today, ...options } = agendaParamsSchema.parse(params);
   const selection = { ...options, date };
+  const renderedRange = useDeferredValue(selection.range);
 
   const periodControls = <PeriodControls selection={selection} onChange={updateSelection} />;
 
@@ -36,7 +37,7 @@ export function AgendaScreen(params: AgendaParams): ReactNode {
       }
     >
       {!isWide && <Row isWrapping>{periodControls}</Row>}
-      {selection.range === "day" ? (
+      {renderedRange === "day" ? (
         <>
           {!isWide && <WeekStrip date={date} onSelect={(selectedDate) => updateSelection({ date: selectedDate })} />}
           <DayAgenda selection={selection} onChange={updateSelection} />

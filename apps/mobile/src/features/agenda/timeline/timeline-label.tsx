@@ -1,6 +1,6 @@
 import type { AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
 import { evaluateCandidate } from "@traslia/shared/domain/assignment/rank-candidates";
-import { memo, type ReactNode } from "react";
+import { memo, useDeferredValue, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Text, Touchable } from "@/components/ui";
 import {
@@ -22,7 +22,7 @@ export const TimelineLabel = memo(function TimelineLabel({
   context,
 }: Props): ReactNode {
   const openScreen = useOpenScreen();
-  const draggedService = useDragStore((state) => state.draggedItem?.service);
+  const draggedService = useDeferredValue(useDragStore((state) => state.draggedItem?.service));
   const driver = context.driversById.get(resource.id);
 
   return (

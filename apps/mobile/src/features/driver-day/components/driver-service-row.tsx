@@ -1,5 +1,5 @@
 import { getDrivenKm } from "@traslia/shared/domain/services/service-result";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, Column, joinParts, ListRow, Text } from "@/components/ui";
@@ -15,7 +15,7 @@ import { ServiceNotices } from "./service-notices";
 
 type Props = { service: OwnService };
 
-export function DriverServiceRow({ service }: Props): ReactNode {
+export const DriverServiceRow = memo(function DriverServiceRow({ service }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatKm } = useFormatter();
   const { describeTrip, describeParty } = useServiceLabels();
@@ -57,7 +57,7 @@ export function DriverServiceRow({ service }: Props): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

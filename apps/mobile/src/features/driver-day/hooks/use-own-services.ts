@@ -1,10 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { narrowToRole } from "@traslia/shared/contract/core/endpoint";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { useMemo } from "react";
+import { useCallback } from "react";
 import type { QueryState } from "@/services/api/combine-queries";
 import { useApiQuery } from "@/services/api/queries";
 import { buildOwnService, listOwnServices, type OwnService } from "@/services/outbox/apply-entries";
+import type { LocalSchedule } from "@/services/outbox/local-schedule";
 import { useOutboxStore } from "@/services/outbox/outbox-store";
 import { getScheduleQueryOptions } from "@/services/outbox/schedule-query";
 
@@ -12,10 +13,14 @@ const ownServiceEndpoint = narrowToRole(serviceEndpoints.get, "driver");
 
 /** The driver's open services and all from yesterday on, by start, with the outbox applied. Works offline. */
 export function useOwnServices(): QueryState<OwnService[]> {
-  const { data: schedule, error, refetch } = useQuery(getScheduleQueryOptions());
   const entries = useOutboxStore((state) => state.entries);
-  const data = useMemo(() => schedule && listOwnServices(schedule, entries), [schedule, entries]);
-  return { data, error, refetch, dataUpdatedAt: schedule?.fetchedAtMs ?? 0 };
+  // The result of `select` is structurally shared, so an unchanged service keeps its identity.
+  const select = useCallback(
+    (schedule: LocalSchedule) => ({ services: listOwnServices(schedule, entries), fetchedAtMs: schedule.fetchedAtMs }),
+    [entries],
+  );
+  const { data, error, refetch } = useQuery({ ...getScheduleQueryOptions(), select });
+  return { data: data?.services, error, refetch, dataUpdatedAt: data?.fetchedAtMs ?? 0 };
 }
 
 /** Fetches a service that is older than the schedule. */
