@@ -7,7 +7,7 @@ import { queryClient } from "../api/query-client";
 import type { AppDependencies } from "../dependencies";
 import { getScheduleQueryOptions } from "../outbox/schedule-query";
 import { sendOutbox } from "../outbox/send-outbox";
-import { restoreAppState } from "../restore-app-state";
+import { runBackgroundTask } from "../run-background-task";
 import { waitForAcknowledgements } from "./acknowledge-schedule";
 import { syncNotifications } from "./sync-notifications";
 
@@ -29,12 +29,10 @@ async function syncDevice(): Promise<void> {
 /** Must run in the entry module, because the system can start the task without rendering the app. */
 export function registerBackgroundSync(dependencies: AppDependencies): void {
   defineTask(TASK_NAME, () =>
-    restoreAppState(dependencies)
-      .then(syncDevice)
-      .then(
-        () => BackgroundTaskResult.Success,
-        () => BackgroundTaskResult.Failed,
-      ),
+    runBackgroundTask(dependencies, syncDevice).then(
+      () => BackgroundTaskResult.Success,
+      () => BackgroundTaskResult.Failed,
+    ),
   );
   void registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
 }

@@ -6,6 +6,8 @@ import { createFakeId, FAKE_SESSIONS } from "@traslia/dev/fake-api/fake-sessions
 import { fakeNotificationCenter as center } from "@traslia/dev/testing/fake-expo-notifications";
 import { defineTask } from "expo-task-manager";
 import { queryClient } from "../api/query-client";
+import { readDurableText } from "../files/durable-files";
+import { readStoredQuery, writeStoredQuery } from "../offline/query-storage";
 import { restoreAppState } from "../restore-app-state";
 import { clearSession, storeSession } from "../session/session-state";
 import { registerBackgroundSync } from "./background-sync";
@@ -149,6 +151,21 @@ it("schedules reminders, announces a change and reports versions from the backgr
   expect(center.displayed.at(-1).content.title).toBe("You no longer have this service");
   const [receipt] = dependencies.httpAdapter.mock.calls.findLast(([{ url }]) => url === "/delivery-receipts");
   expect(JSON.parse(receipt.data)).toEqual({ services: [{ id: service.id, version: 7 }] });
+});
+
+it("deletes the stored schedule, queries and reminders when the background task finds the session revoked", async () => {
+  registerBackgroundSync(dependencies);
+  const runTask = jest.mocked(defineTask).mock.lastCall[1];
+  const readStoredData = () => Promise.all([readDurableText(`schedule-${user.id}.json`), readStoredQuery("alerts")]);
+  api.store.saveRecord("reminders", { ...buildServiceReminder(1, 2), driverId: user.driverId });
+  await writeStoredQuery("alerts", "[]");
+  await runTask();
+  expect([await readStoredData(), listPendingHours()]).toEqual([[expect.any(String), "[]"], [2]]);
+
+  const error = { code: "UNAUTHENTICATED", message: "Session is revoked", details: {}, referenceId: "1" };
+  dependencies.httpAdapter.mockImplementation(async () => ({ status: 401, data: { success: false, error } }));
+  expect(await runTask()).toBe(2);
+  expect([await readStoredData(), listPendingHours()]).toEqual([[undefined, null], []]);
 });
 
 it("fires service and document reminders from the fake gateway when the clock reaches them", async () => {
