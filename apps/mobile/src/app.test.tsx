@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@traslia/dev/app/render-app";
 import { createFakeApi } from "@traslia/dev/fake-api/create-fake-api";
 import { FAKE_COMPANY, FAKE_SESSIONS } from "@traslia/dev/fake-api/fake-sessions";
@@ -8,6 +8,8 @@ import { routeSheetSchema } from "@traslia/shared/contract/route-sheets";
 import { serializeRouteSheet } from "@traslia/shared/domain/route-sheets/route-sheet";
 import { AxiosError } from "axios";
 import * as SecureStore from "expo-secure-store";
+import { Linking } from "react-native";
+import { clearSession, storeSession } from "./services/session/session-state";
 // Imported here, so that transforming the lazy screens does not count against a query timeout.
 import "./navigation/driver-navigator";
 import "./navigation/office-navigator";
@@ -18,6 +20,8 @@ const SERVICE = {
   dropoff: "Nerja",
   passengers: [{ name: "Becker", phone: null, count: 2 }],
 };
+
+afterEach(() => jest.mocked(Linking.getInitialURL).mockResolvedValue(null));
 
 it("signs a driver in, stores the refresh token in the keychain and confirms their own service", async () => {
   const { store, httpAdapter } = createFakeApi();
@@ -93,4 +97,17 @@ it.each([
   fireEvent.press(await screen.findByText("More"));
   await screen.findByText("Sign out");
   expect(screen.queryAllByText("Settings")).toHaveLength(expectedCount);
+});
+
+it("opens the launch URL after sign-in, and not again for the next user", async () => {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue("traslia://account/password");
+  await renderApp(createFakeApi());
+  await screen.findByText("Privacy");
+  await act(() => storeSession(FAKE_SESSIONS.driver));
+  await screen.findByLabelText("New password");
+
+  await act(async () => clearSession());
+  await act(() => storeSession(FAKE_SESSIONS.dispatcher));
+  await screen.findByText("Agenda");
+  expect(screen.queryByLabelText("New password")).toBeNull();
 });

@@ -1,7 +1,8 @@
 import type { Role } from "@traslia/shared/domain/permissions";
-import { lazy, type ComponentType, type ReactNode } from "react";
+import { lazy, useEffect, type ComponentType, type ReactNode } from "react";
 import { SessionUserContext, useSessionStore } from "@/store/session-store";
 import { AuthNavigator } from "./auth-navigator";
+import { resetLaunchUrl } from "./launch-url";
 
 const OfficeNavigator = lazy(() => import("./office-navigator"));
 
@@ -14,6 +15,7 @@ const NAVIGATOR_BY_ROLE: Record<Role, ComponentType> = {
 
 export function RootNavigator(): ReactNode {
   const user = useSessionStore((state) => state.user);
+  useEffect(() => resetLaunchUrl, []);
   if (!user) return <AuthNavigator />;
 
   const Navigator = NAVIGATOR_BY_ROLE[user.role];

@@ -12,6 +12,7 @@ import { useTranslation } from "react-i18next";
 import { joinParts } from "@/components/ui";
 import { getDependencies } from "@/services/dependencies";
 import { colors } from "@/theme/tokens";
+import { consumeLaunchUrl } from "../launch-url";
 import { clearPendingLink, getPendingLink, storePendingLink } from "../pending-link";
 import { MENU_ROUTE_NAME, type ScreenDefinition } from "../screen-definition";
 import { isUnusedLink } from "../used-links";
@@ -44,6 +45,7 @@ function createLinking(
   return {
     prefixes: [createURL("/"), getDependencies().serverUrl],
     config,
+    getInitialURL: consumeLaunchUrl,
     getStateFromPath(path, options) {
       if (!isUnusedLink(path)) return undefined;
       const state = getStateFromPath(path, options);
