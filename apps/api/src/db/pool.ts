@@ -9,7 +9,7 @@ const MAX_TRANSACTION_COUNT = 10;
 const MAX_TRANSACTION_COUNT_PER_COMPANY = 7;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export type Database = NodePgDatabase;
+export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
 const databasesByConnection = new WeakMap<Pool | PoolClient, Database>();
 
@@ -18,6 +18,10 @@ export function createPool(connectionString: string, logger: Logger): Pool {
     connectionString,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Queries that are started together share one round trip.
+    pipeline: true,
+    // JIT compilation of a report's query takes longer than its execution.
+    onConnect: (client) => client.query("SET jit = off"),
   });
   // An `error` event without a listener ends the process. The pool emits it for idle clients only.
   const logConnectionError = (err: Error): void => logger.warn({ err }, "Database connection failed");

@@ -1,7 +1,12 @@
 import { createHash } from "node:crypto";
+import { fillPlaceholders, type SQL } from "drizzle-orm";
+import { PgDialect } from "drizzle-orm/pg-core";
 import type { Database } from "./pool";
 
 type PreparableQuery<Prepared> = { toSQL: () => { sql: string }; prepare: (name: string) => Prepared };
+type PreparedStatement = { execute: (placeholderValues: Record<string, unknown>) => Promise<unknown> };
+
+const dialect = new PgDialect({ casing: "snake_case" });
 
 /**
  * Builds a query with `sql.placeholder` values once per connection, and lets PostgreSQL keep its plan.
@@ -22,4 +27,19 @@ export function definePreparedQuery<Prepared, Variant = void>(
     queriesByConnection.set(tx, queries.set(variantKey, preparedQuery));
     return preparedQuery;
   };
+}
+
+/** Like `definePreparedQuery`, for a statement without a result that Drizzle's query builders cannot express. */
+export function definePreparedStatement<Variant = void>(
+  buildStatement: (variant: Variant) => SQL,
+): (tx: Database, variant: Variant) => PreparedStatement {
+  return definePreparedQuery((tx, variant: Variant) => {
+    const query = dialect.sqlToQuery(buildStatement(variant));
+    return {
+      toSQL: () => query,
+      prepare: (name): PreparedStatement => ({
+        execute: (values) => tx.$client.query({ name, text: query.sql }, fillPlaceholders(query.params, values)),
+      }),
+    };
+  });
 }

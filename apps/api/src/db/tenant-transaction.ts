@@ -1,23 +1,32 @@
 import { createNotFoundError, DomainError } from "@traslia/shared/domain/errors";
-import { and, eq, sql } from "drizzle-orm";
-import { escapeLiteral, type Pool } from "pg";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { escapeLiteral, type Pool, type PoolClient } from "pg";
 import type { Dependencies } from "../dependencies";
 import { PendingEvents } from "../realtime/pending-events";
 import { getDatabase, type Database } from "./pool";
 import { definePreparedQuery } from "./prepared-query";
-import { companies } from "./schema/companies";
+import { selectRowJson } from "./row-json";
+import { companies, type CompanyRow } from "./schema/companies";
 import { sessions } from "./schema/sessions";
 import { users } from "./schema/users";
-import type { TenantContext, UserContext } from "./tenant-context";
+import type { Actor, TenantContext, UserContext } from "./tenant-context";
 
 /** A refusal that must leave a record: the transaction commits before the error reaches the caller. */
 export class CommittedRefusal extends DomainError {}
 
+const ACTOR_COLUMNS = {
+  id: users.id,
+  role: users.role,
+  name: users.name,
+  driverId: users.driverId,
+  agencyId: users.agencyId,
+};
+
 const getScopeQuery = definePreparedQuery((tx) =>
   tx
     .select({
-      company: companies,
-      actor: { id: users.id, role: users.role, name: users.name, driverId: users.driverId, agencyId: users.agencyId },
+      company: selectRowJson<CompanyRow>(getTableColumns(companies)),
+      actor: sql<Actor | null>`case when ${users.id} is not null then ${selectRowJson(ACTOR_COLUMNS)} end`,
     })
     .from(companies)
     .leftJoin(sessions, and(eq(sessions.companyId, companies.id), eq(sessions.id, sql.placeholder("sessionId"))))
@@ -32,18 +41,24 @@ function rejectAsUnavailable(cause: unknown): never {
   throw Object.assign(new DomainError("SERVICE_UNAVAILABLE", "No database connection is available"), { cause });
 }
 
-/** Runs `work` in a transaction under the tenant role. Without the role switch, the table owner bypasses every policy. */
-export async function runWithTenantRole<Result>(
-  pool: Pool,
+/** Without the role switch, the table owner bypasses every policy. */
+function beginTransaction(
+  client: PoolClient,
   { companyId, userId = "", now = "" }: TransactionSettings,
-  work: (tx: Database) => Promise<Result>,
+): Promise<unknown> {
+  return client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)};
+    SET LOCAL app.user_id = ${escapeLiteral(userId)}; SET LOCAL app.now = ${escapeLiteral(now)}`);
+}
+
+/** Lends `work` a connection, and ends the transaction that it begins there. */
+async function runUntilCommit<Result>(
+  pool: Pool,
+  work: (client: PoolClient) => Promise<Result>,
   onCommit?: () => void,
 ): Promise<Result> {
   const client = await pool.connect().catch(rejectAsUnavailable);
   try {
-    await client.query(`BEGIN; SET LOCAL ROLE traslia_tenant; SET LOCAL app.company_id = ${escapeLiteral(companyId)};
-      SET LOCAL app.user_id = ${escapeLiteral(userId)}; SET LOCAL app.now = ${escapeLiteral(now)}`);
-    const result = await work(getDatabase(client));
+    const result = await work(client);
     await client.query("COMMIT");
     onCommit?.();
     return result;
@@ -56,6 +71,18 @@ export async function runWithTenantRole<Result>(
   }
 }
 
+/** A transaction under the tenant role for a company that need not exist yet. */
+export function runWithTenantRole<Result>(
+  pool: Pool,
+  settings: TransactionSettings,
+  work: (tx: Database) => Promise<Result>,
+): Promise<Result> {
+  return runUntilCommit(pool, async (client) => {
+    await beginTransaction(client, settings);
+    return work(getDatabase(client));
+  });
+}
+
 /** `context.actor` is the user of `sessionId`, provided that the session exists and the user is active. */
 export function runInTenantTransaction<Result>(
   dependencies: Dependencies,
@@ -66,15 +93,19 @@ export function runInTenantTransaction<Result>(
   const pendingEvents = new PendingEvents(companyId);
   const publishEvents = (): void => dependencies.hubPublisher.publish(pendingEvents.listMessages());
 
-  async function runWork(tx: Database): Promise<Result> {
-    const [scope] = await getScopeQuery(tx).execute({ companyId, sessionId: sessionId ?? null });
+  async function runWork(client: PoolClient): Promise<Result> {
+    const tx = getDatabase(client);
+    const [, [scope]] = await Promise.all([
+      beginTransaction(client, { companyId, userId, now }),
+      getScopeQuery(tx).execute({ companyId, sessionId: sessionId ?? null }),
+    ]);
     if (!scope) {
       throw sessionId ? createEndedSessionError() : createNotFoundError("companies", companyId);
     }
     return work({ ...scope, tx, companyId, dependencies, pendingEvents, now });
   }
   return dependencies.transactionLimiter.runTask(companyId, () =>
-    runWithTenantRole(dependencies.pool, { companyId, userId, now }, runWork, publishEvents),
+    runUntilCommit(dependencies.pool, runWork, publishEvents),
   );
 }
 
@@ -85,9 +116,9 @@ export async function runInUserTransaction<Result>(
   work: (context: UserContext) => Promise<Result>,
 ): Promise<Result> {
   dependencies.transactionLimiter.assertCapacity(session.companyId);
-  return runInTenantTransaction(dependencies, { ...session, userId: session.sub }, ({ actor, ...context }) => {
-    if (!actor) throw createEndedSessionError();
-    return work({ ...context, actor });
+  return runInTenantTransaction(dependencies, { ...session, userId: session.sub }, (context) => {
+    if (!context.actor) throw createEndedSessionError();
+    return work(context as UserContext);
   });
 }
 

@@ -1,28 +1,24 @@
 import { DomainError } from "@traslia/shared/domain/errors";
-import pMap from "p-map";
+import { CompanyLimiter } from "../concurrency/company-limiter";
 import type { Actor } from "../db/tenant-context";
 import { runInUserTransaction } from "../db/tenant-transaction";
 import type { Dependencies } from "../dependencies";
 import type { AccessTokenClaims } from "../security/access-tokens";
-import { createBatcher } from "./create-batcher";
 import type { GroupRegistry } from "./group-registry";
 import type { HubConnection } from "./hub-connection";
 import { encodeEvent } from "./hub-protocol";
 import { isOfficeRole } from "./publish-events";
 
-const SESSION_CHECK_CONCURRENCY = 4;
+const MAX_CHECK_COUNT = 6;
+const MAX_CHECK_COUNT_PER_COMPANY = 4;
 
 /** A whole fleet reconnects at once after a restart. Unqueued, its checks would fill the company's transaction queue. */
-const enqueueSessionChecks = createBatcher(0, (checks: (() => Promise<void>)[]) =>
-  pMap(checks, (runCheck) => runCheck(), { concurrency: SESSION_CHECK_CONCURRENCY }),
-);
+const sessionCheckLimiter = new CompanyLimiter(MAX_CHECK_COUNT, MAX_CHECK_COUNT_PER_COMPANY);
 
 function loadActor(dependencies: Dependencies, claims: AccessTokenClaims): Promise<Actor> {
-  return new Promise((resolve, reject) => {
-    void enqueueSessionChecks([
-      () => runInUserTransaction(dependencies, claims, async ({ actor }) => actor).then(resolve, reject),
-    ]);
-  });
+  return sessionCheckLimiter.runTask(claims.companyId, () =>
+    runInUserTransaction(dependencies, claims, async ({ actor }) => actor),
+  );
 }
 
 function rejectConnection({ logger }: Dependencies, connection: HubConnection, err: unknown): void {

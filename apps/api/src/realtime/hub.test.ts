@@ -49,6 +49,31 @@ it.each([true, false])("authenticates the official client with skipNegotiation %
   );
 });
 
+it("queues a fleet's 300 simultaneous handshakes without refusing one or delaying another company's", async () => {
+  const [busyCompany, otherCompany] = [await createTestCompany(server), await createTestCompany(server)];
+  const release = new AbortController();
+  const released = once(release.signal, "abort");
+  onTestFinished(() => release.abort());
+  for (let index = 0; index < 10; index += 1)
+    void dependencies.transactionLimiter.runTask(busyCompany.id, () => released);
+  // The blocked transactions must not count as overload, however long the sockets take to open.
+  const performanceNow = vi.spyOn(performance, "now").mockReturnValue(performance.now());
+  onTestFinished(() => performanceNow.mockRestore());
+
+  const sockets = await Promise.all(
+    Array.from({ length: 300 }, () => openRawSocket(busyCompany.admin, { sendsHandshake: false })),
+  );
+  const responses = sockets.map((socket) => once(socket, "message"));
+  for (const socket of sockets) socket.send(HANDSHAKE);
+  sockets.push(await openRawSocket(otherCompany.admin));
+  release.abort();
+
+  expect(new Set((await Promise.all(responses)).map((response) => String(response).slice(0, 2)))).toEqual(
+    new Set(["{}"]),
+  );
+  for (const socket of sockets) socket.close();
+});
+
 it("sends a service change to the office, the previous and new driver and the agency, and to nobody else", async () => {
   const company = await createTestCompany(server);
   const drivers = await Promise.all([1, 2, 3].map(() => addTestDriver(company)));

@@ -2,11 +2,13 @@ import type { ActionReview, ActionReviewQuery } from "@traslia/shared/contract/a
 import type { Page } from "@traslia/shared/contract/core/page";
 import type { DriverSchedule } from "@traslia/shared/contract/driver-day";
 import { eq, getTableColumns, sql } from "drizzle-orm";
+import { definePreparedQuery } from "../db/prepared-query";
 import { actionReviews, type ActionReviewRow } from "../db/schema/action-reviews";
 import { services } from "../db/schema/services";
 import type { TenantContext, UserContext } from "../db/tenant-context";
+import { isOneOf } from "../db/tenant-table";
 import { selectPage } from "./core/select-page";
-import { isAnyId, joinByReference, whereInCompany } from "./core/tenant-filter";
+import { COMPANY_PLACEHOLDER, isAnyId, joinByReference, whereInCompany } from "./core/tenant-filter";
 
 const serviceJoin = joinByReference(actionReviews, actionReviews.serviceId, services);
 
@@ -37,13 +39,23 @@ export function listActionReviewsByIds(context: TenantContext, ids: readonly str
     .orderBy(actionReviews.sequenceNumber);
 }
 
-export function listOwnPendingReviews(context: UserContext): Promise<DriverSchedule["reviews"]> {
-  const isOwn = sql`${actionReviews.driverId} = ${context.actor.driverId}`;
-  return context.tx
+const getOwnPendingQuery = definePreparedQuery((tx) =>
+  tx
     .selectDistinct({ serviceId: services.id, contractNumber: services.contractNumber })
     .from(actionReviews)
     .innerJoin(services, serviceJoin)
-    .where(whereInCompany(context, actionReviews, eq(actionReviews.state, "pending"), isOwn));
+    .where(
+      whereInCompany(
+        COMPANY_PLACEHOLDER,
+        actionReviews,
+        isOneOf(actionReviews.state, ["pending"]),
+        eq(actionReviews.driverId, sql.placeholder("driverId")),
+      ),
+    ),
+);
+
+export function listOwnPendingReviews({ tx, companyId, actor }: UserContext): Promise<DriverSchedule["reviews"]> {
+  return getOwnPendingQuery(tx).execute({ companyId, driverId: actor.driverId });
 }
 
 export async function markActionReviews(

@@ -10,7 +10,7 @@ import { services } from "../db/schema/services";
 import type { UserContext } from "../db/tenant-context";
 import { selectPage } from "./core/select-page";
 import { joinByReference } from "./core/tenant-filter";
-import { buildServiceFilter } from "./service-lists";
+import { buildServiceFilter } from "./service-filter";
 
 export type AgencyCommission = Commission & { agencyName: string };
 

@@ -7,7 +7,7 @@ import { vehicles } from "../db/schema/vehicles";
 import type { TenantContext } from "../db/tenant-context";
 import { selectPage } from "./core/select-page";
 import { joinByReference } from "./core/tenant-filter";
-import { buildServiceFilter, SERVICE_SORT_COLUMNS } from "./service-lists";
+import { buildServiceFilter, SERVICE_SORT_COLUMNS } from "./service-filter";
 
 export type DayListRow = ServiceRow & { driverName: string | null; plate: string | null; agencyName: string | null };
 

@@ -6,7 +6,7 @@ import { services } from "../db/schema/services";
 import type { UserContext } from "../db/tenant-context";
 import { joinByReference } from "./core/tenant-filter";
 import { expenseSelection } from "./expenses";
-import { buildServiceFilter } from "./service-lists";
+import { buildServiceFilter } from "./service-filter";
 
 export async function getDriverCash(context: UserContext, period: Period): Promise<DriverCash> {
   const { tx, actor } = context;

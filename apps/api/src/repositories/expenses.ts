@@ -4,7 +4,7 @@ import { definePreparedQuery } from "../db/prepared-query";
 import { expenses } from "../db/schema/expenses";
 import type { TenantContext, UserContext } from "../db/tenant-context";
 import { createRecordRepository } from "./core/record-repository";
-import { COMPANY_PLACEHOLDER, isAnyId, whereInCompany } from "./core/tenant-filter";
+import { COMPANY_PLACEHOLDER, whereInCompany } from "./core/tenant-filter";
 import { selectFileUrl } from "./files";
 
 export type NewExpenseRow = Omit<typeof expenses.$inferInsert, "companyId" | "receivedAt">;
@@ -17,16 +17,16 @@ export const expenseRepository = createRecordRepository({
   sortColumn: expenses.receivedAt,
 });
 
-const getByServicesQuery = definePreparedQuery((tx) =>
+const getByServiceQuery = definePreparedQuery((tx) =>
   tx
     .select(expenseSelection)
     .from(expenses)
-    .where(whereInCompany(COMPANY_PLACEHOLDER, expenses, isAnyId(expenses.serviceId, sql.placeholder("serviceIds"))))
+    .where(whereInCompany(COMPANY_PLACEHOLDER, expenses, eq(expenses.serviceId, sql.placeholder("serviceId"))))
     .orderBy(expenses.receivedAt, expenses.id),
 );
 
-export function listServiceExpenses({ tx, companyId }: TenantContext, serviceIds: string[]): Promise<Expense[]> {
-  return getByServicesQuery(tx).execute({ companyId, serviceIds });
+export function listServiceExpenses({ tx, companyId }: TenantContext, serviceId: string): Promise<Expense[]> {
+  return getByServiceQuery(tx).execute({ companyId, serviceId });
 }
 
 export async function isOwnReceipt(context: UserContext, fileId: string): Promise<boolean> {

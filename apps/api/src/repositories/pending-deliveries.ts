@@ -1,9 +1,22 @@
 import type { ServiceVersion } from "@traslia/shared/contract/reminders";
 import { sql } from "drizzle-orm";
+import { definePreparedStatement } from "../db/prepared-query";
 import type { pendingDeliveries } from "../db/schema/pending-deliveries";
 import type { TenantContext, UserContext } from "../db/tenant-context";
 
 type NewDelivery = Omit<typeof pendingDeliveries.$inferInsert, "companyId" | "pendingSince">;
+
+const getUpsertStatement = definePreparedStatement(
+  () => sql`
+    insert into pending_deliveries as pending
+      (company_id, pending_since, driver_id, service_id, service_version, change, known_start)
+    select ${sql.placeholder("companyId")}, ${sql.placeholder("now")}, * from json_to_recordset(${sql.placeholder("rowsJson")})
+      as source ("driverId" uuid, "serviceId" uuid, "serviceVersion" integer, change text, "knownStart" timestamptz)
+    on conflict (company_id, driver_id, service_id) do update set
+      service_version = excluded.service_version,
+      change = excluded.change,
+      known_start = least(pending.known_start, excluded.known_start)`,
+);
 
 /** A change on top of an undelivered one keeps its age and the earlier start, since the device may hold either. */
 export async function savePendingDeliveries(
@@ -11,15 +24,7 @@ export async function savePendingDeliveries(
   deliveries: readonly NewDelivery[],
 ): Promise<void> {
   if (deliveries.length === 0) return;
-  await tx.execute(sql`
-    insert into pending_deliveries as pending
-      (company_id, pending_since, driver_id, service_id, service_version, change, known_start)
-    select ${companyId}, ${now}, * from json_to_recordset(${JSON.stringify(deliveries)})
-      as source ("driverId" uuid, "serviceId" uuid, "serviceVersion" integer, change text, "knownStart" timestamptz)
-    on conflict (company_id, driver_id, service_id) do update set
-      service_version = excluded.service_version,
-      change = excluded.change,
-      known_start = least(pending.known_start, excluded.known_start)`);
+  await getUpsertStatement(tx).execute({ companyId, now, rowsJson: JSON.stringify(deliveries) });
 }
 
 /**

@@ -5,7 +5,7 @@ import { plans, type PlanRow } from "../db/schema/plans";
 import { services } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
 import { whereInCompany } from "./core/tenant-filter";
-import { buildServiceFilter, SERVICE_SORT_COLUMNS } from "./service-lists";
+import { buildServiceFilter, SERVICE_SORT_COLUMNS } from "./service-filter";
 import { SCHEDULE_COLUMNS } from "./services";
 
 export async function insertPlan(

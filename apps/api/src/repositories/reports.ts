@@ -1,7 +1,7 @@
 import type { ReportQuery, ReportRow } from "@traslia/shared/contract/reports";
 import { sql, type SQL } from "drizzle-orm";
 import type { TenantContext } from "../db/tenant-context";
-import { buildServiceFilter } from "./service-lists";
+import { buildServiceFilter } from "./service-filter";
 
 type Dimension = ReportQuery["groupBy"];
 

@@ -6,33 +6,19 @@ import {
   type Service,
   type ServiceOutline,
 } from "@traslia/shared/contract/services";
-import { OPEN_STATES } from "@traslia/shared/domain/services/service-states";
-import { getEndOfDay, getStartOfDay } from "@traslia/shared/domain/time/local-time";
-import { and, eq, gte, lt, or, type SQL } from "drizzle-orm";
+import { and, sql, type SQL } from "drizzle-orm";
+import type { Database } from "../db/pool";
+import { definePreparedQuery } from "../db/prepared-query";
+import { selectRowJson } from "../db/row-json";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
-import { isOneOf } from "../db/tenant-table";
-import { selectPage, type PageOptions } from "./core/select-page";
-import { selectRowJson, serializePage, type SerializedJson } from "./core/serialized-json";
-import { whereInCompany } from "./core/tenant-filter";
+import { selectPage, selectPageRows, toPage, type PageOptions } from "./core/select-page";
+import { serializePage, type SerializedJson } from "./core/serialized-json";
+import { COMPANY_PLACEHOLDER } from "./core/tenant-filter";
+import { buildRangeCondition, buildServiceFilter, getServiceRange, SERVICE_SORT_COLUMNS } from "./service-filter";
 import { buildSearchCondition } from "./service-search";
 
-export const SERVICE_SORT_COLUMNS = [services.start, services.id];
-
-export function buildServiceFilter(context: TenantContext, query: Partial<ServiceQuery>): SQL | undefined {
-  const { from, to, includeOpen, state, driverId, vehicleId } = query;
-  const { timeZone } = context.company;
-  const isOpen = includeOpen ? isOneOf(services.state, OPEN_STATES) : undefined;
-  return whereInCompany(
-    context,
-    services,
-    from ? or(gte(services.start, getStartOfDay(from, timeZone)), isOpen) : undefined,
-    to ? lt(services.start, getEndOfDay(to, timeZone)) : undefined,
-    state ? eq(services.state, state) : undefined,
-    driverId ? eq(services.driverId, driverId) : undefined,
-    vehicleId ? eq(services.vehicleId, vehicleId) : undefined,
-  );
-}
+type ServiceList<Result> = (context: TenantContext, query: ServiceQuery) => Promise<Result>;
 
 async function buildPageOptions(context: TenantContext, query: ServiceQuery): Promise<PageOptions> {
   const where = and(buildServiceFilter(context, query), await buildSearchCondition(context, query.search));
@@ -43,17 +29,49 @@ export async function listServices(context: TenantContext, query: ServiceQuery):
   return selectPage(context.tx.select().from(services), await buildPageOptions(context, query));
 }
 
-function defineJsonList<Item>(
-  json: SQL<string>,
-): (context: TenantContext, query: ServiceQuery) => Promise<SerializedJson<Page<Item>>> {
-  const selection = { id: services.id, start: services.start, json };
-  return async (context, query) =>
-    serializePage(
-      await selectPage(context.tx.select(selection).from(services), await buildPageOptions(context, query)),
-    );
+/**
+ * Lists the text of `rowJson`, which must include the sort columns. The first page of a date range, which agendas and
+ * drivers request all day, is a prepared query.
+ */
+export function defineServiceJsonList(rowJson: SQL): ServiceList<Page<string>> {
+  const selectRows = (tx: Database) => tx.select({ json: sql<string>`${rowJson}::text` }).from(services);
+  const getFirstPageQuery = definePreparedQuery(
+    (tx, variant: Record<"hasEnd" | "hasDriver" | "includeOpen", boolean>) => {
+      const range = {
+        ...COMPANY_PLACEHOLDER,
+        fromInstant: sql.placeholder("fromInstant"),
+        toInstant: variant.hasEnd ? sql.placeholder("toInstant") : undefined,
+        driverId: variant.hasDriver ? sql.placeholder("driverId") : undefined,
+      };
+      return selectRows(tx)
+        .where(buildRangeCondition(range, variant.includeOpen))
+        .orderBy(...SERVICE_SORT_COLUMNS)
+        .limit(sql.placeholder("rowLimit"));
+    },
+  );
+
+  async function listRows(context: TenantContext, query: ServiceQuery): Promise<{ json: string }[]> {
+    const { from, to, driverId, includeOpen = false, limit, ...otherParameters } = query;
+    if (!from || Object.values(otherParameters).some(Boolean))
+      return selectPageRows(selectRows(context.tx), await buildPageOptions(context, query));
+    const firstPageQuery = getFirstPageQuery(context.tx, { hasEnd: !!to, hasDriver: !!driverId, includeOpen });
+    return firstPageQuery.execute({ ...getServiceRange(context, query), rowLimit: limit + 1 });
+  }
+
+  return async (context, query) => {
+    const texts = (await listRows(context, query)).map(({ json }) => json);
+    return toPage(texts, query.limit, SERVICE_SORT_COLUMNS, JSON.parse);
+  };
+}
+
+function defineSerializedList<Item>(rowJson: SQL): ServiceList<SerializedJson<Page<Item>>> {
+  const listJson = defineServiceJsonList(rowJson);
+  return async (context, query) => serializePage(await listJson(context, query));
 }
 
 /** The office's response to `GET /services`. */
-export const listServicesAsJson = defineJsonList<Service>(selectRowJson(services, serviceSchema.shape));
+export const listServicesAsJson = defineSerializedList<Service>(selectRowJson(services, serviceSchema.shape));
 
-export const listServiceOutlines = defineJsonList<ServiceOutline>(selectRowJson(services, serviceOutlineSchema.shape));
+export const listServiceOutlines = defineSerializedList<ServiceOutline>(
+  selectRowJson(services, serviceOutlineSchema.shape),
+);

@@ -7,16 +7,18 @@ import { upsertRows } from "../db/bulk-write";
 import { definePreparedQuery } from "../db/prepared-query";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
-import { COMPANY_PLACEHOLDER, isAnyId, whereInCompany } from "./core/tenant-filter";
+import { COMPANY_PLACEHOLDER, isAnyPlaceholderId, whereInCompany } from "./core/tenant-filter";
 
-const getByIdsQuery = definePreparedQuery((tx, isLocking: boolean) => {
-  const query = tx
-    .select()
-    .from(services)
-    .where(whereInCompany(COMPANY_PLACEHOLDER, services, isAnyId(services.id, sql.placeholder("ids"))))
-    .orderBy(services.id);
-  return isLocking ? query.for("update") : query;
-});
+const getByIdsQuery = definePreparedQuery(
+  (tx, { isLocking, hasManyIds }: Record<"isLocking" | "hasManyIds", boolean>) => {
+    const query = tx
+      .select()
+      .from(services)
+      .where(whereInCompany(COMPANY_PLACEHOLDER, services, isAnyPlaceholderId(services.id, "ids", hasManyIds)))
+      .orderBy(services.id);
+    return isLocking ? query.for("update") : query;
+  },
+);
 
 export const SCHEDULE_COLUMNS = {
   id: services.id,
@@ -31,7 +33,7 @@ export const SCHEDULE_COLUMNS = {
   dropoffLng: services.dropoffLng,
 };
 
-const getScheduleQuery = definePreparedQuery((tx) => {
+const getScheduleQuery = definePreparedQuery((tx, hasManyIds: boolean) => {
   const { driverId, vehicleId, start, durationMinutes } = services;
   const isInRange = between(start, sql.placeholder("earliestStart"), sql.placeholder("to"));
   return tx
@@ -42,8 +44,8 @@ const getScheduleQuery = definePreparedQuery((tx) => {
         COMPANY_PLACEHOLDER,
         services,
         or(
-          and(isAnyId(driverId, sql.placeholder("driverIds")), isInRange),
-          and(isAnyId(vehicleId, sql.placeholder("vehicleIds")), isInRange),
+          and(isAnyPlaceholderId(driverId, "driverIds", hasManyIds), isInRange),
+          and(isAnyPlaceholderId(vehicleId, "vehicleIds", hasManyIds), isInRange),
         ),
         sql`${start} + make_interval(mins => coalesce(${durationMinutes}, 0)) >= ${sql.placeholder("from")}`,
       ),
@@ -55,7 +57,10 @@ async function selectServices(
   ids: readonly string[],
   isLocking: boolean,
 ): Promise<ServiceRow[]> {
-  const rows = await getByIdsQuery(context.tx, isLocking).execute({ companyId: context.companyId, ids });
+  const rows = await getByIdsQuery(context.tx, { isLocking, hasManyIds: ids.length > 1 }).execute({
+    companyId: context.companyId,
+    ids,
+  });
   const foundIds = new Set(rows.map((row) => row.id));
   const missingId = ids.find((id) => !foundIds.has(id));
   if (missingId) throw createNotFoundError("services", missingId);
@@ -63,7 +68,9 @@ async function selectServices(
 }
 
 export async function hasService({ tx, companyId }: TenantContext, id: string): Promise<boolean> {
-  return (await getByIdsQuery(tx, false).execute({ companyId, ids: [id] })).length > 0;
+  return (
+    (await getByIdsQuery(tx, { isLocking: false, hasManyIds: false }).execute({ companyId, ids: [id] })).length > 0
+  );
 }
 
 /** Throws `NOT_FOUND` if any id is unknown. */
@@ -97,5 +104,6 @@ export function listScheduledServices(
   filter: { driverIds: readonly string[]; vehicleIds: readonly string[]; from: string; to: string },
 ): Promise<ScheduledService[]> {
   const earliestStart = addMilliseconds(filter.from, -MAX_DURATION_MINUTES * MINUTE_MS);
-  return getScheduleQuery(tx).execute({ ...filter, companyId, earliestStart });
+  const hasManyIds = filter.driverIds.length > 1 || filter.vehicleIds.length > 1;
+  return getScheduleQuery(tx, hasManyIds).execute({ ...filter, companyId, earliestStart });
 }

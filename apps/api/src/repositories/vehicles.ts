@@ -31,7 +31,7 @@ const lastHandoverKm = subqueryBuilder
   .limit(1);
 
 /** The reading at the latest close or hand-over of the `vehicles` row in the enclosing query. */
-export const vehicleOdometerKm = sql<number | null>`greatest(${lastClosedKm}, ${lastHandoverKm})`;
+export const vehicleOdometerKm = sql<number | null>`greatest(${lastClosedKm}, ${lastHandoverKm})`.inlineParams();
 
 export const vehicleRepository = createRecordRepository({
   table: vehicles,

@@ -4,7 +4,7 @@ import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
 import { isAnyId, whereInCompany } from "./core/tenant-filter";
-import { buildServiceFilter } from "./service-lists";
+import { buildServiceFilter } from "./service-filter";
 
 export const isVtcPending = and(
   sql`${services.isVtcRequired}`,

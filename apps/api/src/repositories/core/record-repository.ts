@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import { assertCurrentVersion, createNotFoundError, DomainError } from "@traslia/shared/domain/errors";
-import { eq, getTableName, sql, type SQL } from "drizzle-orm";
+import { eq, getTableName, type SQL } from "drizzle-orm";
 import type { PgColumn, SelectedFields } from "drizzle-orm/pg-core";
 import type { SelectResultFields } from "drizzle-orm/query-builders/select.types";
 import { FOREIGN_KEY_VIOLATION, getDatabaseError } from "../../db/database-errors";
@@ -10,7 +10,7 @@ import type { TenantContext } from "../../db/tenant-context";
 import type { TenantTable } from "../../db/tenant-table";
 import { isRepeatedRequest } from "../processed-requests";
 import { selectPage } from "./select-page";
-import { COMPANY_PLACEHOLDER, isAnyId, whereInCompany } from "./tenant-filter";
+import { COMPANY_PLACEHOLDER, isAnyPlaceholderId, whereInCompany } from "./tenant-filter";
 
 type VersionedTable = TenantTable & { version: PgColumn };
 
@@ -53,11 +53,11 @@ export function createRecordRepository<
   const tableName = getTableName(table);
   const sortColumns = [options.sortColumn, table.id];
 
-  const getByIdsQuery = definePreparedQuery((tx) =>
+  const getByIdsQuery = definePreparedQuery((tx, hasManyIds: boolean) =>
     tx
       .select(selection)
       .from(table)
-      .where(whereInCompany(COMPANY_PLACEHOLDER, table, isAnyId(table.id, sql.placeholder("ids")))),
+      .where(whereInCompany(COMPANY_PLACEHOLDER, table, isAnyPlaceholderId(table.id, "ids", hasManyIds))),
   );
 
   function whereId(context: TenantContext, id: string): SQL | undefined {
@@ -72,7 +72,7 @@ export function createRecordRepository<
     const uniqueIds = [...new Set(ids)].filter((id) => id !== null);
     if (uniqueIds.length === 0) return [];
     const { tx, companyId, now } = context;
-    return toItems(context, await getByIdsQuery(tx).execute({ companyId, now, ids: uniqueIds }));
+    return toItems(context, await getByIdsQuery(tx, uniqueIds.length > 1).execute({ companyId, now, ids: uniqueIds }));
   }
 
   async function get(context: TenantContext, id: string): Promise<Item> {

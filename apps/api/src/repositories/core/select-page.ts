@@ -44,11 +44,15 @@ function decodeCursor(cursor: string, valueCount: number): (string | number)[] {
 }
 
 /** `rows` holds up to `limit + 1` rows; the extra one shows that another page follows. */
-export function toPage<Row>(rows: Row[], limit: number, sortColumns: readonly PgColumn[]): Page<Row> {
-  const lastRow = rows[limit - 1];
-  if (rows.length <= limit || !lastRow) return { items: rows, nextCursor: null };
-  const sortValues = sortColumns.map((column) => lastRow[column.name as keyof Row]);
-  return { items: rows.slice(0, limit), nextCursor: encodeCursor(sortValues) };
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  sortColumns: readonly PgColumn[],
+  getFields: (row: Row) => unknown = (row) => row,
+): Page<Row> {
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+  const lastFields = getFields(rows[limit - 1]!) as Record<string, unknown>;
+  return { items: rows.slice(0, limit), nextCursor: encodeCursor(sortColumns.map(({ name }) => lastFields[name])) };
 }
 
 /** Offset pagination of a list that is computed in memory. */
@@ -64,17 +68,21 @@ export function slicePage<Item>(items: readonly Item[], { limit, cursor }: PageQ
 
 /** Keyset pagination. */
 export async function selectPage<Row>(query: PageableQuery<Row>, options: PageOptions): Promise<Page<Row>> {
+  return toPage(await selectPageRows(query, options), options.limit, options.sortColumns);
+}
+
+/** The rows that `toPage` takes. */
+export async function selectPageRows<Row>(query: PageableQuery<Row>, options: PageOptions): Promise<Row[]> {
   const { where, sortColumns, isDescending, cursor, limit } = options;
   const isAfterCursor = cursor
     ? sql`${sortColumns} ${sql.raw(isDescending ? "<" : ">")} ${decodeCursor(cursor, sortColumns.length)}`
     : undefined;
   try {
-    const rows = await query
+    return await query
       .where(and(where, isAfterCursor))
       .orderBy(...sortColumns.map(isDescending ? desc : asc))
       .limit(limit + 1)
       .execute(options.placeholderValues);
-    return toPage(rows, limit, sortColumns);
   } catch (error) {
     throw cursor && getDatabaseError(error)?.code?.startsWith(DATA_EXCEPTION_CLASS) ? createCursorError() : error;
   }

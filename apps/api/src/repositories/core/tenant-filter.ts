@@ -26,3 +26,12 @@ export function joinByReference(source: TenantTable, column: PgColumn, target: T
 export function isAnyId(column: PgColumn, ids: readonly (string | null)[] | Placeholder): SQL {
   return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
+
+/**
+ * `isAnyId` in a prepared query. PostgreSQL plans an array comparison again at each execution, which takes ten times
+ * as long as reading one row, so `hasManyIds` must be a variant of the query.
+ */
+export function isAnyPlaceholderId(column: PgColumn, placeholderName: string, hasManyIds: boolean): SQL {
+  const ids = sql.placeholder(placeholderName);
+  return hasManyIds ? isAnyId(column, ids) : sql`${column} = (${ids}::uuid[])[1]`;
+}

@@ -9,10 +9,13 @@ import { listDriverServices } from "../../repositories/driver-services";
 export async function getDriverSchedule(context: UserContext): Promise<DriverSchedule> {
   const { timeZone } = context.company;
   const yesterday = addDays(getLocalDate(context.now, timeZone), -1);
-  const { items } = await listDriverServices(context, { from: yesterday, includeOpen: true, limit: MAX_PAGE_SIZE });
+  const [{ items }, reviews] = await Promise.all([
+    listDriverServices(context, { from: yesterday, includeOpen: true, limit: MAX_PAGE_SIZE }),
+    listOwnPendingReviews(context),
+  ]);
   return {
     from: getStartOfDay(yesterday, timeZone),
     services: items.filter(({ state }) => state !== "draft"),
-    reviews: await listOwnPendingReviews(context),
+    reviews,
   };
 }

@@ -30,7 +30,12 @@ export async function loadPlannerInput(
   }
   const drivers = await driverRepository.listAll(context);
   const vehicles = await vehicleRepository.listAll(context);
-  const surroundingServices = await listSurroundingServices(context, services, drivers, vehicles);
+  const surroundingServices = await listSurroundingServices(
+    context,
+    services,
+    drivers.map(({ id }) => id),
+    vehicles.map(({ id }) => id),
+  );
 
   const servicesById = indexById(services);
   const releasedServices = services.filter(({ state }) => replanUnconfirmed && state === "assigned");

@@ -8,8 +8,8 @@ import { getServiceDetail } from "./get-service-detail";
 export async function getServiceWithRecords(context: TenantContext, serviceId: string): Promise<ServiceWithRecords> {
   return {
     ...(await getServiceDetail(context, serviceId)),
-    expenses: await listServiceExpenses(context, [serviceId]),
-    incidents: await listServiceIncidents(context, [serviceId]),
+    expenses: await listServiceExpenses(context, serviceId),
+    incidents: await listServiceIncidents(context, serviceId),
     handovers: await listServiceHandovers(context, serviceId),
   };
 }

@@ -12,20 +12,20 @@ import { vehicleRepository } from "../../repositories/vehicles";
 /** Covers the longest duty plus the longest rest that the dispatch settings allow. */
 const SCHEDULE_MARGIN_MS = 2 * DAY_MS;
 
-/** The stored services of `drivers` and `vehicles` that can affect the checks of `services`. */
+/** The stored services of `driverIds` and `vehicleIds` that can affect the checks of `services`. */
 export async function listSurroundingServices(
   context: TenantContext,
   services: readonly ScheduledService[],
-  drivers: readonly { id: string }[],
-  vehicles: readonly { id: string }[],
+  driverIds: readonly string[],
+  vehicleIds: readonly string[],
 ): Promise<ScheduledService[]> {
-  if (services.length === 0 || drivers.length + vehicles.length === 0) return [];
+  if (services.length === 0 || driverIds.length + vehicleIds.length === 0) return [];
   const intervals = services.map(getInterval);
   const firstStartMs = intervals.reduce((minimum, { startMs }) => Math.min(minimum, startMs), Infinity);
   const lastEndMs = intervals.reduce((maximum, { endMs }) => Math.max(maximum, endMs), -Infinity);
   return listScheduledServices(context, {
-    driverIds: drivers.map((driver) => driver.id),
-    vehicleIds: vehicles.map((vehicle) => vehicle.id),
+    driverIds,
+    vehicleIds,
     from: new Date(firstStartMs - SCHEDULE_MARGIN_MS).toISOString(),
     to: new Date(lastEndMs + SCHEDULE_MARGIN_MS).toISOString(),
   });
@@ -37,15 +37,15 @@ export async function loadAssignmentContext(
   services: readonly ScheduledService[],
 ): Promise<AssignmentContext> {
   const { company, now } = context;
-  const drivers = await driverRepository.listByIds(
-    context,
-    services.map((service) => service.driverId),
-  );
-  const vehicles = await vehicleRepository.listByIds(
-    context,
-    services.map((service) => service.vehicleId),
-  );
-  const storedServices = await listSurroundingServices(context, services, drivers, vehicles);
+  const listIds = (field: "driverId" | "vehicleId"): string[] => [
+    ...new Set(services.flatMap((service) => service[field] ?? [])),
+  ];
+  const [driverIds, vehicleIds] = [listIds("driverId"), listIds("vehicleId")];
+  const [drivers, vehicles, storedServices] = await Promise.all([
+    driverRepository.listByIds(context, driverIds),
+    vehicleRepository.listByIds(context, vehicleIds),
+    listSurroundingServices(context, services, driverIds, vehicleIds),
+  ]);
 
   return {
     driversById: indexById(drivers),

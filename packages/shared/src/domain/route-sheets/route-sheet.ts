@@ -7,13 +7,27 @@ import {
 import type { Service } from "../../contract/services";
 import { getDurationMinutes } from "../assignment/travel";
 import { addMilliseconds, MINUTE_MS } from "../time/clock";
-import { toZonedDateTime } from "../time/local-time";
+import { formatZonedInstant } from "../time/local-time";
 
-export function buildRouteSheetContent(service: Service, parties: RouteSheetParties): RouteSheetContent {
+type RouteSheetService = Parameters<typeof getDurationMinutes>[0] &
+  Pick<
+    Service,
+    | "id"
+    | "contractNumber"
+    | "contractedAt"
+    | "start"
+    | "pickup"
+    | "dropoff"
+    | "farthestAddress"
+    | "passengers"
+    | "routeSheetHash"
+    | "vtcRef"
+  >;
+
+export function buildRouteSheetContent(service: RouteSheetService, parties: RouteSheetParties): RouteSheetContent {
   const { id: serviceId, contractNumber, contractedAt, start, pickup, dropoff } = service;
   const passengers = parties.retainedPassengers ?? service.passengers.map(({ name, count }) => ({ name, count }));
-  return {
-    ...parties,
+  const trip = {
     // Without a client record, the lead passenger is the contracting party.
     clientName: parties.clientName ?? passengers[0]?.name ?? null,
     serviceId,
@@ -26,6 +40,7 @@ export function buildRouteSheetContent(service: Service, parties: RouteSheetPart
     farthestAddress: service.farthestAddress,
     passengers,
   };
+  return Object.assign({}, parties, trip);
 }
 
 /** The text whose SHA-256 is `routeSheetHash`. Parsing fixes the order of the keys and drops all others. */
@@ -39,15 +54,21 @@ function buildQrPayload({ serviceId, plate, driverName, start, timeZone }: Route
     `Servicio: ${serviceId}`,
     `Matricula: ${plate}`,
     `Conductor: ${driverName}`,
-    `Inicio: ${toZonedDateTime(start, timeZone).toISO({ suppressMilliseconds: true })}`,
+    `Inicio: ${formatZonedInstant(start, timeZone)}`,
     `SHA-256: ${hash}`,
   ].join("\n");
 }
 
 /** Null for a service that has never been assigned, or is a draft again. */
-export function buildRouteSheet(service: Service & { routeSheetParties: RouteSheetParties | null }): RouteSheet | null {
+export function buildRouteSheet(
+  service: RouteSheetService & { routeSheetParties: RouteSheetParties | null },
+): RouteSheet | null {
   const { routeSheetParties, routeSheetHash } = service;
   if (!routeSheetParties || !routeSheetHash) return null;
   const content = buildRouteSheetContent(service, routeSheetParties);
-  return { ...content, routeSheetHash, vtcRef: service.vtcRef, qrPayload: buildQrPayload(content, routeSheetHash) };
+  return Object.assign(content, {
+    routeSheetHash,
+    vtcRef: service.vtcRef,
+    qrPayload: buildQrPayload(content, routeSheetHash),
+  });
 }

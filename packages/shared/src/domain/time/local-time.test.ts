@@ -1,6 +1,15 @@
+import { DateTime } from "luxon";
 import { expect, it } from "vitest";
 import { HOUR_MS } from "./clock";
-import { getEndOfDay, getLocalDate, getStartOfDay, getWeekDates, resolveLocalTime } from "./local-time";
+import {
+  addDays,
+  formatZonedInstant,
+  getEndOfDay,
+  getLocalDate,
+  getStartOfDay,
+  getWeekDates,
+  resolveLocalTime,
+} from "./local-time";
 
 it.each([
   ["2027-08-07", ["2027-08-07T00:30:00.000Z"]],
@@ -24,6 +33,25 @@ it.each([
   ["Atlantic/Canary", "2027-08-07"],
 ])("dates 22:30 UTC on 7 August in %s as %s", (timeZone, expected) => {
   expect(getLocalDate("2027-08-07T22:30:00Z", timeZone)).toBe(expected);
+});
+
+// The clocks of Santiago and Havana change at midnight.
+it.each(["Europe/Madrid", "America/Santiago", "America/Havana", "Australia/Lord_Howe"])(
+  "starts each day of 2027 in %s at its first instant",
+  (timeZone) => {
+    for (let date = "2027-01-01"; date < "2028"; date = addDays(date, 1)) {
+      const start = DateTime.fromISO(getStartOfDay(date, timeZone), { zone: timeZone });
+      expect([start.minus(1).toISODate(), start.toISODate()]).toEqual([addDays(date, -1), date]);
+    }
+  },
+);
+
+it.each([
+  ["2027-10-31T00:30:00.000Z", "Europe/Madrid", "2027-10-31T02:30:00+02:00"],
+  ["2027-10-31T01:30:00.000Z", "Europe/Madrid", "2027-10-31T02:30:00+01:00"],
+  ["2027-01-09T10:00:00.000Z", "Atlantic/Canary", "2027-01-09T10:00:00+00:00"],
+])("formats %s in %s as %s", (instant, timeZone, expected) => {
+  expect(formatZonedInstant(instant, timeZone)).toBe(expected);
 });
 
 it("ends the week of a Sunday on that Sunday", () => {

@@ -1,6 +1,6 @@
-import { DateTime } from "luxon";
-import { DAY_MS } from "./clock";
-import { toWallClockMs } from "./wall-clock";
+import { DateTime, FixedOffsetZone } from "luxon";
+import { DAY_MS, MINUTE_MS } from "./clock";
+import { getOffsetMinutes, toWallClockMs } from "./wall-clock";
 
 export const DEFAULT_TIME_ZONE = "Europe/Madrid";
 
@@ -24,6 +24,13 @@ export function getLocalTime(instant: Instant, timeZone: string): string {
   return toWallClockText(instant, timeZone).slice(11, 16);
 }
 
+/** ISO 8601 text of `instant` in whole seconds, with the offset that `timeZone` has then. */
+export function formatZonedInstant(instant: string, timeZone: string): string {
+  const instantMs = Date.parse(instant);
+  const zone = FixedOffsetZone.instance(getOffsetMinutes(instantMs, timeZone));
+  return toWallClockText(instantMs, timeZone).slice(0, 19) + zone.formatOffset(instantMs, "short");
+}
+
 export function formatClockTime(hour: number, minute: number): string {
   return `${String(hour).padStart(2, "0")}:${String(minute).padStart(2, "0")}`;
 }
@@ -43,7 +50,12 @@ export function getWeekDates(date: string): string[] {
 }
 
 export function getStartOfDay(date: string, timeZone: string): string {
-  return DateTime.fromISO(date, { zone: timeZone }).toJSDate().toISOString();
+  const midnightMs = Date.parse(date);
+  // Where the clocks skip midnight, the day starts at the change: midnight by the previous day's offset.
+  return (
+    resolveLocalTime(date, "00:00", timeZone)[0] ??
+    new Date(midnightMs - getOffsetMinutes(midnightMs - DAY_MS, timeZone) * MINUTE_MS).toISOString()
+  );
 }
 
 /** Exclusive upper bound of `date`: the first instant of the next day. */

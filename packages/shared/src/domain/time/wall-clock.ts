@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from "./clock";
 /** Offset in minutes by time zone and UTC day number; null for a day on which the offset changes. */
 const offsetsByTimeZone = new Map<string, Map<number, number | null>>();
 
-function getOffsetMinutes(instantMs: number, timeZone: string): number {
+export function getOffsetMinutes(instantMs: number, timeZone: string): number {
   const offsets = offsetsByTimeZone.get(timeZone) ?? offsetsByTimeZone.set(timeZone, new Map()).get(timeZone)!;
   const dayNumber = Math.floor(instantMs / DAY_MS);
   if (!offsets.has(dayNumber)) {
