@@ -38,6 +38,11 @@ export async function seedHistory(
     await pool.query(`set local work_mem = '256MB'; set local jit = off; ${script}`);
   }
 
+  // `settlements.sql` marks only the services that it leaves unsettled.
+  const switchMarkTriggers = (action: "enable" | "disable"): Promise<unknown> =>
+    pool.query(`alter table services ${action} trigger mark_inserted_service_unsettled;
+      alter table expenses ${action} trigger mark_expense_unsettled`);
+
   await pool.query("create schema history");
   await pool.query(
     `create table history.profiles (company_id, services_per_day, day_count, logged_day_count, template_company_id, now) as
@@ -47,7 +52,9 @@ export async function seedHistory(
   );
   await runScript("parties");
   await runScript("trips");
+  await switchMarkTriggers("disable");
   await runInserts(INSERT_SCRIPT_NAMES.map((name) => () => runScript(name)));
+  await switchMarkTriggers("enable");
   await pool.query("drop schema history cascade");
 }
 

@@ -28,3 +28,10 @@ insert into settlement_items (
 select company_id, md5(party_id || month::text)::uuid, position, kind, source_id, service_id, contract_number, start, pickup,
   dropoff, case when kind = 'expense' then 'parking' end, base_amount, rate, amount, false
 from history.items order by month, party_id;
+
+insert into unsettled_services (company_id, service_id, party_type, party_id, start)
+select company_id, id, mark.*
+from history.trips, lateral (values
+  ('driver', driver_id, start), ('agency', agency_id, start), ('driver', case when expense_id is not null then driver_id end, null)
+) as mark (party_type, party_id, start)
+where not is_billed and state = 'closed' and party_id is not null;

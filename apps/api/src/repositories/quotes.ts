@@ -6,6 +6,7 @@ import { and, count, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { clients } from "../db/schema/customers";
 import { quotes } from "../db/schema/quotes";
 import { services } from "../db/schema/services";
+import { buildSearchText } from "../db/search-text";
 import { subqueryBuilder } from "../db/subquery-builder";
 import type { TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
@@ -22,7 +23,7 @@ const serviceId = sql<string | null>`${subqueryBuilder
   .from(services)
   .where(joinByReference(services, services.quoteId, quotes))}`;
 
-const searchedValues = [quotes.number, clientName, quotes.pickup, quotes.dropoff, quotes.passengerName];
+const SEARCHED_CLIENT = { key: quotes.clientId, relatedKey: clients.id, text: buildSearchText(clients.name) };
 
 /** Returns the stored state, which is never `expired`; see `applyExpiry`. */
 export const quoteRepository = createRecordRepository({
@@ -44,7 +45,7 @@ function selectCurrentState({ now, company }: TenantContext): SQL<string> {
 export async function listQuotes(context: TenantContext, query: QuoteFilter & PageQuery): Promise<Page<Quote>> {
   const condition = and(
     query.state && eq(selectCurrentState(context), query.state),
-    buildSearchFilter(searchedValues, query.search),
+    buildSearchFilter(context, query.search, quotes.searchText, [SEARCHED_CLIENT]),
   );
   const page = await quoteRepository.list(context, query, condition);
   return { ...page, items: page.items.map((quote) => applyExpiry(context, quote)) };

@@ -17,6 +17,7 @@ import {
 } from "../db/schema/transfer-requests";
 import { users } from "../db/schema/users";
 import { vehicles } from "../db/schema/vehicles";
+import { buildSearchText } from "../db/search-text";
 import type { TenantContext } from "../db/tenant-context";
 import { createRecordRepository } from "./core/record-repository";
 import { selectPage } from "./core/select-page";
@@ -25,6 +26,11 @@ import { buildSearchFilter } from "./core/text-search";
 
 /** Yesterday's trips stay upcoming this long after midnight, because some are still running. */
 const OVERNIGHT_MS = 4 * HOUR_MS;
+
+const SEARCHED_RELATIONS = [
+  { key: requests.agencyId, relatedKey: agencies.id, text: buildSearchText(agencies.name) },
+  { key: requests.id, relatedKey: services.transferRequestId, text: services.contractNumber },
+];
 
 /** Stored columns only, and not confined to a partner's agency. */
 export const requestRepository = createRecordRepository({
@@ -78,24 +84,15 @@ export async function listRequests(
   query: RequestFilter & PageQuery,
 ): Promise<Page<TransferRequest>> {
   const { timeZone } = context.company;
-  const { id, start, pickup, dropoff, passengerName, externalReference, flightNumber } = requests;
+  const { id, start } = requests;
   const cutoff = getStartOfDay(getLocalDate(Date.parse(context.now) - OVERNIGHT_MS, timeZone), timeZone);
   const filtersByView = { pending: isAwaitingAnswer(requests), upcoming: gte(start, cutoff), past: lt(start, cutoff) };
-  const searchedValues = [
-    pickup,
-    dropoff,
-    passengerName,
-    externalReference,
-    flightNumber,
-    agencies.name,
-    services.contractNumber,
-  ];
   const page = await selectPage(selectRequests(context), {
     ...query,
     where: whereReadable(
       context,
       query.view && filtersByView[query.view],
-      buildSearchFilter(searchedValues, query.search),
+      buildSearchFilter(context, query.search, requests.searchText, SEARCHED_RELATIONS),
     ),
     sortColumns: [start, id],
     isDescending: (query.view ?? "past") === "past",
@@ -123,5 +120,6 @@ export function lockRequestRows(
 }
 
 export function saveRequestRows({ tx }: TenantContext, rows: readonly TransferRequestRow[]): Promise<void> {
-  return upsertRows(tx, requests, rows);
+  const writableRows = rows.map(({ searchText: _searchText, ...row }) => row as TransferRequestRow);
+  return upsertRows(tx, requests, writableRows);
 }

@@ -37,7 +37,11 @@ async function countStatements(endpoint, company, request) {
 async function countReadStatements(company) {
   const countByName = {};
   for (const endpoint of allEndpoints.filter(isRepeatableRead)) {
-    for (const [label, request] of await listReadVariants(endpoint, company))
+    // The other variants change only a query's conditions.
+    const variants = [...(await listReadVariants(endpoint, company))].filter(([label]) =>
+      /^$|^as |partyType/.test(label),
+    );
+    for (const [label, request] of variants)
       countByName[`${getEndpointName(endpoint)} ${label}`] = await countStatements(endpoint, company, request);
   }
   return countByName;

@@ -31,7 +31,8 @@ export const clients = defineTenantTable(
     createEnumCheck(table.kind, CLIENT_KINDS),
     createEnumCheck(table.taxIdType, TAX_ID_TYPES),
     createEnumCheck(table.language, LANGUAGES),
-    createIndex(table.name, table.id),
+    // With `id` in this index, PostgreSQL would scan all of it to look up one name by id.
+    createIndex(table.name),
   ],
 );
 

@@ -2,6 +2,7 @@ import { SERVICE_KINDS } from "@traslia/shared/contract/services";
 import { STORED_QUOTE_STATES } from "@traslia/shared/domain/quotes/quote-states";
 import { date, integer, text, uuid } from "drizzle-orm/pg-core";
 import { instant, netPrice, percentage, recordVersion } from "../columns";
+import { buildColumnSearchText } from "../search-text";
 import { defineTenantTable } from "../tenant-table";
 import { agencies, clients } from "./customers";
 
@@ -27,6 +28,7 @@ export const quotes = defineTenantTable(
     sentAt: instant(),
     sentTo: text(),
     sendRequestId: uuid(),
+    searchText: text().generatedAlwaysAs(buildColumnSearchText("number", "pickup", "dropoff", "passenger_name")),
   },
   (table, { createEnumCheck, createIndex, createReference, createUniqueIndex }) => [
     createEnumCheck(table.state, STORED_QUOTE_STATES),

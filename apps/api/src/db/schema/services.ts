@@ -9,7 +9,7 @@ import type { VtcParties } from "@traslia/shared/domain/vtc/vtc-data";
 import { VTC_FAILURES, VTC_STATUSES } from "@traslia/shared/domain/vtc/vtc-failures";
 import type { VtcState } from "@traslia/shared/domain/vtc/vtc-state";
 import { isNotNull, sql, type SQL } from "drizzle-orm";
-import { boolean, doublePrecision, integer, jsonb, text, uuid, type PgColumn } from "drizzle-orm/pg-core";
+import { boolean, doublePrecision, index, integer, jsonb, text, uuid, type PgColumn } from "drizzle-orm/pg-core";
 import { amount, instant, netPrice, percentage, recordVersion } from "../columns";
 import { defineTenantTable, isOneOf } from "../tenant-table";
 import { agencies, clients } from "./customers";
@@ -121,6 +121,23 @@ export const services = defineTenantTable(
     createPartialIndex("open", isOneOf(table.state, OPEN_STATES), table.driverId, table.start),
     createPartialIndex("started", isOneOf(table.state, ["started"]), table.driverId, table.vehicleId),
     createPartialIndex("closed", isOneOf(table.state, ["closed"]), table.vehicleId, table.start),
+    createPartialIndex("unclosed", sql`${table.state} <> 'closed'`, table.start, table.id),
+    // These two spare the request search and the reports from reading the table's wide rows.
+    createPartialIndex("set", isNotNull(table.transferRequestId), table.contractNumber, table.transferRequestId),
+    index("services__start__report")
+      .on(
+        table.companyId,
+        table.start,
+        table.price,
+        table.startKm,
+        table.endKm,
+        table.clientId,
+        table.agencyId,
+        table.driverId,
+        table.vehicleId,
+        table.id,
+      )
+      .where(isOneOf(table.state, ["closed"])),
   ],
 );
 

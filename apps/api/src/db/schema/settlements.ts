@@ -66,10 +66,11 @@ export const settlementItems = defineTenantTable(
     amount: amount().notNull(),
     isAdjustment: boolean().notNull(),
   },
-  (table, { createEnumCheck, createReference, createUniqueIndex }) => [
+  (table, { createEnumCheck, createIndex, createReference, createUniqueIndex }) => [
     createEnumCheck(table.kind, SETTLEMENT_ITEM_KINDS),
     createReference(table.settlementId, settlements),
     createReference(table.serviceId, services),
     createUniqueIndex(table.settlementId, table.position),
+    createIndex(table.serviceId),
   ],
 );

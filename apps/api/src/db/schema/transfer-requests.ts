@@ -3,6 +3,7 @@ import { ANSWER_KINDS, REQUEST_STATES } from "@traslia/shared/domain/transfer-re
 import { sql, type SQL } from "drizzle-orm";
 import { integer, jsonb, text, uuid, type PgColumn } from "drizzle-orm/pg-core";
 import { instant, recordVersion } from "../columns";
+import { buildColumnSearchText } from "../search-text";
 import { defineTenantTable } from "../tenant-table";
 import { agencies } from "./customers";
 import { users } from "./users";
@@ -38,6 +39,9 @@ export const transferRequests = defineTenantTable(
     answerKind: text({ enum: ANSWER_KINDS }),
     answerReason: text(),
     answeredAt: instant(),
+    searchText: text().generatedAlwaysAs(
+      buildColumnSearchText("pickup", "dropoff", "passenger_name", "external_reference", "flight_number"),
+    ),
   },
   (table, { createEnumCheck, createIndex, createPartialIndex, createReference }) => [
     createEnumCheck(table.state, REQUEST_STATES),

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { createRandom } from "@traslia/dev/demo/random";
+import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { addClosedTestService, readExportedRows } from "@traslia/dev/testing/finance-records";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDriver } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { driverEndpoints } from "@traslia/shared/contract/drivers";
 import { expenseEndpoints } from "@traslia/shared/contract/expenses";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
@@ -11,6 +13,7 @@ import { settlementEndpoints as endpoints } from "@traslia/shared/contract/settl
 import { sumAmounts } from "@traslia/shared/domain/money/amounts";
 import { getMonthPeriod } from "@traslia/shared/domain/time/month";
 import { beforeEach, expect, it } from "vitest";
+import { migrateDatabase } from "../../db/migrate-database";
 
 const server = await setUpTestServer();
 let company, admin, driver;
@@ -79,6 +82,46 @@ it("freezes its items and carries late items and changes into the next as signed
   expect(listAmounts(false)).toEqual([50]);
   expect(await admin.call(endpoints.get, { params: august })).toEqual(august);
   for (const month of ["2027-08", "2027-10"]) expect((await sendIssue(month)).error.code).toBe("NOTHING_TO_SETTLE");
+});
+
+it("totals each kind of later change as pending, and keeps no mark of a settled service", async () => {
+  const agency = await admin.call(agencyEndpoints.create, { body: { name: "Levante", commissionRate: 10 } });
+  const fields = { paymentMethod: "cash", collectedAmount: 110, agencyId: agency.id };
+  const [service] = [await addClosedService(fields), await addClosedService(fields)];
+  const expense = await addExpense(service, 12.5);
+  const updateService = (body) => admin.call(serviceEndpoints.update, { params: service, body });
+  async function settlePending(partyType) {
+    const scope = { partyType, ...getMonthPeriod("2027-08") };
+    const { total } = await admin.call(endpoints.listPending, { query: scope });
+    await admin.call(endpoints.issueAll, { body: { ...scope, expectedTotal: total } });
+    return total;
+  }
+
+  expect([await settlePending("driver"), await settlePending("agency")]).toEqual([-137.5, 20]);
+  await updateService({ collectedAmount: 100 });
+  expect(await settlePending("driver")).toBe(10);
+  await updateService({ paymentMethod: "card" });
+  expect(await settlePending("driver")).toBe(100);
+  await admin.call(expenseEndpoints.update, { params: expense, body: { paidBy: "company" } });
+  expect(await settlePending("driver")).toBe(-12.5);
+  await updateService({ agencyId: null });
+  expect(await settlePending("agency")).toBe(-10);
+
+  await addExpense(service, 1);
+  await settlePending("driver");
+  expect((await dumpCompany(server, company.id)).unsettled_services).toEqual([]);
+});
+
+it("finds the unsettled and changed items of a database from before unsettled_services", async () => {
+  const { pool } = server.dependencies;
+  const service = await addClosedService();
+  await issueSettlement("2027-08");
+  await setPrice(service, 200);
+  await addExpense(await addClosedService(), 5);
+  await pool.query("delete from unsettled_services; drop trigger mark_items_unsettled on settlements");
+
+  await migrateDatabase(pool);
+  expect((await issueSettlement("2027-08")).subtotals).toEqual({ pay: 70, expense: 5 });
 });
 
 it("does not pay services that were settled without pay when the terms change", async () => {

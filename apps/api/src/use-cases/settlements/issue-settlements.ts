@@ -4,8 +4,9 @@ import type { Settlement } from "@traslia/shared/contract/settlements";
 import { DomainError } from "@traslia/shared/domain/errors";
 import type { TenantContext } from "../../db/tenant-context";
 import { allocateDocumentNumbers } from "../../repositories/document-numbers";
+import { deleteSettledMarks } from "../../repositories/settlement-differences";
 import { insertSettlements, listRequestSettlements, lockSettlements } from "../../repositories/settlements";
-import { listPendingSettlements } from "./preview-settlements";
+import { filterPending, previewSettlements } from "./preview-settlements";
 
 type IssueRequest = SettlementScope & { id?: string; expectedTotal?: number };
 
@@ -18,7 +19,7 @@ export async function issueSettlements(
   const issuedSettlements = await listRequestSettlements(context, requestId);
   if (issuedSettlements.length > 0) return issuedSettlements;
 
-  const { items: drafts, total } = await listPendingSettlements(context, scope);
+  const { items: drafts, total } = filterPending(await previewSettlements(context, scope));
   if (drafts.length === 0) {
     throw new DomainError(
       "NOTHING_TO_SETTLE",
@@ -39,5 +40,6 @@ export async function issueSettlements(
     items: allItems,
   }));
   await insertSettlements(context, rows);
+  await deleteSettledMarks(context, scope);
   return listRequestSettlements(context, requestId);
 }
