@@ -1,9 +1,10 @@
 import { readFileSync } from "node:fs";
 import { readDelimitedText } from "@traslia/api/spreadsheets/read-delimited-text";
 import { readWorkbook } from "@traslia/api/spreadsheets/read-workbook";
-import { LIST_VARIANTS } from "@traslia/dev/testing/list-variants";
+import { LIST_VARIANTS } from "@traslia/dev/testing/spreadsheet-variants";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
-import { importTestList, listTestServices } from "@traslia/dev/testing/test-imports";
+import { importTestList } from "@traslia/dev/testing/test-imports";
+import { listTestServices } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { DEFAULT_TIME_ZONE, getLocalDate, getLocalTime } from "@traslia/shared/domain/time/local-time";
 import { describe, expect, it } from "vitest";

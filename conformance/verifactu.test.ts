@@ -27,7 +27,7 @@ const company = await setUpInvoicing(await createTestCompany(server), {
 const { admin } = company;
 const callAction = (name, params, body) =>
   admin.call(invoiceEndpoints[name], { params, body: { reason: "Error", ...body } });
-const issueToClient = async (fields, body) =>
+const issueClientInvoice = async (fields, body) =>
   issueTestInvoice(company, { clientId: (await addBillingClient(company, fields)).id, ...body });
 const getPdf = async (params, client = admin) => (await client.call(invoiceEndpoints.getPdf, { params })).bytes;
 const findViolations = (envelopeXml, schemaName) =>
@@ -37,7 +37,7 @@ const findViolations = (envelopeXml, schemaName) =>
     getReferencePath("verifactu/catalog.xml"),
   );
 
-const longInvoice = await issueToClient(
+const longInvoice = await issueClientInvoice(
   { name: FOREIGN_NAME, countryCode: "DE", taxId: "DE123456788" },
   {
     operationDate: "2027-08-01",
@@ -48,7 +48,7 @@ const longInvoice = await issueToClient(
     })),
   },
 );
-await issueToClient({
+await issueClientInvoice({
   name: "N".repeat(200),
   kind: "person",
   countryCode: "GB",
@@ -64,7 +64,10 @@ await callAction("rectify", await callAction("replace", simplifiedInvoice, { cli
 await callAction("rectify", simplifiedInvoice);
 await admin.call(companyEndpoints.update, { body: { taxType: "igic", defaultVat: 7, timeZone: "Atlantic/Canary" } });
 await callAction("annul", await issueTestInvoice(company));
-const rejectedInvoices = [await issueToClient({ taxId: "12345678Z" }), await issueToClient({ taxId: "12345678Z" })];
+const rejectedInvoices = [
+  await issueClientInvoice({ taxId: "12345678Z" }),
+  await issueClientInvoice({ taxId: "12345678Z" }),
+];
 await runDueJobs(server);
 await callAction("correctRecord", rejectedInvoices[0], { isClientUnregistered: true });
 await callAction("annul", rejectedInvoices[1]);

@@ -1,11 +1,10 @@
-import { readFile } from "node:fs/promises";
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addClosedTestService } from "@traslia/dev/testing/finance-records";
 import { readEmailedLink } from "@traslia/dev/testing/mail-links";
 import { addTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDriver } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
+import { downloadFile, fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("a company signs up, invites a colleague by email and reads its audit log", async ({ openApp, server }) => {
@@ -108,16 +107,12 @@ test("an admin exports the company, then erases a passenger and a user", async (
   const driver = await addTestDriver(company);
   const { id } = await addClosedTestService(company, driver, { price: 50 });
   const page = await openApp("/settings/export", company.admin);
-  async function downloadFile(buttonName) {
-    const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, buttonName)]);
-    return readFile(await download.path(), "latin1");
-  }
-  expect(await downloadFile("Download the copy")).toContain("services.jsonl");
+  expect((await downloadFile(page, "Download the copy")).bytes.toString("latin1")).toContain("services.jsonl");
 
   await page.goto("/settings/passenger-data");
   await fillFields(page, { "Full name": "familia becker" });
   await pressButton(page, "Search");
-  expect(await downloadFile("Export their data")).toContain("+447700900101");
+  expect((await downloadFile(page, "Export their data")).bytes.toString("latin1")).toContain("+447700900101");
   await pressButton(page, "Erase their data");
   await pressButton(page, "Erase permanently");
   await expect(page.getByText("Data erased")).toBeVisible();

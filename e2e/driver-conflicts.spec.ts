@@ -1,6 +1,11 @@
 import { DEMO_PASSWORD } from "@traslia/dev/demo/demo-logins";
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
-import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
+import {
+  addTestDriver,
+  addTestService,
+  advanceTestService,
+  updateTestService,
+} from "@traslia/dev/testing/test-records";
 import { errorLogEndpoints } from "@traslia/shared/contract/error-logs";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getButton, pressButton } from "./support/actions";
@@ -17,14 +22,13 @@ test("a start that crosses a reassignment needs office review until the office a
 }) => {
   const [driver, otherDriver] = [await addTestDriver(company), await addTestDriver(company, "Omar Benali")];
   const params = await addTestService(company, driver.assignment);
-  const updateService = (body) => company.admin.call(serviceEndpoints.update, { params, body });
   const page = await openApp("/", { ...driver, width: PHONE_WIDTH });
   await expect(getButton(page, "Confirm")).toBeVisible();
 
   await dropApiRequests(page);
   await pressButton(page, "Confirm");
   await expect(page.getByText("1 saved change to send")).toBeVisible();
-  await updateService({ start: "2027-08-07T12:30:00+02:00" });
+  await updateTestService(company, params, { start: "2027-08-07T12:30:00+02:00" });
   await page.unrouteAll();
   await expect(page.getByText("Start: 07/08/2027 12:00 → 07/08/2027 12:30")).toBeVisible();
 
@@ -33,7 +37,7 @@ test("a start that crosses a reassignment needs office review until the office a
   await pressButton(page, "Start service");
   await fillFields(page, { "Start km": "500" });
   await pressButton(page, "Start service");
-  await updateService(otherDriver.assignment);
+  await updateTestService(company, params, otherDriver.assignment);
   await page.context().setOffline(false);
   await expect(page.getByText("Needs office review")).toBeVisible();
 

@@ -1,6 +1,5 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
-import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
+import { addTestDriver, addTestService, getTestService } from "@traslia/dev/testing/test-records";
 import { fillFields, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
@@ -28,7 +27,6 @@ test("acceptance check 3: Today lists only the driver's own services", async ({ 
 test("acceptance check 4: close is refused while end km is below start km", async ({ openApp, company }) => {
   const driver = await addTestDriver(company);
   const { id } = await addTestService(company, driver.assignment);
-  const getService = () => company.admin.call(serviceEndpoints.get, { params: { id } });
   const page = await openApp("/", { ...driver, width: PHONE_WIDTH });
 
   await pressButton(page, "Confirm");
@@ -39,11 +37,13 @@ test("acceptance check 4: close is refused while end km is below start km", asyn
   await fillFields(page, { "End km": "84200" });
   await pressButton(page, "Close service");
   await expect(page.getByText("End km cannot be below start km (84,210).")).toBeVisible();
-  await expect.poll(getService).toMatchObject({ state: "started" });
+  await expect.poll(() => getTestService(company, { id })).toMatchObject({ state: "started" });
 
   await fillFields(page, { "End km": "84278" });
   await pressButton(page, "Close service");
-  await expect.poll(getService).toMatchObject({ state: "closed", startKm: 84210, endKm: 84278 });
+  await expect
+    .poll(() => getTestService(company, { id }))
+    .toMatchObject({ state: "closed", startKm: 84210, endKm: 84278 });
 });
 
 test("a declined service returns to the office with its reason", async ({ openApp, company }) => {

@@ -1,22 +1,16 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { disconnectPage } from "@traslia/dev/testing/offline-page";
-import { createTestImage } from "@traslia/dev/testing/test-images";
+import { createTestImage, findQrCode } from "@traslia/dev/testing/test-images";
 import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
 import { routeSheetEndpoints } from "@traslia/shared/contract/route-sheets";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import jsQR from "jsqr";
-import sharp from "sharp";
 import { fillFields, getButton, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const PHONE = { width: PHONE_WIDTH, hasServiceWorker: true };
 
 async function decodeQrCode(page) {
-  const { data, info } = await sharp(await page.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
+  return (await findQrCode(await page.screenshot()))?.data;
 }
 
 async function attachPhoto(page, buttonName) {

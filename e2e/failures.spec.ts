@@ -8,7 +8,7 @@ async function readReferenceId(page, timeout) {
 }
 
 /** The agenda formats dates while it renders, so a failing `Intl.DateTimeFormat` makes that screen throw. */
-async function breakAgenda(page) {
+async function injectAgendaError(page) {
   await expect(page.getByText("No clients yet")).toBeVisible();
   await page.evaluate(() => {
     const { DateTimeFormat } = Intl;
@@ -26,7 +26,7 @@ test("acceptance check 12: a screen error shows a reference under which an admin
 }) => {
   await addTestService(company);
   const page = await openApp("/clients", company.admin);
-  await breakAgenda(page);
+  await injectAgendaError(page);
   await pressButton(page, "Agenda");
   const referenceId = await readReferenceId(page);
 
@@ -46,7 +46,7 @@ test("logs an offline screen error after a reconnection, while other screens kee
   company,
 }) => {
   const page = await openApp("/clients", company.admin);
-  await breakAgenda(page);
+  await injectAgendaError(page);
   await page.context().setOffline(true);
   await pressButton(page, "Agenda");
   const request = { params: { id: await readReferenceId(page) } };

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import AxeBuilder from "@axe-core/playwright";
 import { drawDemoLogo } from "@traslia/dev/demo/demo-logo";
 import { addClosedTestService, readExportedRows } from "@traslia/dev/testing/finance-records";
@@ -7,13 +6,8 @@ import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { clientEndpoints } from "@traslia/shared/contract/clients";
 import { quoteEndpoints } from "@traslia/shared/contract/quotes";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
+import { downloadFile, fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, buttonName)]);
-  return readFile(await download.path());
-}
 
 test("acceptance check 8: an accepted quote creates a draft service linked to it", async ({
   openApp,
@@ -54,7 +48,7 @@ test("acceptance check 8: an accepted quote creates a draft service linked to it
   await pressButton(page.getByRole("dialog", { name: "Send by email" }), "Send");
   await expect(page.getByText("Sent to alpen@test.example")).toBeVisible();
   expect(server.smtp.listMessages("alpen@test.example")).toHaveLength(1);
-  expect((await downloadFile(page, "View PDF")).includes("/Subtype /Image")).toBe(true);
+  expect((await downloadFile(page, "View PDF")).bytes.includes("/Subtype /Image")).toBe(true);
 
   await pressButton(page, "Accept and create service");
   await pressButton(page, "View service");
@@ -117,12 +111,12 @@ test("the office settles a month and reads its report, and the driver sees their
   expect((await new AxeBuilder({ page }).include("[role=main]").analyze()).violations).toEqual([]);
   await page.getByRole("radio", { name: "By agency" }).click();
   await expect(page.getByRole("listitem", { name: "Sunway: Revenue €200.00" })).toBeVisible();
-  const [firstRow] = await readExportedRows({ bytes: await downloadFile(page, "Export to Excel") });
+  const [firstRow] = await readExportedRows(await downloadFile(page, "Export to Excel"));
   expect(firstRow).toMatchObject({ Agency: "Sunway", "Revenue before tax": 200, Km: 60 });
 
   const driverPage = await openApp("/more", { ...driver, width: 390 });
   await driverPage.getByText("Settlements").click();
   await pressButton(driverPage, /L-2027-00001.*€45\.00/);
   await expect(driverPage.getByText("40 % × €200.00")).toBeVisible();
-  expect((await downloadFile(driverPage, "PDF")).subarray(0, 5).toString()).toBe("%PDF-");
+  expect((await downloadFile(driverPage, "PDF")).bytes.subarray(0, 5).toString()).toBe("%PDF-");
 });

@@ -1,4 +1,5 @@
-import { listTestServices, addTestTariff } from "@traslia/dev/testing/test-imports";
+import { addTestTariff } from "@traslia/dev/testing/test-imports";
+import { listTestServices } from "@traslia/dev/testing/test-records";
 import { addTestPartner } from "@traslia/dev/testing/test-requests";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";

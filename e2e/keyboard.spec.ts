@@ -4,7 +4,7 @@ import { expect, test } from "./support/fixtures";
 
 const MAX_TAB_COUNT = 40;
 
-async function tabTo(locator) {
+async function focusControl(locator) {
   await expect(locator).toBeVisible();
   for (let count = 0; count < MAX_TAB_COUNT; count += 1) {
     if (await locator.evaluate((element) => element === document.activeElement)) return;
@@ -15,7 +15,7 @@ async function tabTo(locator) {
 
 /** Tabs to the control, expects a focus ring and presses `key`. */
 async function activateControl(locator, key) {
-  await tabTo(locator);
+  await focusControl(locator);
   await expect(locator).toHaveCSS("outline-style", "auto");
   await locator.page().keyboard.press(key);
 }
@@ -25,7 +25,7 @@ test("adds a client by keyboard alone", async ({ openApp, company }) => {
   const page = await openApp("/dashboard", company.admin);
   await activateControl(getButton(page, "Clients"), "Enter");
   await activateControl(getButton(page, "Add client"), "Enter");
-  await tabTo(getField(page, "Name"));
+  await focusControl(getField(page, "Name"));
   await page.keyboard.type("Carmen Ortega");
   await activateControl(page.getByRole("radio").nth(1), "Space");
   await activateControl(getButton(page, /^Country: /), "Enter");

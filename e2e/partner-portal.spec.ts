@@ -9,7 +9,7 @@ import { addAcceptedTestRequest, addTestPartner } from "@traslia/dev/testing/tes
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
-import { fillFields, getField, pressButton } from "./support/actions";
+import { downloadFile, fillFields, getField, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const TRIP_FIELDS = {
@@ -23,11 +23,6 @@ const getMenuItem = (page, name) => page.getByRole("navigation").getByText(name,
 const expectText = (page, text) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).last()).toBeVisible();
 const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, buttonName)]);
-  return download.suggestedFilename();
-}
 
 test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a closed 100 € service", async ({
   openApp,
@@ -74,7 +69,7 @@ test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a 
   expect(server.smtp.listMessages("elena@miramar.example").at(-1).subject).toContain("Request accepted");
 
   await pressButton(portal, "Voucher and link for the passenger");
-  expect(await downloadFile(portal, "Voucher as PDF")).toMatch(/\.pdf$/);
+  expect((await downloadFile(portal, "Voucher as PDF")).fileName).toMatch(/\.pdf$/);
   const passenger = await openApp(await portal.getByText(/\/trip\?/).innerText(), { width: PHONE_WIDTH });
   await expectText(passenger, "Your transfer is booked");
 
@@ -97,7 +92,7 @@ test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a 
   await getMenuItem(portal, "Commissions").click();
   await expectText(portal, /Room 204 · 10\s%\s×\s€100.00/);
   await expect(portal.getByText("€10.00", { exact: true })).toHaveCount(2);
-  expect(await downloadFile(portal, /Export/)).toMatch(/\.xlsx$/);
+  expect((await downloadFile(portal, /Export/)).fileName).toMatch(/\.xlsx$/);
   await getMenuItem(portal, "Request").click();
   await expect(getField(portal, "Name")).toHaveValue("");
 });
@@ -172,7 +167,7 @@ test("a partner reads the agency's invoices and settlements, and its transfers o
   ]) {
     await getMenuItem(page, menuItem).click();
     await page.getByText(number).click();
-    expect(await downloadFile(page, /PDF/)).toMatch(/\.pdf$/);
+    expect((await downloadFile(page, /PDF/)).fileName).toMatch(/\.pdf$/);
     await page.goBack();
   }
   expect(refusedUrls).toEqual([]);

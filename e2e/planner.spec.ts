@@ -1,6 +1,5 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
-import { listTestServices } from "@traslia/dev/testing/test-imports";
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, listTestServices } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getButton, pressButton, saveForm } from "./support/actions";
 import { expect, test } from "./support/fixtures";

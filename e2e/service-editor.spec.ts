@@ -1,13 +1,10 @@
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, listTestServices } from "@traslia/dev/testing/test-records";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { clientEndpoints } from "@traslia/shared/contract/clients";
-import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const REQUIRED_FIELDS = { Time: "12:40", Pickup: "Puerto", "Drop-off": "Finca El Olivo", "Passenger name": "Becker" };
-
-const listServices = async (company) => (await company.admin.call(serviceEndpoints.list)).items;
 
 test("stores every field of the editor", async ({ openApp, company }) => {
   const { assignment } = await addTestDriver(company);
@@ -46,7 +43,7 @@ test("stores every field of the editor", async ({ openApp, company }) => {
   }
   await saveForm(page);
 
-  expect(await listServices(company)).toMatchObject([
+  expect(await listTestServices(company)).toMatchObject([
     {
       ...assignment,
       state: "assigned",
@@ -83,7 +80,7 @@ test("refuses a skipped hour and an ambiguous amount, and asks about a repeated 
   await fillFields(page, { Date: "31/10/2027", "Price excl. VAT": "1234" });
   await page.getByRole("radio", { name: "After the clock change" }).click();
   await saveForm(page);
-  expect(await listServices(company)).toMatchObject([{ start: "2027-10-31T01:30:00.000Z", price: 1234 }]);
+  expect(await listTestServices(company)).toMatchObject([{ start: "2027-10-31T01:30:00.000Z", price: 1234 }]);
 });
 
 test("tells the second editor about the first one's change and keeps what they typed", async ({ openApp, company }) => {
@@ -101,7 +98,7 @@ test("tells the second editor about the first one's change and keeps what they t
   await expect(getField(secondPage, "Office notes")).toHaveValue("Typed second");
   await expect(getField(secondPage, "Time")).toHaveValue("13:30");
   await saveForm(secondPage);
-  expect(await listServices(company)).toMatchObject([
+  expect(await listTestServices(company)).toMatchObject([
     { start: "2027-08-07T11:30:00.000Z", officeNotes: "Typed second" },
   ]);
 });
@@ -115,7 +112,7 @@ test("creates one service, with later edits, when the first response is lost", a
 
   await fillFields(page, { Flight: "FR2542" });
   await saveForm(page);
-  expect(await listServices(company)).toMatchObject([{ flightNumber: "FR2542" }]);
+  expect(await listTestServices(company)).toMatchObject([{ flightNumber: "FR2542" }]);
 });
 
 test("closes on Escape, and asks first only when there are edits", async ({ openApp, company }) => {
@@ -149,5 +146,5 @@ test("cancels with a reason and lists it in the history", async ({ openApp, comp
 
   await expect(page.getByText("Cancelled · Flight cancelled")).toBeVisible();
   await expect(page.getByText("State: Unassigned → Cancelled")).toBeVisible();
-  expect(await listServices(company)).toMatchObject([{ cancellationFee: 20 }]);
+  expect(await listTestServices(company)).toMatchObject([{ cancellationFee: 20 }]);
 });

@@ -1,11 +1,8 @@
 import { setUpInvoicing } from "@traslia/dev/testing/test-invoices";
-import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, advanceTestService, listTestServices } from "@traslia/dev/testing/test-records";
 import { clientEndpoints } from "@traslia/shared/contract/clients";
-import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-
-const listServices = async (company) => (await company.admin.call(serviceEndpoints.list)).items;
 
 test("finds a service on another date, creates its return, repeats it and edits the series", async ({
   openApp,
@@ -22,7 +19,7 @@ test("finds a service on another date, creates its return, repeats it and edits 
   await fillFields(page, { Time: "19:00" });
   await saveForm(page);
 
-  await page.goto(`/services/${(await listServices(company))[1].id}`);
+  await page.goto(`/services/${(await listTestServices(company))[1].id}`);
   await pressButton(page, "Repeat");
   await fillFields(page, { Until: "1/11/2027" });
   await pressButton(page, "Create services");
@@ -34,7 +31,7 @@ test("finds a service on another date, creates its return, repeats it and edits 
 
   const returnFields = { pickup: "Hotel Miramar, Marbella", flightNumber: null, price: 50 };
   const expectedStarts = ["2027-10-18T18:00:00.000Z", "2027-10-25T18:00:00.000Z", "2027-11-01T19:00:00.000Z"];
-  expect((await listServices(company)).slice(1)).toMatchObject(
+  expect((await listTestServices(company)).slice(1)).toMatchObject(
     expectedStarts.map((start) => ({ ...returnFields, start })),
   );
 });
@@ -79,6 +76,6 @@ test("assigns a selection, delays its flight into a conflict, then invoices and 
   await pressButton(page.getByRole("dialog", { name: /^Issue/ }), /^Issue/);
 
   await expect
-    .poll(() => listServices(company))
+    .poll(() => listTestServices(company))
     .toMatchObject([{ invoiceId: expect.any(String) }, { state: "closed", invoiceId: null }, { state: "cancelled" }]);
 });

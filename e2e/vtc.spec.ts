@@ -1,7 +1,6 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, getTestService } from "@traslia/dev/testing/test-records";
 import { setUpVtc } from "@traslia/dev/testing/test-vtc";
-import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
@@ -15,7 +14,6 @@ test("acceptance check 11: an unreachable register blocks the start and offers a
   await setUpVtc(company, { isVtcAutomatic: false });
   const driver = await addTestDriver(company);
   const params = await addTestService(company, { ...driver.assignment, kind: "vtc" });
-  const getService = () => company.admin.call(serviceEndpoints.get, { params });
   await server.vtcRegister.setMode("unreachable");
   const page = await openApp("/", { ...driver, width: PHONE_WIDTH });
 
@@ -23,7 +21,7 @@ test("acceptance check 11: an unreachable register blocks the start and offers a
   await pressButton(page, "Communicate to VTC register");
   await expect(page.getByText(/You cannot start this service.*The VTC register is not responding/)).toBeVisible();
   await expect(getButton(page, "Start service")).toBeDisabled();
-  expect(await getService()).toMatchObject({ vtcStatus: "failed" });
+  expect(await getTestService(company, params)).toMatchObject({ vtcStatus: "failed" });
 
   await page.context().setOffline(true);
   await expect(page.getByText("You need a connection to communicate it.")).toBeVisible();
@@ -41,10 +39,10 @@ test("acceptance check 11: an unreachable register blocks the start and offers a
   await pressButton(page, "Start service");
   await expect(getButton(page, "Close service")).toBeVisible();
   await pressButton(page.getByRole("navigation"), /Route sheet/);
-  await expect(page.getByText((await getService()).vtcRef)).toBeVisible();
+  await expect(page.getByText((await getTestService(company, params)).vtcRef)).toBeVisible();
   await expect(page.getByText("Stored on this phone")).toBeVisible();
   await page.context().setOffline(false);
-  await expect.poll(getService).toMatchObject({ state: "started", vtcStatus: "sent" });
+  await expect.poll(() => getTestService(company, params)).toMatchObject({ state: "started", vtcStatus: "sent" });
 });
 
 test("the office completes a service, communicates the day, resends a lost one and reopens it", async ({

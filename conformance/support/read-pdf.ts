@@ -1,6 +1,5 @@
 import { execFileSync } from "node:child_process";
-import jsQR from "jsqr";
-import sharp from "sharp";
+import { findQrCode } from "@traslia/dev/testing/test-images";
 
 const DOTS_PER_INCH = 144;
 const MILLIMETRES_PER_INCH = 25.4;
@@ -12,8 +11,7 @@ export function extractPageTexts(pdf: Uint8Array): string[] {
 /** Renders the first page and decodes its QR code. */
 export async function decodeQrCode(pdf: Uint8Array): Promise<{ text: string; widthMm: number } | null> {
   const image = execFileSync("pdftoppm", ["-png", "-singlefile", "-r", String(DOTS_PER_INCH), "-"], { input: pdf });
-  const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  const code = jsQR(new Uint8ClampedArray(data), info.width, info.height);
+  const code = await findQrCode(image);
   if (!code) return null;
   const widthDots = code.location.topRightCorner.x - code.location.topLeftCorner.x;
   return { text: code.data, widthMm: (widthDots / DOTS_PER_INCH) * MILLIMETRES_PER_INCH };

@@ -1,8 +1,5 @@
+import escapeHtml from "escape-html";
 import type { ReceivedMessage } from "./fake-smtp-server";
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function renderMessage({ to, subject, text, attachments }: ReceivedMessage): string {
   const links = attachments.map(

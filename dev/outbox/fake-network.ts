@@ -21,7 +21,7 @@ async function forwardRequest({ baseURL, url, method, headers, data }: InternalA
 
 /** An unreliable connection from `appProcess` to the real API. */
 export function createFakeNetwork(appProcess: FakeProcess, server: LocalServer): AxiosAdapter {
-  async function exchange(config: InternalAxiosRequestConfig): Promise<Reply> {
+  async function sendRequestWithFaults(config: InternalAxiosRequestConfig): Promise<Reply> {
     if (appProcess.device.isOffline || appProcess.drawFault("droppedRequest")) {
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK);
     }
@@ -36,7 +36,7 @@ export function createFakeNetwork(appProcess: FakeProcess, server: LocalServer):
     return appProcess.drawFault("serverError") ? { status: 502, data: "Bad Gateway" } : reply;
   }
   return async (config) => ({
-    ...(await appProcess.runOperation(() => exchange(config))),
+    ...(await appProcess.runOperation(() => sendRequestWithFaults(config))),
     config,
     headers: {},
     statusText: "",

@@ -61,7 +61,7 @@ async function launchApp(device, user, clock) {
   return app;
 }
 
-function changeAsOffice(random, id, driver) {
+function applyOfficeChange(random, id, driver) {
   const change = random.pickItem([
     null,
     otherDriver.assignment,
@@ -101,7 +101,7 @@ async function simulateDay(seed, driver, serviceIds, injectedFaults) {
 
     if (random.pickBoolean(12)) {
       expectedStates.delete(serviceId);
-      await changeAsOffice(random, serviceId, driver);
+      await applyOfficeChange(random, serviceId, driver);
     }
     if (service) {
       const type = random.pickItem([...(ACTION_TYPES_BY_STATE[service.state] ?? []), "add_expense", "add_incident"]);

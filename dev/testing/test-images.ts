@@ -1,3 +1,4 @@
+import jsQR, { type QRCode } from "jsqr";
 import sharp, { type Sharp } from "sharp";
 
 export function createTestImage(width = 64, height = 48): Sharp {
@@ -6,4 +7,9 @@ export function createTestImage(width = 64, height = 48): Sharp {
 
 export async function createTestPhoto(): Promise<File> {
   return new File([new Uint8Array(await createTestImage().jpeg().toBuffer())], "photo.jpeg");
+}
+
+export async function findQrCode(image: Buffer): Promise<QRCode | null> {
+  const { data, info } = await sharp(image).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height);
 }

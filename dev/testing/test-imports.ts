@@ -5,8 +5,6 @@ import {
   type ImportOptions,
   type ImportPreview,
 } from "@traslia/shared/contract/imports";
-import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import type { Service } from "@traslia/shared/contract/services";
 import { tariffEndpoints, type Tariff } from "@traslia/shared/contract/tariffs";
 import { zoneEndpoints } from "@traslia/shared/contract/zones";
 import type { ImportKind } from "@traslia/shared/domain/imports/import-fields";
@@ -31,10 +29,6 @@ export async function importTestList(
 ): Promise<ImportCounts & { preview: ImportPreview }> {
   const preview = await previewTestList(company, content, options);
   return { ...(await company.admin.call(importEndpoints.apply, { params: preview, body: options })), preview };
-}
-
-export async function listTestServices({ admin }: TestCompany): Promise<Service[]> {
-  return (await admin.call(serviceEndpoints.list, { query: {} })).items;
 }
 
 /** Between Málaga airport and Nerja: 80.00 for up to 4 passengers and 110.00 for up to 8, in 65 minutes. */

@@ -1,7 +1,7 @@
 import type { EndpointRequest } from "@traslia/shared/contract/core/endpoint";
 import { driverEndpoints } from "@traslia/shared/contract/drivers";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import type { ServiceDetail } from "@traslia/shared/contract/services";
+import type { Service, ServiceDetail, ServiceWithRecords } from "@traslia/shared/contract/services";
 import { vehicleEndpoints, type Vehicle } from "@traslia/shared/contract/vehicles";
 import type { ApiClient } from "./api-client";
 import { addTestUser, type TestCompany, type TestUser } from "./test-company";
@@ -48,6 +48,18 @@ export function addTestService(
   });
 }
 
+export function getTestService({ admin }: TestCompany, { id }: { id: string }): Promise<ServiceWithRecords> {
+  return admin.call(serviceEndpoints.get, { params: { id } });
+}
+
+export function updateTestService(
+  { admin }: TestCompany,
+  { id }: { id: string },
+  body: EndpointRequest<typeof serviceEndpoints.update>["body"],
+): Promise<ServiceDetail> {
+  return admin.call(serviceEndpoints.update, { params: { id }, body });
+}
+
 export function sendDriverAction(driver: ApiClient, serviceId: string, action: object): ReturnType<ApiClient["send"]> {
   return driver.send(serviceEndpoints.performAction, {
     params: { id: serviceId },
@@ -72,4 +84,8 @@ export async function advanceTestService(
     if (error) throw new Error(`Action ${action.type} failed with ${error.code}: ${error.message}`);
     if (state === targetState) return;
   }
+}
+
+export async function listTestServices({ admin }: TestCompany): Promise<Service[]> {
+  return (await admin.call(serviceEndpoints.list, { query: {} })).items;
 }

@@ -5,7 +5,7 @@ import { vtcEndpoints } from "@traslia/shared/contract/vtc";
 import { beforeEach, expect } from "vitest";
 import type { LocalServer } from "../server/start-local-server";
 import { createTestCompany } from "./test-company";
-import { addTestDriver, addTestService } from "./test-records";
+import { addTestDriver, addTestService, getTestService, updateTestService } from "./test-records";
 import { setUpVtc } from "./test-vtc";
 import { setUpTestServer } from "./vitest-server";
 
@@ -45,8 +45,8 @@ function createVtcHelpers(server: LocalServer) {
       driver,
       addService: (fields?: Parameters<typeof addTestService>[1]) =>
         addTestService(company, { kind: "vtc", ...driver.assignment, ...fields }),
-      getService: (params: Params) => admin.call(serviceEndpoints.get, { params }),
-      updateService: (params: Params, body: ServiceChanges) => admin.call(serviceEndpoints.update, { params, body }),
+      getService: (params: Params) => getTestService(company, params),
+      updateService: (params: Params, body: ServiceChanges) => updateTestService(company, params, body),
       cancelService: (params: Params) => admin.call(serviceEndpoints.cancel, { params, body: { reason: "No viaja" } }),
       communicateService: (params: Params, allowDuplicate?: boolean) =>
         admin.call(vtcEndpoints.communicate, { params, body: { allowDuplicate } }),

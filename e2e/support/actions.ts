@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
 
 type Name = string | RegExp;
@@ -28,4 +29,9 @@ export async function selectOption(page: Page, label: string, option: string): P
 export async function saveForm(page: Page): Promise<void> {
   await pressButton(page, "Save");
   await expect(getButton(page, "Save")).toBeHidden();
+}
+
+export async function downloadFile(page: Page, buttonName: Name): Promise<{ fileName: string; bytes: Buffer }> {
+  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, buttonName)]);
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }

@@ -13,7 +13,7 @@ it("delivers a message with its attachment, which the inbox page shows as text",
   await createMailGateway({ smtpUrl: smtp.url, mailFrom }).sendMail({ ...message, attachments: [attachment] });
 
   expect(smtp.listMessages(message.to)).toMatchObject([{ ...message, attachments: [attachment] }]);
-  expect(await (await fetch(smtp.inboxUrl)).text()).toContain("Factura &#60;b&#62;nº 1");
+  expect(await (await fetch(smtp.inboxUrl)).text()).toContain("Factura &lt;b&gt;nº 1");
 });
 
 it.each([

@@ -85,22 +85,22 @@ await issueTestInvoice(
 );
 
 const rowsByTable = await dumpCompany(server, companyId);
-const belongsTo =
+const createAgencyPredicate =
   ({ agencyId }) =>
   (row) =>
     Object.values(row).includes(agencyId);
 const mapTables = (mapRows) =>
   Object.fromEntries(Object.entries(rowsByTable).map(([name, rows]) => [name, mapRows(rows)]));
-const sortFirst = (rows, isFirst) => rows.toSorted((left, right) => isFirst(right) - isFirst(left));
-const ownRows = mapTables((rows) => sortFirst(rows, belongsTo(own)));
+const sortMatchingRowsFirst = (rows, isFirst) => rows.toSorted((left, right) => isFirst(right) - isFirst(left));
+const ownRows = mapTables((rows) => sortMatchingRowsFirst(rows, createAgencyPredicate(own)));
 const listAgencyIds = (agency) =>
-  Object.values(rowsByTable).flatMap((rows) => rows.filter(belongsTo(agency)).map(({ id }) => id));
+  Object.values(rowsByTable).flatMap((rows) => rows.filter(createAgencyPredicate(agency)).map(({ id }) => id));
 // By id, because a dependent row, such as a stored PDF, shares its parent's id and has no agency column.
 const ownAgencyIds = listAgencyIds(own);
 const forbiddenRows = mapTables((rows) =>
-  sortFirst(
+  sortMatchingRowsFirst(
     rows.filter((row) => !ownAgencyIds.includes(row.id) && row.purpose !== "logo"),
-    belongsTo(other),
+    createAgencyPredicate(other),
   ),
 );
 const otherAgencyIds = listAgencyIds(other);

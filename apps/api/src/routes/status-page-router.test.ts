@@ -45,7 +45,7 @@ it("shows time, pickup and state, then the vehicle and the driver's first name, 
 it("renders in Spanish and escapes typed text", async () => {
   const page = await readPage((await addLinkedService({ pickup: "<b>Bar & Co</b>" }, "es")).url);
   expect(page).toContain("Su traslado está reservado");
-  expect(page).toContain("&#60;b&#62;Bar &#38; Co&#60;/b&#62;");
+  expect(page).toContain("&lt;b&gt;Bar &amp; Co&lt;/b&gt;");
 });
 
 it("keeps one link across voucher downloads, and stores only its hash", async () => {

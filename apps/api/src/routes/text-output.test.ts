@@ -69,7 +69,7 @@ it("sends the tax agency well-formed XML with the same text", async () => {
 it("escapes the company, driver, vehicle and address on the status page", async () => {
   server.clock.setTime(service.start);
   const page = await (await fetch((await admin.call(voucherEndpoints.getStatusLink, { params: service })).url)).text();
-  expect(page).toContain("=1+1&#60;script");
+  expect(page).toContain("=1+1&lt;script");
   expect(page).not.toContain("=1+1<");
 });
 

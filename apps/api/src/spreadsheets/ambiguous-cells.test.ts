@@ -1,7 +1,7 @@
-import { encodeWorkbook } from "@traslia/dev/testing/list-variants";
+import { encodeWorkbook } from "@traslia/dev/testing/spreadsheet-variants";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { expect, it } from "vitest";
-import parseImportFile from "./parse-import-file";
+import { parseImportFile } from "./parse-import-file";
 
 const BOOKING_HEADER = "Fecha;Hora;Pasajero;Origen;Destino;Vuelo;Estado";
 

@@ -1,4 +1,4 @@
-import { encodeWorkbook, LIST_VARIANTS } from "@traslia/dev/testing/list-variants";
+import { encodeWorkbook, LIST_VARIANTS } from "@traslia/dev/testing/spreadsheet-variants";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import { parseImportFile } from "./parse-import-file";

@@ -3,6 +3,7 @@ import { formatPhone } from "@traslia/shared/domain/input/normalize-phone";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { Language } from "@traslia/shared/domain/languages";
 import { PROGRESS_STAGES, type TripStage } from "@traslia/shared/domain/services/trip-stage";
+import escapeHtml from "escape-html";
 import type { CompanyRow } from "../db/schema/companies";
 import { COMMON_TEXTS } from "../texts/common-texts";
 import { STAGE_HEADLINES, STATUS_PAGE_TEXTS as TEXTS, VOUCHER_TEXTS } from "../texts/passenger-texts";
@@ -15,10 +16,6 @@ export type TripStatus = {
   stage: TripStage;
   assignment?: { driverFirstName: string; plate: string; model: string };
 };
-
-function escapeHtml(text: string): string {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function renderProgress(stage: TripStage): string {
   const stageIndex = PROGRESS_STAGES.indexOf(stage);

@@ -1,6 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
-import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
+import {
+  addTestDriver,
+  addTestService,
+  advanceTestService,
+  getTestService,
+  sendDriverAction,
+  updateTestService,
+} from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { actionReviewEndpoints } from "@traslia/shared/contract/action-reviews";
 import { driverDayEndpoints } from "@traslia/shared/contract/driver-day";
@@ -20,8 +27,6 @@ beforeEach(async () => {
 });
 
 const sendAction = (action) => sendDriverAction(driver, service.id, action);
-const updateService = (body) => admin.call(serviceEndpoints.update, { params: service, body });
-const getService = () => admin.call(serviceEndpoints.get, { params: service });
 const listReviews = async (state) =>
   (await admin.call(actionReviewEndpoints.list, { query: { serviceId: service.id, state } })).items;
 const needsReview = async () =>
@@ -49,9 +54,9 @@ it("stores a refused action once, and clears the driver's card when it is dismis
 
 it("leaves a stale confirmation to the driver and sends a stale start to review", async () => {
   const { routeSheetHash } = service;
-  await updateService({ pickup: "Estación María Zambrano" });
+  await updateTestService(company, service, { pickup: "Estación María Zambrano" });
   expect((await sendAction({ type: "confirm", routeSheetHash })).error.code).toBe("ROUTE_SHEET_CHANGED");
-  expect([(await getService()).state, await listReviews()]).toEqual(["assigned", []]);
+  expect([(await getTestService(company, service)).state, await listReviews()]).toEqual(["assigned", []]);
 
   await sendAction({ type: "confirm" });
   await sendAction({ ...START, routeSheetHash });
@@ -59,12 +64,12 @@ it("leaves a stale confirmation to the driver and sends a stale start to review"
 });
 
 it("stores a former driver's expense and incident, and reveals no service data", async () => {
-  await updateService(otherDriver.assignment);
+  await updateTestService(company, service, otherDriver.assignment);
   expect((await sendAction({ type: "add_expense", category: "fuel", amount: 12.5 })).data).toEqual({ id: service.id });
   expect((await sendAction({ type: "add_incident", text: "Atasco" })).data).toEqual({ id: service.id });
 
   const { driverId } = driver.assignment;
-  expect(await getService()).toMatchObject({
+  expect(await getTestService(company, service)).toMatchObject({
     expenses: [{ driverId, amount: 12.5, paidBy: "driver" }],
     incidents: [{ driverId }],
   });
@@ -76,7 +81,7 @@ it("stores a former driver's expense and incident, and reveals no service data",
 });
 
 it.each([
-  ["reassignment", () => updateService(otherDriver.assignment)],
+  ["reassignment", () => updateTestService(company, service, otherDriver.assignment)],
   [
     "cancellation",
     () => admin.call(serviceEndpoints.cancel, { params: service, body: { reason: "No", cancellationFee: 20 } }),
@@ -100,7 +105,7 @@ it.each([
 });
 
 it("refuses to apply once another driver has started", async () => {
-  await updateService(otherDriver.assignment);
+  await updateTestService(company, service, otherDriver.assignment);
   await sendAction(START);
   await advanceTestService(otherDriver, service.id, "started");
   expect((await resolveReviews("apply")).error.code).toBe("STARTED_BY_OTHER_DRIVER");
@@ -109,10 +114,15 @@ it("refuses to apply once another driver has started", async () => {
 
 it("undoes a hand-over when the first driver finished the service", async () => {
   await advanceTestService(driver, service.id, "started");
-  await updateService({ ...otherDriver.assignment, reason: "No contesta" });
+  await updateTestService(company, service, { ...otherDriver.assignment, reason: "No contesta" });
   await sendAction(CLOSE);
   await resolveReviews("apply");
-  expect(await getService()).toMatchObject({ ...driver.assignment, state: "closed", startKm: 1000, handovers: [] });
+  expect(await getTestService(company, service)).toMatchObject({
+    ...driver.assignment,
+    state: "closed",
+    startKm: 1000,
+    handovers: [],
+  });
 });
 
 it("does not reopen a service that the driver has closed since", async () => {

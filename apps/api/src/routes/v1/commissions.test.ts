@@ -23,7 +23,7 @@ beforeEach(async () => {
 const addClosedService = (fields) =>
   addClosedTestService(company, driver, { agencyId: agency.id, price: 100, ...fields });
 const listCommissions = (user, query) => user.call(commissionEndpoints.list, { query: { month: "2027-08", ...query } });
-const issueAll = async (month) =>
+const issueAgencySettlements = async (month) =>
   (await admin.call(settlementEndpoints.issueAll, { body: { partyType: "agency", ...getMonthPeriod(month) } })).items;
 
 it("counts closed services only, by local month, at the rate that applied when each closed", async () => {
@@ -48,7 +48,7 @@ it("counts closed services only, by local month, at the rate that applied when e
 it("shows a partner only their agency's commissions and settlements", async () => {
   await addClosedService();
   await addClosedService({ agencyId: otherAgency.id });
-  const [otherSettlement, ownSettlement] = await issueAll("2027-08");
+  const [otherSettlement, ownSettlement] = await issueAgencySettlements("2027-08");
   const partner = await addTestUser(company, { role: "partner", agencyId: agency.id });
 
   expect(await listCommissions(partner)).toMatchObject({ total: 10, items: [{ agencyId: agency.id }] });
@@ -71,13 +71,13 @@ it("shows a partner only their agency's commissions and settlements", async () =
 it("moves a settled commission to the corrected agency by two adjustments", async () => {
   const service = await addClosedService();
   await addClosedService({ agencyId: otherAgency.id });
-  await issueAll("2027-08");
+  await issueAgencySettlements("2027-08");
   await admin.call(serviceEndpoints.update, { params: service, body: { agencyId: otherAgency.id } });
 
-  expect(await issueAll("2027-09")).toMatchObject([
+  expect(await issueAgencySettlements("2027-09")).toMatchObject([
     { partyName: "Levante", total: 15 },
     { partyName: "Sunway", total: -10 },
   ]);
-  await expect(issueAll("2027-10")).rejects.toThrow("NOTHING_TO_SETTLE");
+  await expect(issueAgencySettlements("2027-10")).rejects.toThrow("NOTHING_TO_SETTLE");
   expect((await admin.send(agencyEndpoints.remove, { params: agency })).error.code).toBe("RECORD_IN_USE");
 });

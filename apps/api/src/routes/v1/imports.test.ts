@@ -1,8 +1,13 @@
 import { runDueJobs, runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
-import { addTestTariff, importTestList, listTestServices, previewTestList } from "@traslia/dev/testing/test-imports";
+import { addTestTariff, importTestList, previewTestList } from "@traslia/dev/testing/test-imports";
 import { setUpInvoicing } from "@traslia/dev/testing/test-invoices";
-import { addTestDriver, advanceTestService } from "@traslia/dev/testing/test-records";
+import {
+  addTestDriver,
+  advanceTestService,
+  listTestServices,
+  updateTestService,
+} from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { clientEndpoints } from "@traslia/shared/contract/clients";
@@ -40,8 +45,6 @@ const DEPARTURE = { Fecha: "14/08/2027", Origen: "Hotel Sol, Nerja", Destino: "A
 const buildList = (rows) =>
   [Object.keys(ARRIVAL), ...rows.map((row) => Object.values({ ...ARRIVAL, ...row }))].map((cells) => cells.join(";"));
 const importRows = (rows, options) => importTestList(company, buildList(rows), options);
-const listServices = () => listTestServices(company);
-const updateService = (params, body) => company.admin.call(serviceEndpoints.update, { params, body });
 const addAgency = async (name) =>
   (await company.admin.call(agencyEndpoints.create, { body: { name, commissionRate: 0 } })).id;
 const listIssueCodes = ({ preview }) => preview.rows.flatMap(({ issues }) => issues.map(({ code }) => code));
@@ -62,24 +65,24 @@ describe("a first list", () => {
       { status: "invalid", issues: [{ code: "DUPLICATE_ROW", params: { rowNumber: 2 } }] },
       { status: "cancelled" },
     ]);
-    expect(await listServices()).toEqual([]);
+    expect(await listTestServices(company)).toEqual([]);
 
     const expectedCounts = { createdCount: 1, updatedCount: 0, cancelledCount: 1, unchangedCount: 0, errorCount: 2 };
     expect(await company.admin.call(importEndpoints.apply, { params: preview })).toEqual(expectedCounts);
     expect(await company.admin.call(importEndpoints.apply, { params: preview })).toEqual(expectedCounts);
-    expect((await listServices()).map(({ state }) => state).sort()).toEqual(["cancelled", "draft"]);
+    expect((await listTestServices(company)).map(({ state }) => state).sort()).toEqual(["cancelled", "draft"]);
   });
 
   it("creates each booking once when two copies are applied together", async () => {
     await Promise.all([importRows([{}]), importRows([{}])]);
-    expect(await listServices()).toHaveLength(1);
+    expect(await listTestServices(company)).toHaveLength(1);
   });
 
   it("stores nothing if its last write fails", async () => {
     await pool.query("alter table imported_bookings add constraint failing check (false) not valid");
     await expect(importRows([{}, { Ref: "A2" }])).rejects.toThrow();
     await pool.query("alter table imported_bookings drop constraint failing");
-    expect(await listServices()).toEqual([]);
+    expect(await listTestServices(company)).toEqual([]);
   });
 
   it("remembers corrections for their agency only", async () => {
@@ -94,7 +97,7 @@ describe("a first list", () => {
       pricesIncludeVat: true,
     });
     expect((await importTestList(company, buildLines("A2"), { agencyId })).createdCount).toBe(1);
-    expect(await listServices()).toMatchObject([{ price: 50, agencyId }, { price: 50 }]);
+    expect(await listTestServices(company)).toMatchObject([{ price: 50, agencyId }, { price: 50 }]);
     expect((await previewTestList(company, buildLines("A3"), { agencyId: await addAgency("Norte") })).errorCount).toBe(
       1,
     );
@@ -119,12 +122,16 @@ describe("a newer list", () => {
   it("updates a booking, and keeps its assignment, the office's edits and absent bookings", async () => {
     await importRows([{ Precio: 80 }, { Ref: "A2", Hora: "20:00" }]);
     const { assignment } = await addTestDriver(company);
-    await updateService((await listServices())[0], { ...assignment, price: 70, dropoff: "Hotel Sol, puerta norte" });
+    await updateTestService(company, (await listTestServices(company))[0], {
+      ...assignment,
+      price: 70,
+      dropoff: "Hotel Sol, puerta norte",
+    });
 
     const result = await importRows([{ Ref: "a1", Hora: "11:30", Pax: 3, Precio: 90 }]);
     expect(result).toMatchObject({ updatedCount: 1, createdCount: 0 });
     expect(result.preview.rows[0].conflicts).toEqual([{ field: "price", from: 70, to: 90 }]);
-    expect(await listServices()).toMatchObject([
+    expect(await listTestServices(company)).toMatchObject([
       {
         ...assignment,
         start: "2027-08-07T09:30:00.000Z",
@@ -142,19 +149,25 @@ describe("a newer list", () => {
     const movedDeparture = { ...DEPARTURE, Fecha: "15/08/2027", Origen: "Hotel Mar, Mijas" };
     expect((await importRows([movedDeparture])).updatedCount).toBe(1);
     expect((await importRows([movedDeparture, {}])).unchangedCount).toBe(2);
-    expect(await listServices()).toMatchObject([{ pickup: "AGP", version: 1 }, { pickup: "Hotel Mar, Mijas" }]);
+    expect(await listTestServices(company)).toMatchObject([
+      { pickup: "AGP", version: 1 },
+      { pickup: "Hotel Mar, Mijas" },
+    ]);
   });
 
   it("matches without a reference on start, passenger and route, also after the office moved the start", async () => {
     await importRows([{ Ref: "" }]);
-    await updateService((await listServices())[0], { start: "2027-08-07T12:00:00Z" });
+    await updateTestService(company, (await listTestServices(company))[0], { start: "2027-08-07T12:00:00Z" });
     expect(
       await importRows([
         { Ref: "", Pasajero: "ANA GIL", Pax: 4 },
         { Ref: "", Pasajero: "Luis" },
       ]),
     ).toMatchObject({ updatedCount: 1, createdCount: 1 });
-    expect((await listServices())[1]).toMatchObject({ start: "2027-08-07T12:00:00.000Z", passengers: [{ count: 4 }] });
+    expect((await listTestServices(company))[1]).toMatchObject({
+      start: "2027-08-07T12:00:00.000Z",
+      passengers: [{ count: 4 }],
+    });
   });
 
   it("does not match another agency's reference, but warns of the same trip", async () => {
@@ -169,36 +182,36 @@ describe("a newer list", () => {
     expect(listIssueCodes(await importRows([{}]))).toEqual(["BOOKING_REINSTATED"]);
     expect((await importRows([{}])).unchangedCount).toBe(1);
 
-    const params = (await listServices()).find(({ state }) => state === "draft");
+    const params = (await listTestServices(company)).find(({ state }) => state === "draft");
     await company.admin.call(serviceEndpoints.cancel, { params, body: { reason: "Llamó el cliente" } });
     expect(listIssueCodes(await importRows([{}]))).toEqual(["CANCELLED_BY_OFFICE"]);
-    expect(await listServices()).toHaveLength(2);
+    expect(await listTestServices(company)).toHaveLength(2);
   });
 
   it("leaves started, closed and invoiced services alone", async () => {
     const rows = ["10:00", "14:00", "18:00"].map((Hora) => ({ Ref: Hora, Hora, Precio: 80 }));
     await importRows(rows);
-    const [closed, started, invoiced] = await listServices();
+    const [closed, started, invoiced] = await listTestServices(company);
     const driver = await addTestDriver(company);
     for (const [state, service] of Object.entries({ closed, started })) {
-      await updateService(service, driver.assignment);
+      await updateTestService(company, service, driver.assignment);
       await advanceTestService(driver, service.id, state);
     }
     await setUpInvoicing(company);
     await company.admin.call(invoiceEndpoints.issue, { body: { serviceIds: [invoiced.id] } });
 
-    const services = await listServices();
+    const services = await listTestServices(company);
     for (const changes of [{ Precio: 99 }, { Estado: "Cancelada" }])
       expect(listIssueCodes(await importRows(rows.map((row) => ({ ...row, ...changes }))))).toEqual(
         Array(3).fill("SERVICE_LOCKED"),
       );
-    expect(await listServices()).toEqual(services);
+    expect(await listTestServices(company)).toEqual(services);
   });
 
   it("skips only the row whose new start its assignment blocks", async () => {
     await importRows([{}]);
     const { assignment, vehicle } = await addTestDriver(company);
-    await updateService((await listServices())[0], assignment);
+    await updateTestService(company, (await listTestServices(company))[0], assignment);
     await company.admin.call(vehicleEndpoints.update, { params: vehicle, body: { active: false } });
     const result = await importRows([{ Hora: "12:00" }, { Ref: "A2" }]);
     expect([result.createdCount, result.errorCount, ...listIssueCodes(result)]).toEqual([1, 1, "ASSIGNMENT_BLOCKED"]);
@@ -206,7 +219,7 @@ describe("a newer list", () => {
 
   it("prices by tariff unless the list has a price, and again only when the trip changes", async () => {
     const tariff = await addTestTariff(company);
-    const listPrices = async () => (await listServices()).map(({ price }) => price);
+    const listPrices = async () => (await listTestServices(company)).map(({ price }) => price);
     const rows = [{}, { Ref: "A2", Hora: "12:00", Precio: 0 }];
     await importRows(rows);
     await company.admin.call(tariffEndpoints.update, {

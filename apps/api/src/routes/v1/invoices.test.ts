@@ -15,18 +15,18 @@ import { beforeEach, describe, expect, it } from "vitest";
 const server = await setUpTestServer();
 beforeEach(() => server.clock.setTime("2027-08-09T22:30:00Z"));
 
-const createCompany = async (settings) => setUpInvoicing(await createTestCompany(server), settings);
+const createInvoicingCompany = async (settings) => setUpInvoicing(await createTestCompany(server), settings);
 const createLines = (unitPrice, fields) => [{ concept: "Traslado", unitPrice, ...fields }];
-const rectify = ({ admin }, params, body) =>
+const rectifyInvoice = ({ admin }, params, body) =>
   admin.call(invoiceEndpoints.rectify, { params, body: { reason: "Error", ...body } });
 
 it("numbers each series separately and chains all of them by the specified hash", async () => {
-  const company = await createCompany({ invoiceSeries: "a/27", invoiceStartNumber: 458 });
+  const company = await createInvoicingCompany({ invoiceSeries: "a/27", invoiceStartNumber: 458 });
   const first = await issueTestInvoice(company);
   const invoices = [
     first,
     await issueTestInvoice(company, { clientId: null }),
-    await rectify(company, first),
+    await rectifyInvoice(company, first),
     await issueTestInvoice(company),
   ];
 
@@ -57,7 +57,7 @@ it("refuses to issue until the regime is set", async () => {
 });
 
 describe("refusals", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin, client } = company;
   const unpricedService = await addTestService(company);
   const services = [
@@ -83,12 +83,15 @@ describe("refusals", async () => {
 });
 
 it("issues a simplified invoice of exactly 3,000.00", async () => {
-  const invoice = await issueTestInvoice(await createCompany(), { clientId: null, lines: createLines(2727.2727) });
+  const invoice = await issueTestInvoice(await createInvoicingCompany(), {
+    clientId: null,
+    lines: createLines(2727.2727),
+  });
   expect(invoice).toMatchObject({ type: "F2", total: 3000 });
 });
 
 it("issues what it previewed, and keeps that content and PDF when client and company change", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin, client } = company;
   const body = { clientId: client.id, lines: [...createLines(14.5, { vatRate: 21 }), ...createLines(20.15)] };
   const preview = await admin.call(invoiceEndpoints.preview, { body });
@@ -112,7 +115,7 @@ it.each([
   ["2027-08-20T10:00:00Z", "prepaid", "2027-08-01"],
   ["2027-08-20T10:00:00Z", "account", "2027-08-10"],
 ])("dates the supply of a service at %s with payment %s on %s", async (start, paymentMethod, expected) => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { id } = await addTestService(company, {
     price: 10,
     start,
@@ -125,7 +128,7 @@ it.each([
 });
 
 it("locks an invoiced service, reprices it by partial rectification and frees it by a total one", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin } = company;
   const params = await addTestService(company, { price: 100 });
   const body = { serviceIds: [params.id] };
@@ -135,7 +138,7 @@ it("locks an invoiced service, reprices it by partial rectification and frees it
     "SERVICE_INVOICED",
   );
 
-  expect(await rectify(company, invoice, { corrections: [{ lineIndex: 0, unitPrice: 80 }] })).toMatchObject({
+  expect(await rectifyInvoice(company, invoice, { corrections: [{ lineIndex: 0, unitPrice: 80 }] })).toMatchObject({
     base: -20,
     vat: -2,
     total: -22,
@@ -146,17 +149,17 @@ it("locks an invoiced service, reprices it by partial rectification and frees it
     outstandingAmount: 88,
   });
 
-  expect(await rectify(company, invoice, { cause: "data_error" })).toMatchObject({ type: "R4", total: -88 });
+  expect(await rectifyInvoice(company, invoice, { cause: "data_error" })).toMatchObject({ type: "R4", total: -88 });
   expect(await admin.call(invoiceEndpoints.get, { params: invoice })).toMatchObject({
     state: "rectified",
     outstandingAmount: 0,
   });
-  await expect(rectify(company, invoice)).rejects.toThrow("INVALID_TRANSITION");
+  await expect(rectifyInvoice(company, invoice)).rejects.toThrow("INVALID_TRANSITION");
   expect((await issueTestInvoice(company, body)).total).toBe(88);
 });
 
 it("raises an alert from the cancellation of an invoiced service until its invoice is rectified", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin } = company;
   const params = await addTestService(company, { price: 100, paymentMethod: "prepaid" });
   const invoice = await issueTestInvoice(company, { serviceIds: [params.id] });
@@ -165,14 +168,14 @@ it("raises an alert from the cancellation of an invoiced service until its invoi
     { kind: "rectification_due", targetId: params.id },
   ]);
 
-  await rectify(company, invoice, { corrections: [{ lineIndex: 0, unitPrice: 30 }] });
+  await rectifyInvoice(company, invoice, { corrections: [{ lineIndex: 0, unitPrice: 30 }] });
   expect((await admin.call(alertEndpoints.list)).items).toEqual([]);
   expect((await admin.call(serviceEndpoints.get, { params })).cancellationFee).toBe(30);
   expect((await admin.call(invoiceEndpoints.get, { params: invoice })).outstandingAmount).toBe(-77);
 });
 
 it("replaces a simplified invoice without adding revenue, and restores it when the replacement is withdrawn", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin, client } = company;
   const service = await addTestService(company, { price: 100 });
   const params = await issueTestInvoice(company, { serviceIds: [service.id], clientId: null });
@@ -184,13 +187,16 @@ it("replaces a simplified invoice without adding revenue, and restores it when t
   expect(await admin.call(invoiceEndpoints.getFigures)).toMatchObject({ total: 110, outstandingAmount: 100 });
   expect((await admin.send(invoiceEndpoints.replace, { params, body: { clientId: client.id } })).status).toBe(409);
 
-  expect(await rectify(company, replacement, { cause: "data_error" })).toMatchObject({ type: "F3", total: -110 });
+  expect(await rectifyInvoice(company, replacement, { cause: "data_error" })).toMatchObject({
+    type: "F3",
+    total: -110,
+  });
   expect(await admin.call(invoiceEndpoints.get, { params })).toMatchObject({ state: "issued", outstandingAmount: 100 });
   expect(await admin.call(invoiceEndpoints.getFigures)).toMatchObject({ total: 110, outstandingAmount: 100 });
 });
 
 it("counts cash collected after issue and recorded payments, and lists the rest once it is overdue", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin } = company;
   const driver = await addTestDriver(company);
   const service = await addTestService(company, { price: 100, paymentMethod: "cash", ...driver.assignment });
@@ -224,7 +230,7 @@ it("counts cash collected after issue and recorded payments, and lists the rest 
 });
 
 it("shows a partner only the invoices whose every line is their agency's, without office fields", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const { admin } = company;
   const { id: agencyId } = await admin.call(agencyEndpoints.create, { body: { name: "Levante", commissionRate: 10 } });
   const partner = await addTestUser(company, { role: "partner", agencyId });
@@ -253,7 +259,7 @@ it("shows a partner only the invoices whose every line is their agency's, withou
 });
 
 it("emails the stored PDF once, in the client's language, and records only a delivered message", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const params = await issueTestInvoice(company, {
     clientId: (await addBillingClient(company, { language: "en" })).id,
   });
@@ -272,7 +278,7 @@ it("emails the stored PDF once, in the client's language, and records only a del
 });
 
 it("exports the book with one row per invoice and rate, in order of issue", async () => {
-  const company = await createCompany();
+  const company = await createInvoicingCompany();
   const lines = [...createLines(100), ...createLines(10, { vatRate: 21 })];
   const params = await issueTestInvoice(company, { clientId: null, lines });
   await company.admin.call(invoiceEndpoints.replace, { params, body: { clientId: company.client.id } });

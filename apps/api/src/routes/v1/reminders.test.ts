@@ -3,7 +3,7 @@ import { connectTestHub } from "@traslia/dev/testing/hub-client";
 import { runDueJobs, runScheduledJobs, SCHEDULE_NAMES } from "@traslia/dev/testing/run-jobs";
 import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
-import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
+import { addTestDriver, addTestService, updateTestService } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { companyEndpoints } from "@traslia/shared/contract/company";
 import { reminderEndpoints } from "@traslia/shared/contract/reminders";
@@ -24,7 +24,6 @@ beforeEach(async () => {
 });
 
 const listReminders = async (user) => (await user.call(reminderEndpoints.list)).items;
-const updateService = (params, body) => admin.call(serviceEndpoints.update, { params, body });
 const updateSettings = (body) => admin.call(companyEndpoints.update, { body });
 
 async function runSchedulesAt(instant, names = ["due-reminders", "expiry-emails"]) {
@@ -48,11 +47,11 @@ it("moves a service's reminder with its start, its driver and its cancellation",
   await runSchedulesAt("2027-08-07T11:00+02:00");
   expect(await listReminders(driver)).toEqual([{ ...reminder, sent: true }]);
 
-  await updateService(service, { start: "2027-08-07T15:00:00Z" });
+  await updateTestService(company, service, { start: "2027-08-07T15:00:00Z" });
   expect(await listReminders(driver)).toMatchObject([
     { id: reminder.id, dueAt: "2027-08-07T14:00:00.000Z", sent: false },
   ]);
-  await updateService(service, otherDriver.assignment);
+  await updateTestService(company, service, otherDriver.assignment);
   expect([await listReminders(driver), await listReminders(otherDriver)]).toMatchObject([
     [],
     [{ targetId: service.id }],

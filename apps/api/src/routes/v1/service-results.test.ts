@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { createTestCompany } from "@traslia/dev/testing/test-company";
-import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
+import {
+  addTestDriver,
+  addTestService,
+  advanceTestService,
+  getTestService,
+  sendDriverAction,
+} from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { companyEndpoints } from "@traslia/shared/contract/company";
 import { driverDayEndpoints } from "@traslia/shared/contract/driver-day";
@@ -23,7 +29,6 @@ beforeEach(async () => {
 });
 
 const updateService = (body) => admin.send(serviceEndpoints.update, { params: service, body });
-const getService = () => admin.call(serviceEndpoints.get, { params: service });
 const getLastHistoryEntry = async () => (await admin.call(serviceEndpoints.listHistory, { params: service })).items[0];
 
 it("corrects the km and payment of a closed service, and records the old values", async () => {
@@ -49,7 +54,7 @@ it("corrects and deletes an expense", async () => {
   expect((await admin.send(expenseEndpoints.update, request)).error.code).toBe("VERSION_CONFLICT");
 
   await admin.call(expenseEndpoints.remove, { params: expense });
-  expect((await getService()).expenses).toEqual([]);
+  expect((await getTestService(company, service)).expenses).toEqual([]);
 });
 
 it("keeps km and expenses with the first driver and vehicle after a hand-over", async () => {
@@ -60,7 +65,7 @@ it("keeps km and expenses with the first driver and vehicle after a hand-over", 
   expect((await updateService({ ...handover, handoverKm: 999 })).error.details.fields[0].field).toBe("handoverKm");
   await updateService({ ...handover, handoverKm: 1012 });
 
-  const { handovers, ...handedService } = await getService();
+  const { handovers, ...handedService } = await getTestService(company, service);
   expect(handedService).toMatchObject({
     state: "assigned",
     startKm: null,

@@ -12,10 +12,11 @@ import { verifyChains } from "./verify-chains";
 
 const server = await setUpTestServer({ LOG_LEVEL: "silent" });
 const { pool, config } = server.dependencies;
-const createCompany = async () => setUpInvoicing(await createTestCompany(server), { invoicingRegime: "verifactu" });
+const createVerifactuCompany = async () =>
+  setUpInvoicing(await createTestCompany(server), { invoicingRegime: "verifactu" });
 
 it("gives 200 concurrent issues on two instances consecutive numbers and unbroken chains, ignoring repeats", async () => {
-  const company = await createCompany();
+  const company = await createVerifactuCompany();
   const secondServer = await startLocalServer({ DATABASE_URL: config.databaseUrl, PORT: "0" });
   onTestFinished(() => secondServer.stop());
   const admins = [company.admin, createApiClient(secondServer.url, company.admin.getAccessToken)];
@@ -38,7 +39,7 @@ it("gives 200 concurrent issues on two instances consecutive numbers and unbroke
 }, 180_000);
 
 it("leaves no gap and no partial invoice when any write fails", async () => {
-  const company = await createCompany();
+  const company = await createVerifactuCompany();
   const service = await addTestService(company, { price: 50, paymentMethod: "prepaid" });
   const body = { id: randomUUID(), serviceIds: [service.id] };
 
@@ -77,14 +78,14 @@ it.each([
   ["sequence_number in (1, 4)", ["F-000001", "FS-000002"]],
   ["sequence_number >= 5", ["F-000003", "FS-000003"]],
 ])("names the first missing invoice of each series after deleting %s", async (condition, expected) => {
-  const company = await createCompany();
+  const company = await createVerifactuCompany();
   for (let index = 0; index < 6; index += 1) await issueTestInvoice(company, { isSimplified: index % 2 === 1 });
   const statement = `delete from invoices where company_id = '${company.id}' and ${condition}`;
   expect((await verifyChainsAfter(company, statement)).missingFullNumbers).toEqual(expected);
 });
 
 describe("tampering", async () => {
-  const company = await createCompany();
+  const company = await createVerifactuCompany();
   const invoices = [await issueTestInvoice(company), await issueTestInvoice(company), await issueTestInvoice(company)];
   const whereSequenceNumber = (value) => `where company_id = '${company.id}' and sequence_number = ${value}`;
 

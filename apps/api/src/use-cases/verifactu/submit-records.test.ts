@@ -25,13 +25,13 @@ beforeEach(async () => {
   company = await setUpInvoicing(await createTestCompany(server), { invoicingRegime: "verifactu" });
 });
 
-async function issueAndSubmit(body) {
+async function issueAndSubmitInvoice(body) {
   const invoice = await issueTestInvoice(company, body);
   await runDueJobs(server);
   return invoice;
 }
 
-async function submitAfter(seconds) {
+async function submitRecordsAfter(seconds) {
   clock.advanceTime(seconds * 1000);
   await runScheduledJobs(server, ["verifactu-pending"]);
 }
@@ -42,10 +42,10 @@ const listAlertKinds = async () => (await company.admin.call(alertEndpoints.list
 const getStatus = () => company.admin.call(verifactuEndpoints.getStatus);
 
 it("submits the first record at once and the next ones together after the waiting time", async () => {
-  const invoices = [await issueAndSubmit(), await issueAndSubmit(), await issueAndSubmit()];
-  await submitAfter(70);
+  const invoices = [await issueAndSubmitInvoice(), await issueAndSubmitInvoice(), await issueAndSubmitInvoice()];
+  await submitRecordsAfter(70);
   expect(listBatchSizes()).toEqual([1]);
-  await submitAfter(50);
+  await submitRecordsAfter(50);
   expect(listBatchSizes()).toEqual([1, 2]);
   expect(await listRecords(invoices[2])).toMatchObject([
     { status: "accepted", receiptCode: expect.stringMatching(/^A-/) },
@@ -53,7 +53,7 @@ it("submits the first record at once and the next ones together after the waitin
 });
 
 it("sends a full batch without waiting, and stores the agency's finding of a wrong hash", async () => {
-  const invoice = await issueAndSubmit();
+  const invoice = await issueAndSubmitInvoice();
   await server.dependencies.pool.query(
     `insert into verifactu_records
      select (jsonb_populate_record(record, jsonb_build_object('id', copy.id, 'sequence_number', number, 'status', 'pending',
@@ -62,7 +62,7 @@ it("sends a full batch without waiting, and stores the agency's finding of a wro
      where invoice_id = $1`,
     [invoice.id],
   );
-  await submitAfter(0);
+  await submitRecordsAfter(0);
   expect(listBatchSizes()).toEqual([1, 1000]);
   expect((await getStatus()).pendingCount).toBe(5);
   expect((await listRecords(invoice))[1]).toMatchObject({ status: "accepted_with_errors", errorCode: "2000" });
@@ -70,12 +70,12 @@ it("sends a full batch without waiting, and stores the agency's finding of a wro
 
 it("keeps invoicing through an outage, then sends every record in order with the incident flag", async () => {
   aeat.mode = "server_fault";
-  const invoices = [await issueAndSubmit(), await issueAndSubmit()];
+  const invoices = [await issueAndSubmitInvoice(), await issueAndSubmitInvoice()];
   expect(await getStatus()).toMatchObject({ pendingCount: 2, failure: "unreachable" });
   expect(await listAlertKinds()).toEqual(["verifactu_submission_failed"]);
 
   aeat.mode = "accept";
-  await submitAfter(3600);
+  await submitRecordsAfter(3600);
   expect(aeat.listExchanges(company.id).at(-1)).toMatchObject({
     hasIncident: true,
     records: invoices.map(({ fullNumber }) => ({ IDFactura: { NumSerieFactura: fullNumber } })),
@@ -86,17 +86,17 @@ it("keeps invoicing through an outage, then sends every record in order with the
 
 it("adopts the state of a duplicate after a lost response", async () => {
   aeat.mode = "drop_response";
-  const invoice = await issueAndSubmit();
+  const invoice = await issueAndSubmitInvoice();
   aeat.mode = "accept";
-  await submitAfter(60);
+  await submitRecordsAfter(60);
   expect(aeat.listExchanges(company.id)[1].responseXml).toContain(">3000<");
   expect(await listRecords(invoice)).toMatchObject([{ status: "accepted", errorCode: null }]);
 
   aeat.mode = "drop_response";
   await company.admin.call(invoiceEndpoints.annul, { params: invoice, body: { reason: "Prueba" } });
-  await submitAfter(120);
+  await submitRecordsAfter(120);
   aeat.mode = "accept";
-  await submitAfter(120);
+  await submitRecordsAfter(120);
   expect(aeat.listExchanges(company.id)[3].responseXml).toContain(">3001<");
   expect((await listRecords(invoice))[1].status).toBe("accepted");
 });
@@ -109,14 +109,14 @@ it("reports a duplicate at the first attempt as a numbering conflict", async () 
     Encadenamiento: {},
     SistemaInformatico: { NumeroInstalacion: company.id },
   });
-  expect(await listRecords(await issueAndSubmit())).toMatchObject([{ status: "rejected", errorCode: "3000" }]);
+  expect(await listRecords(await issueAndSubmitInvoice())).toMatchObject([{ status: "rejected", errorCode: "3000" }]);
 });
 
 it("stops after a suspension until the office retries", async () => {
   aeat.mode = "suspended";
-  await issueAndSubmit();
+  await issueAndSubmitInvoice();
   aeat.mode = "accept";
-  await submitAfter(7200);
+  await submitRecordsAfter(7200);
   expect(await getStatus()).toMatchObject({ pendingCount: 1, failure: "suspended" });
   await company.admin.call(verifactuEndpoints.retry);
   await runDueJobs(server);
@@ -128,7 +128,7 @@ it("needs the issuer's own client certificate, and resumes when it is installed"
   expect((await aeat.gateway.submitRecords(submission)).failure).toBe("unreachable");
 
   await installTestCertificate(company, getCompanyCredentials({ taxId: "B29000007" }));
-  await issueAndSubmit();
+  await issueAndSubmitInvoice();
   expect(await getStatus()).toMatchObject({ failure: "refused", failureMessage: expect.stringContaining("4112") });
   await installTestCertificate(company);
   await runDueJobs(server);
@@ -139,7 +139,7 @@ it("corrects a rejected record with the client's current data, then annuls the i
   const { admin } = company;
   aeat.registry.unknownTaxIds.add("B29000015");
   const client = await addBillingClient(company, { taxId: "B29000015" });
-  const params = await issueAndSubmit({ clientId: client.id });
+  const params = await issueAndSubmitInvoice({ clientId: client.id });
   expect(await listAlertKinds()).toEqual(["verifactu_correction_due"]);
 
   await admin.call(clientEndpoints.update, { params: client, body: { taxId: "B29000007" } });
@@ -149,7 +149,7 @@ it("corrects a rejected record with the client's current data, then annuls the i
     state: "annulled",
     outstandingAmount: 0,
   });
-  await submitAfter(120);
+  await submitRecordsAfter(120);
 
   expect(await listRecords(params)).toMatchObject([
     { kind: "registration", status: "rejected", errorCode: "1110", receiptCode: null },
@@ -169,7 +169,7 @@ it("needs a certificate to enter the regime, and keeps the regime until the year
     issueTestInvoice(company, { lines: [{ concept: "Traslado", unitPrice: 1, vatRate: 7 }] }),
   ).rejects.toThrow("VAT_RATE_NOT_ALLOWED");
 
-  await issueAndSubmit();
+  await issueAndSubmitInvoice();
   expect(await updateSettings(company, { invoicingRegime: "exempt" })).toBe("REGIME_LOCKED");
   expect(await updateSettings(company, { taxId: "B29000007" })).toBe("TAX_ID_LOCKED");
   clock.setTime("2027-12-31T23:00:00Z");

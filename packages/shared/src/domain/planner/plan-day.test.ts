@@ -33,7 +33,7 @@ function buildService(time, { from = UNKNOWN_POINT, to = UNKNOWN_POINT, date = P
   };
 }
 
-function assignTo(driverIndex, vehicleIndex = driverIndex) {
+function buildAssignment(driverIndex, vehicleIndex = driverIndex) {
   return { state: "confirmed", driverId: `driver-${driverIndex}`, vehicleId: `vehicle-${vehicleIndex}` };
 }
 
@@ -65,8 +65,8 @@ describe("objectives", () => {
 
   it("continues from where each driver's existing service ends", () => {
     const services = [
-      buildService("08:00", { from: AIRPORT, to: MARBELLA, ...assignTo(0) }),
-      buildService("08:05", { from: AIRPORT, to: NERJA, ...assignTo(1) }),
+      buildService("08:00", { from: AIRPORT, to: MARBELLA, ...buildAssignment(0) }),
+      buildService("08:05", { from: AIRPORT, to: NERJA, ...buildAssignment(1) }),
       buildService("13:00", { from: NERJA, to: AIRPORT }),
       buildService("13:05", { from: MARBELLA, to: AIRPORT }),
     ];
@@ -104,13 +104,13 @@ describe("vehicles", () => {
     ],
     [
       "the vehicle of the shift that began the day before",
-      [buildService("22:00", { date: "2027-08-06", ...assignTo(0, 1) })],
+      [buildService("22:00", { date: "2027-08-06", ...buildAssignment(0, 1) })],
       {},
       "vehicle-1",
     ],
     [
       "the default vehicle after a rest",
-      [buildService("10:00", { date: "2027-08-06", ...assignTo(0, 1) })],
+      [buildService("10:00", { date: "2027-08-06", ...buildAssignment(0, 1) })],
       {},
       "vehicle-0",
     ],
@@ -145,12 +145,16 @@ it.each([
   ["DRIVER_UNAVAILABLE", {}, { drivers: [], vehicles: [{}] }],
   ["DRIVER_UNAVAILABLE", {}, { drivers: [{ shifts: buildDailyShifts("08:00", "16:00") }] }],
   ["DOCUMENT_EXPIRED", {}, { vehicles: [{ documentExpiries: EXPIRED_DOCUMENTS }] }],
-  ["DRIVER_CONFLICT", {}, { adjacentServices: [buildService("23:30", { date: "2027-08-06", ...assignTo(0) })] }],
-  ["VEHICLE_CONFLICT", {}, { adjacentServices: [buildService("23:30", { date: "2027-08-06", ...assignTo(1, 0) })] }],
+  ["DRIVER_CONFLICT", {}, { adjacentServices: [buildService("23:30", { date: "2027-08-06", ...buildAssignment(0) })] }],
+  [
+    "VEHICLE_CONFLICT",
+    {},
+    { adjacentServices: [buildService("23:30", { date: "2027-08-06", ...buildAssignment(1, 0) })] },
+  ],
   [
     "DUTY_EXCEEDED",
     {},
-    { adjacentServices: [buildService("12:00", { date: "2027-08-06", durationMinutes: 480, ...assignTo(0) })] },
+    { adjacentServices: [buildService("12:00", { date: "2027-08-06", durationMinutes: 480, ...buildAssignment(0) })] },
   ],
   ["PARTIAL_ASSIGNMENT", { driverId: "driver-0" }, { drivers: [{ active: false }, {}] }],
   ["VEHICLE_CHANGE_REQUIRED", { count: 7 }, { vehicles: [{ seats: 4 }, {}] }],

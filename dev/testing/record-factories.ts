@@ -7,8 +7,8 @@ import { addTestDriver, addTestService, advanceTestService } from "./test-record
 import { addTestPartner, addTestRequest } from "./test-requests";
 
 /** `body` holds the valid fields that the record needs. */
-type FreshRecord = { client: ApiClient; params?: { id: string }; body?: object };
-type RecordFactory = (body: { type?: unknown }) => Promise<FreshRecord>;
+type RequestFixture = { client: ApiClient; params?: { id: string }; body?: object };
+type RecordFactory = (body: { type?: unknown }) => Promise<RequestFixture>;
 
 const STATE_BY_ACTION_TYPE = new Map<unknown, "assigned" | "confirmed">([
   ["confirm", "assigned"],

@@ -1,6 +1,6 @@
-import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
-import Papa from "papaparse";
 import writeXlsxFile from "write-excel-file/node";
+import Papa from "papaparse";
+import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
 
 type WorkbookCell = string | number | Date | null;
 
