@@ -7,6 +7,7 @@ import { NEW_RECORD_ID } from "@/components/records";
 import { Button, Column, Text } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { assignService } from "../assign-service";
+import { RegionContext } from "../drag/drop-targets";
 import { CandidateChip } from "./candidate-chip";
 import { CandidateDialog } from "./candidate-dialog";
 
@@ -59,12 +60,15 @@ export function CandidateChips({ service, context }: Props): ReactNode {
         <Button variant="plain" label={t("assignment.showAll")} onPress={() => setDialogOpen(true)} />
       )}
       {isDialogOpen && (
-        <CandidateDialog
-          candidatesByType={{ driver: drivers, vehicle: vehicles }}
-          context={context}
-          onSelect={selectCandidate}
-          onDismiss={() => setDialogOpen(false)}
-        />
+        // The drag gesture receives no pointer events from a dialog, so it would never clear a chip pressed there.
+        <RegionContext value={null}>
+          <CandidateDialog
+            candidatesByType={{ driver: drivers, vehicle: vehicles }}
+            context={context}
+            onSelect={selectCandidate}
+            onDismiss={() => setDialogOpen(false)}
+          />
+        </RegionContext>
       )}
     </Column>
   );
