@@ -21,7 +21,7 @@ let lastRequest: Promise<unknown> = Promise.resolve();
 
 function writeCachedService(service: Service): void {
   const listFilter = { queryKey: getQueryKey(serviceEndpoints.list, "list") };
-  // A response that is already on its way would overwrite the optimistic state.
+  // An in-flight response would overwrite the optimistic state.
   void queryClient.cancelQueries(listFilter);
   queryClient.setQueriesData<Service[]>(listFilter, (services) =>
     services?.some(({ id }) => id === service.id)

@@ -1,4 +1,5 @@
-export { CandidateBadge, IssueBadge } from "./components/issue-badge";
+export { CandidateBadge } from "./components/candidate-badge";
+export { IssueBadge } from "./components/issue-badge";
 export { IssueNotices } from "./components/issue-notices";
 export { CandidateChips } from "./components/candidate-chips";
 export { describeAssignment, describeResource } from "./describe-assignment";

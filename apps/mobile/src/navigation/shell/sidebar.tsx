@@ -51,7 +51,7 @@ export const Sidebar = memo(function Sidebar({ activeName, onSelect }: MenuProps
 const styles = StyleSheet.create({
   sidebar: { width: sizes.sidebarWidth, backgroundColor: colors.card, borderRightWidth: 1, borderColor: colors.border },
   brand: { paddingHorizontal: spacing.xxl, paddingTop: spacing.xl, paddingBottom: spacing.md },
-  items: { paddingHorizontal: spacing.md, paddingVertical: 2 },
+  items: { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs },
   account: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

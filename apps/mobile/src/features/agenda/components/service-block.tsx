@@ -7,7 +7,7 @@ import { Icon, joinParts, Text, TONE_BY_SERVICE_STATE, Touchable, type IconName 
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useFormatter } from "@/services/i18n/use-formatter";
-import { radii, sizes, tones } from "@/theme/tokens";
+import { radii, sizes, spacing, tones } from "@/theme/tokens";
 
 /** Distinguishes the states without colour. */
 const ICON_BY_STATE: Record<Service["state"], IconName> = {
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   block: {
     justifyContent: "center",
     minHeight: sizes.touchTarget,
-    paddingLeft: 6,
+    paddingLeft: spacing.xs + spacing.xxs,
     borderWidth: 1,
     borderRadius: radii.sm,
   },
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: -6,
     right: -4,
-    padding: 2,
+    padding: spacing.xxs,
     backgroundColor: tones.warning.fill,
     borderWidth: 1,
     borderColor: tones.warning.text,

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   today: { borderColor: colors.primary },
   header: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.tint },
-  columnHeader: { alignItems: "flex-start", gap: 2, minHeight: 86 },
+  columnHeader: { alignItems: "flex-start", gap: spacing.xxs, minHeight: 86 },
   rowHeader: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,7 +8,7 @@ import { Column, joinParts, Text, Touchable } from "@/components/ui";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
 import { describeResource } from "../describe-assignment";
 import { DragItemView } from "../drag/drag-item-view";
-import { CandidateBadge } from "./issue-badge";
+import { CandidateBadge } from "./candidate-badge";
 
 type Props = { candidate: Candidate; context: AssignmentContext; onPress: (candidate: Candidate) => void };
 

@@ -1,14 +1,14 @@
 import type { AssignmentIssue } from "@traslia/shared/contract/assignment-issues";
 import { isBlockingIssue } from "@traslia/shared/domain/assignment/check-assignment";
-import type { Candidate } from "@traslia/shared/domain/assignment/rank-candidates";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { joinParts, StatusBadge } from "@/components/ui";
+import { StatusBadge } from "@/components/ui";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { getIssueLabel } from "../describe-issue";
 
+type Props = { issues: readonly AssignmentIssue[] };
+
 /** The most serious of `issues`. */
-export function IssueBadge({ issues }: { issues: readonly AssignmentIssue[] }): ReactNode {
+export function IssueBadge({ issues }: Props): ReactNode {
   const formatter = useFormatter();
   const block = issues.find(isBlockingIssue);
   const issue = block ?? issues[0];
@@ -20,16 +20,5 @@ export function IssueBadge({ issues }: { issues: readonly AssignmentIssue[] }): 
         label={getIssueLabel(issue, formatter)}
       />
     )
-  );
-}
-
-export function CandidateBadge({ candidate: { issues, emptyKm } }: { candidate: Candidate }): ReactNode {
-  const { t } = useTranslation();
-  if (issues.length > 0) return <IssueBadge issues={issues} />;
-  return (
-    <StatusBadge
-      tone="success"
-      label={joinParts(t("assignment.free"), emptyKm !== null && t("assignment.distance", { km: Math.round(emptyKm) }))}
-    />
   );
 }

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reani
 import { Row, Text } from "@/components/ui";
 import { useServiceLabels } from "@/hooks/use-service-labels";
 import { colors, radii, shadows, spacing } from "@/theme/tokens";
-import { CandidateBadge } from "../components/issue-badge";
+import { CandidateBadge } from "../components/candidate-badge";
 import { IssueNotices } from "../components/issue-notices";
 import { describeResource } from "../describe-assignment";
 import { pairDragItems, useDragStore, type DragItem } from "./drag-store";

@@ -3,7 +3,7 @@ import type { ResourceReference } from "@traslia/shared/domain/assignment/rank-c
 import { isPlannedState } from "@traslia/shared/domain/services/service-states";
 import { create } from "zustand";
 
-/** A service or a resource. A drop pairs one of each; the resource null stands for "unassigned". */
+/** A service or a resource. A drop pairs one of each; a null `resource` means "unassigned". */
 export type DragItem =
   { service: Service; resource?: undefined } | { resource: ResourceReference | null; service?: undefined };
 
@@ -16,7 +16,7 @@ type DragState = {
 
 export const useDragStore = create<DragState>(() => ({ pressedItem: null, draggedItem: null, hoveredTarget: null }));
 
-/** A started service needs a reason to change hands, which only the editor asks for. */
+/** Reassigning a started service requires a reason, which only the editor asks for. */
 export function isMovableItem({ service }: DragItem): boolean {
   return !service || isPlannedState(service.state);
 }

@@ -1,15 +1,12 @@
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { capitalizeText } from "@traslia/shared/domain/formatter";
-import { addDays } from "@traslia/shared/domain/time/local-time";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { QueryBoundary } from "@/components/feedback";
-import { PickerButton } from "@/components/form";
-import { Row, Screen, SegmentedControl, Stepper } from "@/components/ui";
+import { DateStepper } from "@/components/period";
+import { Row, Screen, SegmentedControl } from "@/components/ui";
 import { useDateParam } from "@/hooks/use-date-param";
 import { useSetParams } from "@/navigation/use-set-params";
 import { useApiList } from "@/services/api/queries";
-import { useFormatter } from "@/services/i18n/use-formatter";
 import { useScreenFrame } from "@/theme/screen-frame";
 import { VtcDayList } from "../components/vtc-day-list";
 import { VtcRunButton } from "../components/vtc-run-button";
@@ -19,7 +16,6 @@ type Props = { date?: string; filter?: string };
 
 export function VtcDayScreen(params: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
   const { isWide } = useScreenFrame();
   const setParams = useSetParams<Props>();
   const date = useDateParam(params.date);
@@ -40,19 +36,7 @@ export function VtcDayScreen(params: Props): ReactNode {
       footer={isWide ? undefined : runButton}
     >
       <Row isWrapping>
-        <Stepper
-          isFlexible={!isWide}
-          previousLabel={t("agenda.previous.day")}
-          nextLabel={t("agenda.next.day")}
-          onStep={(direction) => setParams({ date: addDays(date, direction) })}
-        >
-          <PickerButton
-            mode="date"
-            label={capitalizeText(formatDate(date, "short"))}
-            value={date}
-            onPick={(pickedDate) => setParams({ date: pickedDate })}
-          />
-        </Stepper>
+        <DateStepper date={date} onChange={(nextDate) => setParams({ date: nextDate })} />
         <SegmentedControl
           label={t("vtc.day.filter")}
           value={filter}
