@@ -26,8 +26,13 @@ function loadCitiesByCode(): Map<string, City[]> {
   return groupBy(cities, (city) => city.muni);
 }
 
+/** To about a metre. */
+function roundCoordinate(degrees: number): number {
+  return Number(degrees.toFixed(5));
+}
+
 function toPoint([lng, lat]: Ring[number]): Point {
-  return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };
+  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
 }
 
 function getCentroid(rings: readonly Ring[]): Point {
@@ -65,6 +70,7 @@ export function extractMunicipalities(): MunicipalityRecord[] {
     const towns = cities.map(({ name, population, loc }) => ({ name, population, ...toPoint(loc.coordinates) }));
     const { lat, lng } = towns[0] ?? getCentroid(rings);
     const municipality = { code, name: properties.name, province: provinceNamesByCode.get(provinceCode)!, lat, lng };
-    return { municipality, towns, rings, bounds: getBounds(rings) };
+    const flatRings = rings.map((ring) => ring.flat().map(roundCoordinate));
+    return { municipality, towns, flatRings, bounds: getBounds(rings) };
   });
 }

@@ -11,7 +11,8 @@ export type MunicipalityRecord = {
   municipality: Municipality;
   /** By descending population. */
   towns: (Point & { name: string; population: number })[];
-  rings: Ring[];
+  /** Each `Ring` is flattened, which takes a fifth of the memory. */
+  flatRings: number[][];
   bounds: Record<"west" | "east" | "south" | "north", number>;
 };
 

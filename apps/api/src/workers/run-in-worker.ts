@@ -5,7 +5,8 @@ import type { Task, TaskMessage, TaskName } from "./run-task";
 
 const MAX_THREAD_COUNT = 4;
 const MAX_THREAD_COUNT_PER_COMPANY = 3;
-const IDLE_TIMEOUT_MS = 60_000;
+/** A thread holds 20 to 60 MB, so all but one end soon after their task. */
+const IDLE_TIMEOUT_MS = 1000;
 
 const limiter = new CompanyLimiter(MAX_THREAD_COUNT, MAX_THREAD_COUNT_PER_COMPANY);
 let pool: Piscina<TaskMessage> | undefined;

@@ -13,6 +13,9 @@ const SCALE_DOWN = { fit: "inside", withoutEnlargement: true } as const;
 const PDF_SIGNATURE = /^255044462d/;
 const IMAGE_SIGNATURE = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
+// Each image is processed once, so libvips's cache would only hold memory.
+sharp.cache(false);
+
 type EncodedFile = Pick<FileRow, "fileName" | "contentType" | "bytes" | "thumbnailUrl">;
 
 function rejectFile(message: string): never {
