@@ -1,6 +1,8 @@
 import { hasFileResponse } from "@traslia/shared/contract/core/binary";
 import type { Endpoint } from "@traslia/shared/contract/core/endpoint";
 import { MAX_PAGE_SIZE, type Page } from "@traslia/shared/contract/core/page";
+import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { findRecordId } from "../testing/id-probes";
 import { buildSampleValue, listVariants, toJsonSchema, type JsonSchema } from "../testing/sample-value";
 import type { PreparedRequest } from "./preparation";
@@ -13,9 +15,14 @@ type Query = Record<string, unknown>;
 /** The largest page that a screen shows of a list that grows. */
 const PAGE_SIZE = 100;
 
+/** A file, or the verification, which like an export reads every invoice. */
+export function isBulkRead(endpoint: Endpoint): boolean {
+  return hasFileResponse(endpoint) || endpoint === invoiceEndpoints.verify;
+}
+
 /** A list, detail or report that can be requested repeatedly. */
 export function isRepeatableRead(endpoint: Endpoint): boolean {
-  return endpoint.method === "GET" && !hasFileResponse(endpoint) && !findPreparation(endpoint);
+  return endpoint.method === "GET" && !isBulkRead(endpoint) && !findPreparation(endpoint);
 }
 
 /** The queries that exercise one parameter, by label. */
@@ -65,6 +72,8 @@ export async function listReadVariants(
     }
   }
 
+  if (properties.groupBy)
+    variants.set("a year", buildRequest({ from: addDays(company.today, -365), to: company.today }));
   if (properties.cursor) {
     const page = (await sendRequest(endpoint, company, buildRequest({ limit: MAX_PAGE_SIZE }))) as Page<unknown>;
     if (page.nextCursor) variants.set("later page", buildRequest({ cursor: page.nextCursor }));

@@ -24,12 +24,20 @@ const NAME_SOURCES = {
   vehicle: "plate from vehicles",
 };
 
+/** The closed services, which are nearly all, come from the index `services__start__report` alone. */
+function selectPeriodServices(context: TenantContext, period: Pick<ReportQuery, "from" | "to">): SQL {
+  const columns = sql`id, start, client_id, agency_id, driver_id, vehicle_id, start_km, end_km`;
+  const fromPeriod = sql`from services where ${buildServiceFilter(context, period)}`;
+  return sql`select ${columns}, price as revenue, 1 as service_count ${fromPeriod} and state = 'closed'
+    union all
+    select ${columns}, case when state = 'cancelled' then cancellation_fee end, 0 ${fromPeriod} and state <> 'closed'`;
+}
+
 /** By descending revenue. Each price is rounded to cents first, so that every grouping has the same total. */
 export async function listReportRows(context: TenantContext, { groupBy, from, to }: ReportQuery): Promise<ReportRow[]> {
   const { tx, companyId } = context;
-  const isInPeriod = buildServiceFilter(context, { from, to });
-  const fromServices = sql`from services
-    left join agencies on agencies.company_id = services.company_id and agencies.id = services.agency_id`;
+  const agencyJoin = sql`left join agencies on agencies.company_id = ${companyId} and agencies.id = services.agency_id`;
+  const fromServices = sql`from (${selectPeriodServices(context, { from, to })}) as services ${agencyJoin}`;
   const keyAndName =
     groupBy === "month"
       ? sql`to_char(key, 'YYYY-MM') as key, null as name`
@@ -37,21 +45,18 @@ export async function listReportRows(context: TenantContext, { groupBy, from, to
 
   const { rows } = await tx.execute<ReportRow>(sql`
     with facts (key, revenue, service_count, km, expenses) as (
-      select ${selectKey(context, groupBy, "services")},
-        round(case when state = 'closed' then price else cancellation_fee end, 2), (state = 'closed')::int,
-        end_km - start_km, 0::numeric
-      ${fromServices} where ${isInPeriod} and (state = 'closed' or state = 'cancelled' and cancellation_fee > 0)
+      select ${selectKey(context, groupBy, "services")}, round(revenue, 2), service_count, end_km - start_km, null::numeric
+      ${fromServices} where service_count = 1 or revenue > 0
       union all
       select ${selectKey(context, groupBy, "handovers")}, 0, 0, handovers.end_km - handovers.start_km, 0
-      ${fromServices} join handovers on handovers.company_id = ${companyId} and service_id = services.id
-      where ${isInPeriod}
+      from services ${agencyJoin} join handovers on handovers.company_id = ${companyId} and service_id = services.id
+      where ${buildServiceFilter(context, { from, to })}
       union all
       select ${selectKey(context, groupBy, "expenses")}, 0, 0, 0, amount
       ${fromServices} join expenses on expenses.company_id = ${companyId} and service_id = services.id
-      where ${isInPeriod}
     )
     select ${keyAndName}, coalesce(sum(revenue), 0)::float8 as revenue, sum(service_count)::int as "serviceCount",
-      coalesce(sum(km), 0)::float8 as km, sum(expenses)::float8 as expenses
+      coalesce(sum(km), 0)::float8 as km, coalesce(sum(expenses), 0)::float8 as expenses
     from facts group by facts.key order by revenue desc, name`);
   return rows;
 }

@@ -3,7 +3,7 @@ import Big from "big.js";
 export const DEFAULT_VAT_RATE = 10;
 
 export function getVatFactor(vatRate: number): Big {
-  return new Big(vatRate).div(100).plus(1);
+  return new Big(vatRate).times(0.01).plus(1);
 }
 
 /** Rounds half away from zero. */
