@@ -16,7 +16,7 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
   const plate = formatPlate(vehicle.plate);
   const service = await addTestService(company, { start: "2027-09-08T12:00:00+02:00" });
   const page = await openApp(`/vehicles/${vehicle.id}`, company.admin);
-  async function reopenAt(instant, path) {
+  async function reopenPageAt(instant, path) {
     server.clock.setTime(instant);
     await runScheduledJobs(server, ["due-reminders", "expiry-emails"]);
     await page.clock.setSystemTime(server.clock.now());
@@ -36,7 +36,7 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
   await page.goto("/alerts");
   await expect(page.getByText("All clear")).toBeVisible();
 
-  await reopenAt("2027-08-08T09:30+02:00", "/dashboard");
+  await reopenPageAt("2027-08-08T09:30+02:00", "/dashboard");
   await expect(page.getByRole("status", { name: "New alert" })).toContainText(`Insurance · ${plate}`);
   await expect(page.getByRole("group", { name: `Insurance · ${plate}` })).toContainText("Expires in 30 days");
   await expect(getButton(page, "Alerts 1")).toBeVisible();
@@ -44,7 +44,7 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
     server.smtp.messages.filter(({ text }) => text.includes(`${plate} · Insurance: expires on 07/09/2027`)),
   ).toHaveLength(1);
 
-  await reopenAt("2027-09-08T00:30+02:00", "/agenda");
+  await reopenPageAt("2027-09-08T00:30+02:00", "/agenda");
   await pressButton(page, /^Nuria Campos.*Insurance expired on 07\/09/);
   await expect(page.getByText("The driver or vehicle has an expired document.")).toBeVisible();
   expect((await company.admin.call(serviceEndpoints.get, { params: service })).vehicleId).toBeNull();

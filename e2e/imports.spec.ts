@@ -62,9 +62,9 @@ test("a new tariff prices the editor's trip until the user types a price", async
     await page.getByRole("button", { name: "Add zone" }).nth(index).click();
     await fillFields(page, { Name: name });
     await pressButton(page, button);
-    const placeDialog = page.getByRole("dialog", { name: button });
-    await placeDialog.getByLabel("Search").fill(search);
-    await placeDialog.getByText(option).first().click();
+    const pickerDialog = page.getByRole("dialog", { name: button });
+    await pickerDialog.getByLabel("Search").fill(search);
+    await pickerDialog.getByText(option).first().click();
     await pressButton(page, "Save");
     await expect(getButton(page, new RegExp(`zone: ${name}$`))).toBeVisible();
   }

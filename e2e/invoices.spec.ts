@@ -5,7 +5,7 @@ import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/
 import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
-async function previewAndIssue(page, expectedNumber) {
+async function previewAndIssueInvoice(page, expectedNumber) {
   await pressButton(page, "Preview");
   await expect(page.getByRole("heading", { name: "Preview" })).toBeVisible();
   await pressButton(page, "Issue invoice");
@@ -21,7 +21,7 @@ test("acceptance check 9: the second invoice's prevHash is the first's hash, and
   const service = await addTestService(company, { price: 40.9091, clientId: client.id });
   const page = await openApp(`/services/${service.id}`, company.admin);
   await pressButton(page, "Issue invoice");
-  await previewAndIssue(page, "F-000001");
+  await previewAndIssueInvoice(page, "F-000001");
   const firstHash = await page.getByTestId("hash").innerText();
   expect(firstHash).toMatch(/^[\da-f]{64}$/);
 
@@ -34,25 +34,25 @@ test("acceptance check 9: the second invoice's prevHash is the first's hash, and
   await fillFields(page, { Description: "Espera", VAT: "21", "Price excl. VAT": "14,50" });
   await pressButton(page, "Add line");
   await fillFields(page, { Description: "Traslado", Quantity: "3", "Price incl. VAT": "45" });
-  await previewAndIssue(page, "FS-000001");
+  await previewAndIssueInvoice(page, "FS-000001");
   await expect(page.getByTestId("prevHash")).toHaveText(firstHash);
   await expect(page.getByTestId("line-amount")).toHaveText(["€17.55", "€135.00"]);
   await expect(page.getByTestId("invoice-total")).toHaveText("€152.55");
 
   await pressButton(page, "Replace with a full invoice");
   await selectOption(page, "Client", client.name);
-  await previewAndIssue(page, "F-000002");
+  await previewAndIssueInvoice(page, "F-000002");
   await pressButton(page, "Rectify invoice");
   await page.getByRole("radio", { name: "Partial" }).click();
   await selectOption(page, "Line to correct", "2. Traslado");
   await fillFields(page, { Reason: "Fueron dos traslados", Quantity: "2" });
-  await previewAndIssue(page, "FR-000001");
+  await previewAndIssueInvoice(page, "FR-000001");
   await expect(page.getByTestId("invoice-total").last()).toHaveText("-€45.00");
   await pressButton(page, /^F-000002/);
   await pressButton(page, "Rectify invoice");
   for (const name of ["Partial", "Total"]) await page.getByRole("radio", { name }).click();
   await fillFields(page, { Reason: "Viaje anulado" });
-  await previewAndIssue(page, "FR-000002");
+  await previewAndIssueInvoice(page, "FR-000002");
   await expect(page.getByTestId("invoice-total").last()).toHaveText("-€107.55");
 
   await page.goto("/invoices/verification");

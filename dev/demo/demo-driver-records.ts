@@ -1,5 +1,5 @@
 import type { ServiceRow } from "@traslia/api/db/schema/services";
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { insertActionReview } from "@traslia/api/repositories/action-reviews";
 import { insertExpense } from "@traslia/api/repositories/expenses";
 import { insertHandovers } from "@traslia/api/repositories/handovers";
@@ -7,7 +7,7 @@ import { insertIncident } from "@traslia/api/repositories/incidents";
 import { listServices } from "@traslia/api/repositories/service-lists";
 import { cancelService } from "@traslia/api/use-cases/services/cancel-service";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { addDemoFile } from "./demo-files";
 import { createRandom } from "./random";
 
@@ -36,8 +36,8 @@ export async function addDemoExpenses(context: TenantContext, closedServices: re
 
 /** Yesterday's breakdown with its incident, receipt and hand-over, and a confirmation that crossed a cancellation. */
 export async function loadDemoDriverRecords(context: TenantContext): Promise<void> {
-  const { companyId, company, now } = context;
-  const today = getLocalDate(now, company.timeZone);
+  const { companyId, now } = context;
+  const today = getToday(context);
   const { items } = await listServices(context, { from: addDays(today, -1), state: "closed", limit: 20 });
   const service = items.at(-1)!;
   const earlierService = items.findLast(({ driverId }) => driverId !== service.driverId)!;

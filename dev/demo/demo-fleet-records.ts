@@ -1,11 +1,11 @@
 import { insertRows } from "@traslia/api/db/bulk-write";
 import { documents } from "@traslia/api/db/schema/documents";
 import { maintenanceEntries } from "@traslia/api/db/schema/maintenance";
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { absenceRepository, maintenanceWindowRepository } from "@traslia/api/repositories/unavailability";
 import type { Driver } from "@traslia/shared/contract/drivers";
-import { addDays, getLocalDate, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
+import { addDays, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
 
 type GetDate = (dayOffset: number) => string;
 
@@ -83,8 +83,8 @@ function buildMaintenanceLog(
 
 /** Documents, maintenance logs, one driver on shifts, one holiday and one workshop visit. */
 export async function loadDemoFleetRecords(context: TenantContext): Promise<void> {
-  const { tx, now, company } = context;
-  const today = getLocalDate(now, company.timeZone);
+  const { tx, company } = context;
+  const today = getToday(context);
   const getDate: GetDate = (dayOffset) => addDays(today, dayOffset);
   const drivers = await driverRepository.listAll(context);
   const findDriver = (name: string): Driver => drivers.find((driver) => driver.name === name)!;

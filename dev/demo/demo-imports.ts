@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { insertImport } from "@traslia/api/repositories/imports";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 
 /** An uploaded list for tomorrow that has not been applied. */
 export function loadDemoImport(context: TenantContext): Promise<void> {
-  const date = addDays(getLocalDate(context.now, context.company.timeZone), 1);
+  const date = addDays(getToday(context), 1);
   const lines = [
     "Localizador;Fecha;Hora;Pasajero;Pax;Origen;Destino",
     `LV-2041;${date};10:30;Marieke de Vries;2;AGP;Hotel Cala Jazmín`,

@@ -1,16 +1,16 @@
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { insertPings } from "@traslia/api/repositories/location-pings";
 import { listServices } from "@traslia/api/repositories/service-lists";
 import { MAX_PAGE_SIZE } from "@traslia/shared/contract/core/page";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { getScriptedPing } from "./scripted-route";
 
 const SAMPLE_INTERVAL_MS = 3 * MINUTE_MS;
 
 /** Tracks for the services driven since yesterday. Pings that are already stored are skipped. */
 export async function loadDemoPings(context: TenantContext): Promise<void> {
-  const today = getLocalDate(context.now, context.company.timeZone);
+  const today = getToday(context);
   const { items: services } = await listServices(context, {
     from: addDays(today, -1),
     to: today,

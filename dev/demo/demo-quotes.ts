@@ -1,10 +1,10 @@
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { clientRepository } from "@traslia/api/repositories/customers";
 import { getQuoteSummary, quoteRepository } from "@traslia/api/repositories/quotes";
 import { acceptQuote, rejectQuote } from "@traslia/api/use-cases/quotes/answer-quote";
 import { createQuote } from "@traslia/api/use-cases/quotes/save-quote";
 import { getNetPrice } from "@traslia/shared/domain/money/vat";
-import { addDays, getLocalDate, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
+import { addDays, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
 
 const AIRPORT = "Aeropuerto de Málaga (AGP)";
 const VALIDITY_DAY_COUNT = 15;
@@ -50,7 +50,7 @@ export async function loadDemoQuotes(context: TenantContext): Promise<void> {
 
   for (const [index, { state, ageDays, fare, ...trip }] of QUOTES.entries()) {
     const client = clients[index % clients.length]!;
-    const issueDate = addDays(getLocalDate(context.now, timeZone), -ageDays);
+    const issueDate = addDays(getToday(context), -ageDays);
     const getMorning = (dayCount: number): string =>
       resolveLocalTime(addDays(issueDate, dayCount), "09:30", timeZone)[0]!;
     const issueContext = { ...context, now: getMorning(0) };

@@ -1,4 +1,4 @@
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { listRequests } from "@traslia/api/repositories/transfer-requests";
 import { findUserByEmail } from "@traslia/api/repositories/users";
 import { acceptRequest, declineRequest } from "@traslia/api/use-cases/transfer-requests/answer-request";
@@ -6,7 +6,7 @@ import { requestChange } from "@traslia/api/use-cases/transfer-requests/submit-a
 import { createRequest } from "@traslia/api/use-cases/transfer-requests/submit-request";
 import type { NewTransferRequest } from "@traslia/shared/contract/transfer-requests";
 import { getNetPrice } from "@traslia/shared/domain/money/vat";
-import { addDays, getLocalDate, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
+import { addDays, resolveLocalTime } from "@traslia/shared/domain/time/local-time";
 import { DEMO_EMAILS, SECOND_PARTNER_EMAIL } from "./demo-logins";
 import { loadDemoDay } from "./demo-services";
 
@@ -71,7 +71,7 @@ const REQUESTS: DemoRequest[] = [
 export async function loadDemoRequests(context: TenantContext): Promise<void> {
   if ((await listRequests(context, { view: "upcoming", limit: 1 })).items.length > 0) return;
   const { timeZone, defaultVat } = context.company;
-  const today = getLocalDate(context.now, timeZone);
+  const today = getToday(context);
   const getInstant = (dayOffset: number, time: string): string =>
     resolveLocalTime(addDays(today, dayOffset), time, timeZone)[0]!;
 

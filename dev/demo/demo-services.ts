@@ -1,5 +1,5 @@
 import type { ServiceRow } from "@traslia/api/db/schema/services";
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { agencyRepository, clientRepository } from "@traslia/api/repositories/customers";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { listServices } from "@traslia/api/repositories/service-lists";
@@ -12,7 +12,7 @@ import { rankCandidates } from "@traslia/shared/domain/assignment/rank-candidate
 import { buildSchedule } from "@traslia/shared/domain/assignment/schedule";
 import { indexById } from "@traslia/shared/domain/collections";
 import { addMilliseconds, HOUR_MS } from "@traslia/shared/domain/time/clock";
-import { addDays, getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
+import { addDays, getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { advanceDemoServices } from "./demo-driver-actions";
 import { registerDemoServices } from "./demo-vtc";
 import { generateBooking } from "./generate-bookings";
@@ -46,13 +46,13 @@ async function createBookings(context: TenantContext, date: string): Promise<Ser
 }
 
 async function assignServices(context: TenantContext, services: ServiceRow[], drafts: ServiceRow[]): Promise<void> {
-  const { company, now } = context;
+  const { company } = context;
   const fleet = {
     driversById: indexById(await driverRepository.listAll(context)),
     vehiclesById: indexById(await vehicleRepository.listAll(context)),
     settings: company,
     timeZone: company.timeZone,
-    today: getLocalDate(now, company.timeZone),
+    today: getToday(context),
   };
   const scheduledServices = services.filter((service) => service.state !== "draft");
   const edits = drafts.flatMap((service) => {
@@ -82,7 +82,7 @@ export async function loadDemoDay(
     storedServices.length > 0
       ? storedServices
       : await createBookings(backdateContext(context, addDays(date, -6), 11), date);
-  if (date >= addDays(getLocalDate(context.now, context.company.timeZone), PLANNED_DAY_COUNT)) return;
+  if (date >= addDays(getToday(context), PLANNED_DAY_COUNT)) return;
 
   const drafts = services.filter(
     (service, index) => service.state === "draft" && service.version === 1 && shouldAssign(context, service, index),

@@ -1,11 +1,11 @@
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { markSettlementPaid } from "@traslia/api/use-cases/settlements/close-settlement";
 import { issueSettlements } from "@traslia/api/use-cases/settlements/issue-settlements";
 import { listPendingSettlements } from "@traslia/api/use-cases/settlements/preview-settlements";
 import { PARTY_TYPES } from "@traslia/shared/contract/settlements";
 import type { PayTerms } from "@traslia/shared/domain/settlements/pay-terms";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 
 const PAY_TERMS: Partial<PayTerms>[] = [
   { payType: "fixed", payPerService: 22 },
@@ -21,7 +21,7 @@ export async function loadDemoPayTerms(context: TenantContext): Promise<void> {
 
 /** Settles the older half of the past `dayRange` days, and leaves every third settlement unpaid. */
 export async function loadDemoSettlements(context: TenantContext, dayRange: number): Promise<void> {
-  const today = getLocalDate(context.now, context.company.timeZone);
+  const today = getToday(context);
   for (const partyType of PARTY_TYPES) {
     const scope = { partyType, from: addDays(today, -dayRange), to: addDays(today, -Math.ceil(dayRange / 2)) };
     if ((await listPendingSettlements(context, scope)).items.length === 0) continue;

@@ -1,10 +1,10 @@
-import type { TenantContext } from "@traslia/api/db/tenant-context";
+import { getToday, type TenantContext } from "@traslia/api/db/tenant-context";
 import { runInTenantTransaction } from "@traslia/api/db/tenant-transaction";
 import type { Dependencies } from "@traslia/api/dependencies";
 import { updateCompany } from "@traslia/api/repositories/companies";
 import { findCompanyByCode } from "@traslia/api/repositories/cross-tenant";
 import { createCompany } from "@traslia/api/use-cases/companies/create-company";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { loadDemoCustomers } from "./demo-customers";
 import { loadDemoDeliveries } from "./demo-deliveries";
 import { loadDemoDriverRecords } from "./demo-driver-records";
@@ -63,7 +63,7 @@ export async function loadDemoCompany(
     const isFirstLoad = context.company.version === 1;
     if (isFirstLoad) await loadDemoRecords(context);
 
-    const today = getLocalDate(context.now, context.company.timeZone);
+    const today = getToday(context);
     for (let offset = -dayRange; offset <= dayRange; offset += 1) await loadDemoDay(context, addDays(today, offset));
     await loadDemoRequests(context);
     await loadDemoDeliveries(context);

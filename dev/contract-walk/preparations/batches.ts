@@ -16,7 +16,7 @@ import { prepareSettlement } from "./finance";
 
 type InvoiceScope = { from: string; to: string; serviceIds: string[] };
 
-async function prepareAssigned(company: WalkedCompany): Promise<{ serviceIds: string[] }> {
+async function prepareAssignedServices(company: WalkedCompany): Promise<{ serviceIds: string[] }> {
   return addServices(company, getDriverAssignment(company));
 }
 
@@ -52,10 +52,10 @@ export const BATCH_PREPARATIONS = [
     body: { ...(await addServices(company)), ...getDriverAssignment(company) },
   })),
   definePreparation(serviceBatchEndpoints.cancel, async (company) => ({
-    body: { ...(await prepareAssigned(company)), reason: "Vuelo cancelado" },
+    body: { ...(await prepareAssignedServices(company)), reason: "Vuelo cancelado" },
   })),
   definePreparation(serviceBatchEndpoints.delay, async (company) => ({
-    body: { ...(await prepareAssigned(company)), minutes: 30 },
+    body: { ...(await prepareAssignedServices(company)), minutes: 30 },
   })),
   definePreparation(serviceBatchEndpoints.repeat, async (company) => {
     const params = await addSingleService(company, getDriverAssignment(company));
@@ -81,7 +81,7 @@ export const BATCH_PREPARATIONS = [
   definePreparation(settlementEndpoints.issue, prepareSettlement),
   definePreparation(settlementEndpoints.issueAll, prepareSettlement),
   definePreparation(reminderEndpoints.reportDelivery, async (company) => ({
-    body: { services: (await prepareAssigned(company)).serviceIds.map((id) => ({ id, version: 1 })) },
+    body: { services: (await prepareAssignedServices(company)).serviceIds.map((id) => ({ id, version: 1 })) },
   })),
   definePreparation(locationEndpoints.create, ({ sampleRows, batchSize }) => {
     const startedAt = sampleRows.services![0]!.started_at as Date;

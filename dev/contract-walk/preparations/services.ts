@@ -26,7 +26,7 @@ async function prepareReview(company: WalkedCompany): Promise<{ body: { actionRe
   return { body: { actionReviewIds: [id] } };
 }
 
-async function prepareAssigned(company: WalkedCompany): Promise<{ params: { id: string } }> {
+async function prepareAssignedService(company: WalkedCompany): Promise<{ params: { id: string } }> {
   return { params: await addSingleService(company, getDriverAssignment(company)) };
 }
 
@@ -36,7 +36,7 @@ export const SERVICE_PREPARATIONS = [
     body: getDriverAssignment(company),
   })),
   definePreparation(serviceEndpoints.cancel, async (company) => ({
-    ...(await prepareAssigned(company)),
+    ...(await prepareAssignedService(company)),
     body: { reason: "Vuelo cancelado" },
   })),
   definePreparation(serviceEndpoints.performAction, async (company) => ({
@@ -54,15 +54,15 @@ export const SERVICE_PREPARATIONS = [
     return { params: { id: String(id) }, body: { endKm: Number(startKm) + 8 } };
   }),
   ...[voucherEndpoints.getPdf, voucherEndpoints.getStatusLink].map((endpoint) =>
-    definePreparation(endpoint, async (company) => ({ ...(await prepareAssigned(company)), query: {} })),
+    definePreparation(endpoint, async (company) => ({ ...(await prepareAssignedService(company)), query: {} })),
   ),
   definePreparation(vtcEndpoints.communicate, async (company) => ({
-    ...(await prepareAssigned(company)),
+    ...(await prepareAssignedService(company)),
     body: {},
     successPattern: /"vtcStatus":"sent"/,
   })),
   definePreparation(vtcEndpoints.enterReference, async (company) => {
-    const request = await prepareAssigned(company);
+    const request = await prepareAssignedService(company);
     const { vtcRef } = await company.admin.call(vtcEndpoints.communicate, { ...request, body: {} });
     return { ...request, body: { vtcRef: vtcRef! } };
   }),

@@ -12,27 +12,27 @@ function buildTrip({ allocateDate }: WalkedCompany): typeof TEST_REQUEST {
   return { ...TEST_REQUEST, start: `${allocateDate()}T10:00:00Z` };
 }
 
-async function preparePending(company: WalkedCompany): Promise<ActionRequest> {
+async function preparePendingRequest(company: WalkedCompany): Promise<ActionRequest> {
   return { params: await addTestRequest(company.partner, buildTrip(company)), body };
 }
 
-async function prepareAccepted(company: WalkedCompany): Promise<ActionRequest> {
+async function prepareAcceptedRequest(company: WalkedCompany): Promise<ActionRequest> {
   return { params: await addAcceptedTestRequest(company, company.partner, buildTrip(company)), body };
 }
 
-async function prepareAmended(company: WalkedCompany): Promise<ActionRequest> {
-  return { params: await company.partner.call(endpoints.requestChange, await prepareAccepted(company)), body };
+async function prepareAmendedRequest(company: WalkedCompany): Promise<ActionRequest> {
+  return { params: await company.partner.call(endpoints.requestChange, await prepareAcceptedRequest(company)), body };
 }
 
 export const TRANSFER_REQUEST_PREPARATIONS = [
   definePreparation(endpoints.create, (company) => ({ body: buildTrip(company) })),
-  definePreparation(endpoints.update, preparePending),
-  definePreparation(endpoints.withdraw, preparePending),
-  definePreparation(endpoints.accept, preparePending),
-  definePreparation(endpoints.decline, preparePending),
-  definePreparation(endpoints.requestChange, prepareAccepted),
-  definePreparation(endpoints.requestCancellation, prepareAccepted),
-  definePreparation(endpoints.withdrawAmendment, prepareAmended),
-  definePreparation(endpoints.acceptAmendment, prepareAmended),
-  definePreparation(endpoints.declineAmendment, prepareAmended),
+  definePreparation(endpoints.update, preparePendingRequest),
+  definePreparation(endpoints.withdraw, preparePendingRequest),
+  definePreparation(endpoints.accept, preparePendingRequest),
+  definePreparation(endpoints.decline, preparePendingRequest),
+  definePreparation(endpoints.requestChange, prepareAcceptedRequest),
+  definePreparation(endpoints.requestCancellation, prepareAcceptedRequest),
+  definePreparation(endpoints.withdrawAmendment, prepareAmendedRequest),
+  definePreparation(endpoints.acceptAmendment, prepareAmendedRequest),
+  definePreparation(endpoints.declineAmendment, prepareAmendedRequest),
 ];

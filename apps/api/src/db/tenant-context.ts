@@ -1,3 +1,4 @@
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { Dependencies } from "../dependencies";
 import type { PendingEvents } from "../realtime/pending-events";
 import type { Database } from "./pool";
@@ -30,3 +31,8 @@ export type TenantSession<Context extends TenantContext = TenantContext> = {
 
 /** A signed-in caller with no transaction open. */
 export type UserSession = TenantSession<UserContext>;
+
+/** The current calendar date in the company's time zone. */
+export function getToday({ now, company }: Pick<TenantContext, "now" | "company">): string {
+  return getLocalDate(now, company.timeZone);
+}

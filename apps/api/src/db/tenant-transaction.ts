@@ -50,7 +50,7 @@ function beginTransaction(
     SET LOCAL app.user_id = ${escapeLiteral(userId)}; SET LOCAL app.now = ${escapeLiteral(now)}`);
 }
 
-/** Lends `work` a connection, and ends the transaction that it begins there. */
+/** Runs `work` on a pooled connection, then commits or rolls back the transaction that `work` began. */
 async function runUntilCommit<Result>(
   pool: Pool,
   work: (client: PoolClient) => Promise<Result>,

@@ -2,7 +2,7 @@ import { getFormatter } from "@traslia/shared/domain/formatter";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
 import type { Language } from "@traslia/shared/domain/languages";
 import { SERVICE_STATE_NAMES } from "@traslia/shared/domain/services/state-names";
-import type { CompanyRow } from "../db/schema/companies";
+import type { CompanyBranding } from "../repositories/company-branding";
 import type { DayListRow } from "../repositories/day-list";
 import { COMMON_TEXTS } from "../texts/common-texts";
 import { DAY_LIST_TEXTS } from "../texts/service-texts";
@@ -15,7 +15,7 @@ const { pickup, dropoff, passengers, driver, state } = COMMON_TEXTS;
 const HEADINGS = [time, pickup, dropoff, passengers, flight, driver, state, notes];
 const COLUMN_WIDTHS = [30, 125, 125, 120, 45, 85, 62, "*"];
 
-type DayList = { company: CompanyRow; logo: Uint8Array | null; date: string; language: Language; rows: DayListRow[] };
+type DayList = CompanyBranding & { date: string; language: Language; rows: DayListRow[] };
 
 /** Holds no price, because offices pin it where drivers read it. */
 export function renderDayListPdf({ company, logo, date, language, rows }: DayList): Promise<RenderedPdf> {

@@ -3,8 +3,8 @@ import { getFormatter, type Formatter } from "@traslia/shared/domain/formatter";
 import { isCorrection } from "@traslia/shared/domain/invoices/invoice-status";
 import { isSimplifiedType } from "@traslia/shared/domain/invoices/invoice-types";
 import type { Content } from "pdfmake/interfaces";
-import type { CompanyRow } from "../db/schema/companies";
 import type { InvoiceRow } from "../db/schema/invoices";
+import type { CompanyBranding } from "../repositories/company-branding";
 import { INVOICE_TEXTS } from "../texts/invoice-texts";
 import { buildInvoiceTotals, buildLineTable } from "./invoice-tables";
 import { buildLabelledValue } from "./pdf-blocks";
@@ -13,7 +13,7 @@ import { renderPdf } from "./render-pdf";
 /** pdfmake rounds a module down to 2 pt, which gives every tax URL a symbol of 30 to 40 mm. */
 const MAX_QR_SIZE = 113;
 
-type InvoicePdfSource = { invoice: InvoiceRow; company: CompanyRow; logo: Uint8Array | null; qrUrl: string | null };
+type InvoicePdfSource = CompanyBranding & { invoice: InvoiceRow; qrUrl: string | null };
 
 function buildTaxQr(qrUrl: string): Content {
   return {

@@ -11,7 +11,7 @@ function buildAmountCell(text: string): TableCell {
 
 export function buildLineTable(
   { lines, language, taxType }: InvoiceContent,
-  { formatAmount, formatDate, formatNumber }: Formatter,
+  { formatAmount, formatDate, formatNumber, formatPercentage }: Formatter,
 ): Content {
   const texts = INVOICE_TEXTS[language];
   const unitPriceFormat = new Intl.NumberFormat(language, {
@@ -38,7 +38,7 @@ export function buildLineTable(
       ...[
         formatNumber(qty),
         unitPriceFormat.format(unitPrice),
-        `${formatNumber(vatRate)} %`,
+        formatPercentage(vatRate),
         formatAmount(amountInclVat),
       ].map(buildAmountCell),
     ]),
@@ -58,13 +58,13 @@ export function buildLineTable(
 
 export function buildInvoiceTotals(
   { taxBreakdown, total, language, taxType }: Pick<InvoiceContent, "taxBreakdown" | "total" | "language" | "taxType">,
-  { formatAmount, formatNumber }: Formatter,
+  { formatAmount, formatPercentage }: Formatter,
 ): Content {
   const texts = INVOICE_TEXTS[language];
   return buildTotalsTable([
     ...taxBreakdown.flatMap(({ vatRate, base, vat }): [string, string][] => [
-      [`${texts.base} (${formatNumber(vatRate)} %)`, formatAmount(base)],
-      [`${texts.taxNames[taxType]} ${formatNumber(vatRate)} %`, formatAmount(vat)],
+      [`${texts.base} (${formatPercentage(vatRate)})`, formatAmount(base)],
+      [`${texts.taxNames[taxType]} ${formatPercentage(vatRate)}`, formatAmount(vat)],
     ]),
     [texts.total, formatAmount(total)],
   ]);

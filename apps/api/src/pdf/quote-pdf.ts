@@ -4,7 +4,7 @@ import { getCountryName, SPAIN_COUNTRY_CODE } from "@traslia/shared/domain/count
 import { getFormatter } from "@traslia/shared/domain/formatter";
 import { calculateTotals } from "@traslia/shared/domain/invoices/invoice-totals";
 import { getGrossAmount } from "@traslia/shared/domain/money/vat";
-import type { CompanyRow } from "../db/schema/companies";
+import type { CompanyBranding } from "../repositories/company-branding";
 import { COMMON_TEXTS } from "../texts/common-texts";
 import { QUOTE_TEXTS } from "../texts/quote-texts";
 import { buildInvoiceTotals } from "./invoice-tables";
@@ -13,7 +13,7 @@ import { buildLabelledValue } from "./pdf-blocks";
 import { PDF_TABLE_LAYOUT } from "./pdf-styles";
 import { renderPdf } from "./render-pdf";
 
-export type QuoteDocument = { quote: Quote; client: Client; company: CompanyRow; logo: Uint8Array | null };
+export type QuoteDocument = CompanyBranding & { quote: Quote; client: Client };
 
 export function renderQuotePdf({ quote, client, company, logo }: QuoteDocument): Promise<RenderedPdf> {
   const { language, countryCode } = client;

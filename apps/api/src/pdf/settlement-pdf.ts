@@ -6,7 +6,7 @@ import {
 import { getFormatter, type Formatter } from "@traslia/shared/domain/formatter";
 import type { Language } from "@traslia/shared/domain/languages";
 import type { Content } from "pdfmake/interfaces";
-import type { CompanyRow } from "../db/schema/companies";
+import type { CompanyBranding } from "../repositories/company-branding";
 import { COMMON_TEXTS } from "../texts/common-texts";
 import { getItemConcept, SETTLEMENT_TEXTS } from "../texts/settlement-texts";
 import type { RenderedPdf } from "./lay-out-pdf";
@@ -14,11 +14,11 @@ import { buildLabelledValue, buildTotalsTable } from "./pdf-blocks";
 import { PDF_COLORS, PDF_TABLE_LAYOUT } from "./pdf-styles";
 import { renderPdf } from "./render-pdf";
 
-type SettlementDocument = { settlement: SettlementDetail; company: CompanyRow; logo: Uint8Array | null };
+type SettlementDocument = CompanyBranding & { settlement: SettlementDetail };
 
 function buildItemSection(title: string, items: SettlementItem[], language: Language, formatter: Formatter): Content {
   if (items.length === 0) return [];
-  const { formatAmount, formatDate, formatNumber } = formatter;
+  const { formatAmount, formatDate, formatPercentage } = formatter;
   const header = [COMMON_TEXTS.service, SETTLEMENT_TEXTS.route, SETTLEMENT_TEXTS.concept, COMMON_TEXTS.amount].map(
     (heading) => ({
       text: heading[language],
@@ -30,7 +30,7 @@ function buildItemSection(title: string, items: SettlementItem[], language: Lang
     `${item.pickup} – ${item.dropoff}`.replace(/\s+/g, " "),
     item.rate === null
       ? getItemConcept(item, language)
-      : `${formatNumber(item.rate)} % × ${formatAmount(item.baseAmount)}`,
+      : `${formatPercentage(item.rate)} × ${formatAmount(item.baseAmount)}`,
     { text: formatAmount(item.amount), style: "amount" },
   ]);
   return [

@@ -4,21 +4,19 @@ import type { Language } from "@traslia/shared/domain/languages";
 import { getAmountToCollect, isPaidOnBoard } from "@traslia/shared/domain/money/amount-to-collect";
 import { countPassengers } from "@traslia/shared/domain/services/passengers";
 import type { Content } from "pdfmake/interfaces";
-import type { CompanyRow } from "../db/schema/companies";
 import type { ServiceRow } from "../db/schema/services";
+import type { CompanyBranding } from "../repositories/company-branding";
 import { COMMON_TEXTS } from "../texts/common-texts";
 import { VOUCHER_TEXTS } from "../texts/passenger-texts";
 import type { RenderedPdf } from "./lay-out-pdf";
 import { PDF_COLORS, PDF_TABLE_LAYOUT } from "./pdf-styles";
 import { renderPdf } from "./render-pdf";
 
-export type VoucherDocument = {
+export type VoucherDocument = CompanyBranding & {
   service: ServiceRow;
   /** The status link. */
   url: string;
   agencyName?: string;
-  company: CompanyRow;
-  logo: Uint8Array | null;
   language: Language;
 };
 

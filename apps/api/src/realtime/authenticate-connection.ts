@@ -1,4 +1,5 @@
 import { DomainError } from "@traslia/shared/domain/errors";
+import { isOfficeRole } from "@traslia/shared/domain/permissions";
 import { CompanyLimiter } from "../concurrency/company-limiter";
 import type { Actor } from "../db/tenant-context";
 import { runInUserTransaction } from "../db/tenant-transaction";
@@ -7,7 +8,6 @@ import type { AccessTokenClaims } from "../security/access-tokens";
 import type { GroupRegistry } from "./group-registry";
 import type { HubConnection } from "./hub-connection";
 import { encodeEvent } from "./hub-protocol";
-import { isOfficeRole } from "./publish-events";
 
 const MAX_CHECK_COUNT = 6;
 const MAX_CHECK_COUNT_PER_COMPANY = 4;

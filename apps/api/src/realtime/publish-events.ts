@@ -2,7 +2,7 @@ import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import type { Endpoint } from "@traslia/shared/contract/core/endpoint";
 import { ENTITY_NAMES, type EntityName } from "@traslia/shared/contract/core/entities";
 import type { HubEvents } from "@traslia/shared/contract/hub";
-import { hasPermission, ROLES, type Role } from "@traslia/shared/domain/permissions";
+import { hasPermission, isOfficeRole, type Role, ROLES } from "@traslia/shared/domain/permissions";
 import type { TenantContext, UserContext } from "../db/tenant-context";
 import type { HubGroup } from "./hub-message";
 
@@ -19,10 +19,6 @@ function canReadEntity(role: Role, entity: EntityName): boolean {
 const READER_ROLES_BY_ENTITY = Object.fromEntries(
   ENTITY_NAMES.map((entity) => [entity, ROLES.filter((role) => canReadEntity(role, entity))]),
 ) as Record<EntityName, Role[]>;
-
-export function isOfficeRole(role: Role): boolean {
-  return hasPermission(role, "services:manage");
-}
 
 function listGroups(audience: Audience, entity: EntityName): HubGroup[] {
   if (audience === "office")

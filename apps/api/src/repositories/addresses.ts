@@ -1,4 +1,5 @@
 import type { SavedAddress } from "@traslia/shared/contract/addresses";
+import { PLANNED_STATES } from "@traslia/shared/domain/services/service-states";
 import { desc, eq, getTableColumns, gte, isNull, or, sql } from "drizzle-orm";
 import { services, type ServiceRow } from "../db/schema/services";
 import { savedAddresses } from "../db/schema/tariffs";
@@ -55,7 +56,7 @@ export function listUnlocatedServices(
   const where = whereInCompany(
     context,
     services,
-    isOneOf(state, ["draft", "assigned", "confirmed"]),
+    isOneOf(state, PLANNED_STATES),
     gte(start, sql`${context.now}::timestamptz - interval '24 hours'`),
     or(isNull(pickupMunicipalityCode), isNull(dropoffMunicipalityCode)),
   );

@@ -1,11 +1,11 @@
-import { hasPermission } from "@traslia/shared/domain/permissions";
+import { isOfficeRole } from "@traslia/shared/domain/permissions";
 import { eq, sql } from "drizzle-orm";
 import { alertDismissals } from "../db/schema/alert-dismissals";
 import type { UserContext } from "../db/tenant-context";
 import { whereInCompany } from "./core/tenant-filter";
 
 function getAudienceId({ actor, companyId }: UserContext): string {
-  return hasPermission(actor.role, "services:manage") ? companyId : actor.id;
+  return isOfficeRole(actor.role) ? companyId : actor.id;
 }
 
 export async function findDismissedAlertIds(context: UserContext, alertIds: readonly string[]): Promise<Set<string>> {

@@ -1,12 +1,11 @@
 import type { Vehicle } from "@traslia/shared/contract/vehicles";
 import { assertValidDocument, getDocumentStatus, type DocumentExpiries } from "@traslia/shared/domain/fleet/documents";
 import { hasPermission } from "@traslia/shared/domain/permissions";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { and, eq, getTableColumns, not, sql, type SQL } from "drizzle-orm";
 import { documents } from "../db/schema/documents";
 import { vehicles } from "../db/schema/vehicles";
 import { subqueryBuilder } from "../db/subquery-builder";
-import type { TenantContext, UserContext } from "../db/tenant-context";
+import { getToday, type TenantContext, type UserContext } from "../db/tenant-context";
 import type { TenantTable } from "../db/tenant-table";
 import { createRecordRepository } from "./core/record-repository";
 import { joinByReference, whereInCompany } from "./core/tenant-filter";
@@ -48,10 +47,10 @@ export const documentRepository = createRecordRepository({
   isDescending: true,
   filterColumns: [documents.ownerType, documents.ownerId],
   assertValid: assertValidDocument,
-  deriveFields: ({ isSuperseded, expiry }, { now, company }) => ({
+  deriveFields: ({ isSuperseded, expiry }, context) => ({
     status: isSuperseded
       ? ("superseded" as const)
-      : getDocumentStatus(expiry, getLocalDate(Date.parse(now), company.timeZone), company.reminderDays),
+      : getDocumentStatus(expiry, getToday(context), context.company.reminderDays),
   }),
 });
 

@@ -3,16 +3,18 @@ import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import type { InvoiceFigures, InvoiceFilter } from "@traslia/shared/contract/invoice-endpoints";
 import { createNotFoundError } from "@traslia/shared/domain/errors";
 import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { and, desc, eq, getTableColumns, gte, lt, lte, ne, or, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { getColumnDefaults } from "../db/column-defaults";
 import { invoices, type InvoiceRow } from "../db/schema/invoices";
-import type { TenantContext } from "../db/tenant-context";
+import { getToday, type TenantContext } from "../db/tenant-context";
 import { selectPage } from "./core/select-page";
 import { isAnyId, whereInCompany } from "./core/tenant-filter";
 
 export type StoredInvoice = InvoiceRow & { pdfUrl: string };
 export type ListedInvoice = Omit<StoredInvoice, "lines">;
+
+export const INVOICE_DEFAULTS = getColumnDefaults(invoices);
 
 const selection = {
   ...getTableColumns(invoices),
@@ -21,11 +23,11 @@ const selection = {
 const { lines: _lines, ...listSelection } = selection;
 
 function buildFilter(context: TenantContext, { from, to, clientId, status, search }: InvoiceFilter): SQL | undefined {
-  const { actor, now, company } = context;
+  const { actor } = context;
   const isUnpaid = sql`${invoices.outstandingAmount} > 0`;
   const conditionsByStatus = {
     unpaid: isUnpaid,
-    overdue: and(isUnpaid, lt(invoices.dueDate, getLocalDate(now, company.timeZone))),
+    overdue: and(isUnpaid, lt(invoices.dueDate, getToday(context))),
     needs_correction: sql`${invoices.needsRecordCorrection}`,
   };
   return whereInCompany(

@@ -1,14 +1,13 @@
 import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import type { Quote, QuoteFilter, QuoteSummary } from "@traslia/shared/contract/quotes";
 import { getQuoteState, OPEN_QUOTE_STATES } from "@traslia/shared/domain/quotes/quote-states";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { and, count, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { clients } from "../db/schema/customers";
 import { quotes } from "../db/schema/quotes";
 import { services } from "../db/schema/services";
 import { buildSearchText } from "../db/search-text";
 import { subqueryBuilder } from "../db/subquery-builder";
-import type { TenantContext } from "../db/tenant-context";
+import { getToday, type TenantContext } from "../db/tenant-context";
 import { isOneOf } from "../db/tenant-table";
 import { createRecordRepository } from "./core/record-repository";
 import { joinByReference, whereInCompany } from "./core/tenant-filter";
@@ -33,13 +32,13 @@ export const quoteRepository = createRecordRepository({
   isDescending: true,
 });
 
-export function applyExpiry({ now, company }: TenantContext, quote: Quote): Quote {
-  return { ...quote, state: getQuoteState(quote, getLocalDate(now, company.timeZone)) };
+export function applyExpiry(context: TenantContext, quote: Quote): Quote {
+  return { ...quote, state: getQuoteState(quote, getToday(context)) };
 }
 
-function selectCurrentState({ now, company }: TenantContext): SQL<string> {
+function selectCurrentState(context: TenantContext): SQL<string> {
   return sql`case when ${isOneOf(quotes.state, OPEN_QUOTE_STATES)}
-    and ${quotes.validUntil} < ${getLocalDate(now, company.timeZone)} then 'expired' else ${quotes.state} end`;
+    and ${quotes.validUntil} < ${getToday(context)} then 'expired' else ${quotes.state} end`;
 }
 
 export async function listQuotes(context: TenantContext, query: QuoteFilter & PageQuery): Promise<Page<Quote>> {

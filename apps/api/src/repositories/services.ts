@@ -4,10 +4,13 @@ import { createNotFoundError } from "@traslia/shared/domain/errors";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
 import { and, between, or, sql } from "drizzle-orm";
 import { upsertRows } from "../db/bulk-write";
+import { getColumnDefaults } from "../db/column-defaults";
 import { definePreparedQuery } from "../db/prepared-query";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
 import { COMPANY_PLACEHOLDER, isAnyPlaceholderId, whereInCompany } from "./core/tenant-filter";
+
+export const SERVICE_DEFAULTS = getColumnDefaults(services);
 
 const getByIdsQuery = definePreparedQuery(
   (tx, { isLocking, hasManyIds }: Record<"isLocking" | "hasManyIds", boolean>) => {

@@ -12,9 +12,9 @@ import { count, eq, ne, sql, type SQL } from "drizzle-orm";
 import { insertRows } from "../db/bulk-write";
 import { settlementItems, settlements } from "../db/schema/settlements";
 import type { TenantContext } from "../db/tenant-context";
+import { acquireCompanyLock } from "./core/company-lock";
 import { selectPage } from "./core/select-page";
 import { whereInCompany } from "./core/tenant-filter";
-import { allocateNumbers } from "./counters";
 
 type NewSettlement = Omit<typeof settlements.$inferInsert, "companyId"> & {
   id: string;
@@ -42,7 +42,7 @@ function whereListedItem(context: TenantContext, settlementId: string): SQL | un
 
 /** Serialises the company's settlement writes until the transaction ends. Call it before reading. */
 export async function lockSettlements(context: TenantContext): Promise<void> {
-  await allocateNumbers(context, "settlement-lock", 0);
+  await acquireCompanyLock(context, "settlements");
 }
 
 export function listSettlements(

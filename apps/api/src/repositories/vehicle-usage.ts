@@ -1,18 +1,16 @@
 import type { MonthlyUsage } from "@traslia/shared/contract/maintenance";
-import { getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
+import { getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { addMonths } from "@traslia/shared/domain/time/month";
 import { sql } from "drizzle-orm";
-import type { TenantContext } from "../db/tenant-context";
+import { getToday, type TenantContext } from "../db/tenant-context";
 
 const MONTH_COUNT = 12;
 
 /** One row per month up to the current one, oldest first. A service's km and expenses count in the month of its start. */
-export async function listMonthlyUsage(
-  { tx, companyId, company, now }: TenantContext,
-  vehicleId: string,
-): Promise<MonthlyUsage[]> {
-  const { timeZone } = company;
-  const today = getLocalDate(now, timeZone);
+export async function listMonthlyUsage(context: TenantContext, vehicleId: string): Promise<MonthlyUsage[]> {
+  const { tx, companyId } = context;
+  const { timeZone } = context.company;
+  const today = getToday(context);
   const months = Array.from({ length: MONTH_COUNT }, (_, index) => addMonths(today, index + 1 - MONTH_COUNT));
   const isOfVehicle = sql`company_id = ${companyId} and vehicle_id = ${vehicleId}`;
   const firstInstant = getStartOfDay(`${months[0]}-01`, timeZone);

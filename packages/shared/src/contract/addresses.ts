@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoint } from "./core/endpoint";
-import { addressField, createOptionalTextField, idField } from "./core/fields";
+import { addressField, createOptionalTextField, idField, latitudeField, longitudeField } from "./core/fields";
 import { defineResource, expectedVersionShape, recordShape, requestIdShape } from "./core/resource";
 import { municipalityCodeField } from "./municipalities";
 
@@ -21,8 +21,8 @@ const savedAddressFieldsSchema = z.object({
   aliases: z.array(addressField).max(50).optional(),
   /** Derived from the coordinates or the address if absent. */
   municipalityCode: municipalityCodeField.nullish(),
-  lat: z.number().min(-90).max(90).nullish(),
-  lng: z.number().min(-180).max(180).nullish(),
+  lat: latitudeField.nullish(),
+  lng: longitudeField.nullish(),
   /** Takes precedence over the zone of the municipality. */
   zoneId: idField.nullish(),
 });

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { createTextField, nameField, netPriceField } from "./core/fields";
+import { createTextField, nameField, netPriceField, passengerCountField } from "./core/fields";
 import { serviceFieldsSchema } from "./services";
 
 /** One leg in an agency's list. An undefined field is one about which the list says nothing; null is an empty cell. */
@@ -11,7 +11,7 @@ export const bookingFieldsSchema = z.object({
   passengerName: nameField,
   /** As listed: a guessed country prefix would dial someone else. */
   passengerPhone: z.string().nullish(),
-  passengerCount: z.int().min(1).max(999).optional(),
+  passengerCount: passengerCountField.optional(),
   price: netPriceField.optional(),
   isCancelled: z.boolean(),
 });

@@ -10,6 +10,8 @@ import {
   createTextField,
   emailField,
   idField,
+  latitudeField,
+  longitudeField,
   nameField,
   percentageField,
 } from "./core/fields";
@@ -34,8 +36,8 @@ const dispatchSettingsSchema = z.object({
 /** Without both coordinates, `address` must name a municipality or an airport. */
 const depotInputSchema = z.object({
   address: addressField.nullish(),
-  lat: z.number().min(-90).max(90).optional(),
-  lng: z.number().min(-180).max(180).optional(),
+  lat: latitudeField.optional(),
+  lng: longitudeField.optional(),
 });
 
 const companySchema = z.object({

@@ -13,6 +13,7 @@ import {
   nameField,
   netPriceField,
   notesField,
+  passengerCountField,
   percentageField,
 } from "./core/fields";
 import { pageQuerySchema } from "./core/page";
@@ -51,7 +52,7 @@ const quoteFieldsSchema = z.object({
   pickup: addressField,
   dropoff: addressField,
   passengerName: allowBlank(nameField).optional(),
-  passengerCount: z.int().min(1).max(999).optional(),
+  passengerCount: passengerCountField.optional(),
   price: netPriceField,
   vatRate: percentageField,
   validUntil: dateField,

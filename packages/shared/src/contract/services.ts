@@ -11,9 +11,12 @@ import {
   createTextField,
   idField,
   instantField,
+  latitudeField,
+  longitudeField,
   nameField,
   netPriceField,
   notesField,
+  passengerCountField,
   percentageField,
 } from "./core/fields";
 import { recordShape } from "./core/resource";
@@ -28,20 +31,17 @@ import { vtcServiceFieldsSchema } from "./vtc-data";
 export const SERVICE_KINDS = ["transfer", "vtc", "taxi"] as const;
 export const MAX_DURATION_MINUTES = 7 * 24 * 60;
 
-const latitudeField = z.number().min(-90).max(90).nullable();
-const longitudeField = z.number().min(-180).max(180).nullable();
-
 /** The fields that the office edits. */
 export const serviceFieldsSchema = z.object({
   kind: z.enum(SERVICE_KINDS),
   start: instantField,
   pickup: addressField,
-  pickupLat: latitudeField,
-  pickupLng: longitudeField,
+  pickupLat: latitudeField.nullable(),
+  pickupLng: longitudeField.nullable(),
   pickupMunicipalityCode: municipalityCodeField.nullable(),
   dropoff: addressField,
-  dropoffLat: latitudeField,
-  dropoffLng: longitudeField,
+  dropoffLat: latitudeField.nullable(),
+  dropoffLng: longitudeField.nullable(),
   dropoffMunicipalityCode: municipalityCodeField.nullable(),
   /** For the VTC register, on a trip that returns to the municipality in which it starts. */
   farthestAddress: allowBlank(addressField),
@@ -52,7 +52,7 @@ export const serviceFieldsSchema = z.object({
       z.object({
         name: nameField,
         phone: allowBlank(phoneField).default(null),
-        count: z.int().min(1).max(999).default(1),
+        count: passengerCountField.default(1),
       }),
     )
     .min(1)

@@ -1,12 +1,20 @@
 import { z } from "zod";
 import { defineEndpoint } from "./core/endpoint";
 import { describeIssue } from "./core/field-errors";
-import { addressField, clockTimeField, idField, instantField, netPriceField, percentageField } from "./core/fields";
+import {
+  addressField,
+  clockTimeField,
+  idField,
+  instantField,
+  netPriceField,
+  passengerCountField,
+  percentageField,
+} from "./core/fields";
 import { defineResource, expectedVersionShape, recordShape, requestIdShape } from "./core/resource";
 import { serviceFieldsSchema } from "./services";
 
 const priceBandsSchema = z
-  .array(z.object({ maxPassengerCount: z.int().min(1).max(999), price: netPriceField }))
+  .array(z.object({ maxPassengerCount: passengerCountField, price: netPriceField }))
   .min(1)
   .max(20)
   .superRefine((bands, context) => {

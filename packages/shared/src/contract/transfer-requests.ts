@@ -3,7 +3,7 @@ import { TRIP_STAGES } from "../domain/services/trip-stage";
 import { AMENDMENT_KINDS, ANSWER_KINDS, REQUEST_STATES } from "../domain/transfer-requests/request-states";
 import { phoneField } from "./core/contact-fields";
 import { describeIssue } from "./core/field-errors";
-import { allowBlank, instantField, nameField } from "./core/fields";
+import { allowBlank, instantField, nameField, passengerCountField } from "./core/fields";
 import { recordShape, requestIdShape } from "./core/resource";
 import { serviceFieldsSchema, serviceSchema } from "./services";
 
@@ -20,7 +20,7 @@ const DETAILS_MASK = {
 export const requestFieldsSchema = z.object({
   ...serviceFieldsSchema.pick(ROUTE_MASK).shape,
   passengerName: nameField,
-  passengerCount: z.int().min(1).max(999),
+  passengerCount: passengerCountField,
   passengerPhone: allowBlank(phoneField).optional(),
   ...serviceFieldsSchema.pick(DETAILS_MASK).partial().shape,
 });

@@ -41,3 +41,7 @@ export function assertPermission(role: Role, permission: Permission): void {
   if (!hasPermission(role, permission))
     throw new DomainError("FORBIDDEN", `Role ${role} lacks permission ${permission}`);
 }
+
+export function isOfficeRole(role: Role): boolean {
+  return hasPermission(role, "services:manage");
+}

@@ -1,7 +1,7 @@
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { and, between, eq, sql } from "drizzle-orm";
 import { definePreparedQuery } from "../../db/prepared-query";
-import type { UserContext } from "../../db/tenant-context";
+import { getToday, type UserContext } from "../../db/tenant-context";
 import { currentDocuments, documentSummaryColumns } from "../current-documents";
 import { defineAlertSource, MAX_ALERT_COUNT } from "./alert-source";
 
@@ -24,13 +24,13 @@ function listByExpiry({ tx, companyId, actor }: UserContext, from: string, to: s
 }
 
 export const documentExpiredAlerts = defineAlertSource("document_expired", "documents:read", (context) =>
-  listByExpiry(context, "-infinity", addDays(getLocalDate(context.now, context.company.timeZone), -1)),
+  listByExpiry(context, "-infinity", addDays(getToday(context), -1)),
 );
 
 /** Dismissed at the first reminder, the alert returns with the final one. */
 export const documentExpiringAlerts = defineAlertSource("document_expiring", "documents:read", async (context) => {
-  const { timeZone, reminderDays, finalReminderDays } = context.company;
-  const today = getLocalDate(context.now, timeZone);
+  const { reminderDays, finalReminderDays } = context.company;
+  const today = getToday(context);
   const lastFinalExpiry = addDays(today, finalReminderDays);
   const rows = await listByExpiry(context, today, addDays(today, reminderDays));
   return rows.map((row) => ({

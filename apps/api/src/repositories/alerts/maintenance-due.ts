@@ -1,9 +1,10 @@
 import { DUE_SOON_KM } from "@traslia/shared/domain/fleet/maintenance";
-import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import { and, eq, isNotNull, lte, not, or, sql } from "drizzle-orm";
 import { definePreparedQuery } from "../../db/prepared-query";
 import { maintenanceEntries } from "../../db/schema/maintenance";
 import { vehicles } from "../../db/schema/vehicles";
+import { getToday } from "../../db/tenant-context";
 import { COMPANY_PLACEHOLDER, joinByReference, whereInCompany } from "../core/tenant-filter";
 import { isEntrySuperseded } from "../maintenance-entries";
 import { vehicleOdometerKm } from "../vehicles";
@@ -34,9 +35,7 @@ const getQuery = definePreparedQuery((tx) =>
     .limit(MAX_ALERT_COUNT),
 );
 
-export const maintenanceDueAlerts = defineAlertSource(
-  "maintenance_due",
-  "fleet:manage",
-  ({ tx, companyId, company, now }) =>
-    getQuery(tx).execute({ companyId, lastDate: addDays(getLocalDate(now, company.timeZone), company.reminderDays) }),
-);
+export const maintenanceDueAlerts = defineAlertSource("maintenance_due", "fleet:manage", (context) => {
+  const { tx, companyId, company } = context;
+  return getQuery(tx).execute({ companyId, lastDate: addDays(getToday(context), company.reminderDays) });
+});

@@ -1,8 +1,10 @@
 import type { AlertDetails } from "@traslia/shared/contract/alert-kinds";
 import type { DocumentOwnerType } from "@traslia/shared/domain/fleet/documents";
+import { PLANNED_STATES } from "@traslia/shared/domain/services/service-states";
 import { sql, type SQL } from "drizzle-orm";
 import { definePreparedQuery } from "../../db/prepared-query";
 import { services } from "../../db/schema/services";
+import { isOneOf } from "../../db/tenant-table";
 import { COMPANY_PLACEHOLDER, NOW_PLACEHOLDER } from "../core/tenant-filter";
 import { defineAlertSource, MAX_ALERT_COUNT } from "./alert-source";
 import { isRecentOrFuture } from "./service-alert-query";
@@ -42,7 +44,7 @@ function selectPlannedServices(ownerType: DocumentOwnerType, startCondition: SQL
     select services.id as "serviceId", start, pickup, dropoff, name as "driverName", phone as "driverPhone"
     from services left join drivers on drivers.company_id = services.company_id and drivers.id = driver_id
     where services.company_id = ${companyId} and ${services[`${ownerType}Id`]} = owner.id
-      and state in ('draft', 'assigned', 'confirmed') and ${isRecentOrFuture} and ${startCondition}
+      and ${isOneOf(services.state, PLANNED_STATES)} and ${isRecentOrFuture} and ${startCondition}
     offset 0`;
 }
 

@@ -1,7 +1,14 @@
+import { createDispatchScenario } from "@traslia/dev/testing/dispatch-scenario";
 import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
-import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
+import { addTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
-import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
+import {
+  addTestDriver,
+  addTestService,
+  advanceTestService,
+  sendDriverAction,
+  updateTestService,
+} from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { absenceEndpoints } from "@traslia/shared/contract/absences";
 import { alertEndpoints } from "@traslia/shared/contract/alerts";
@@ -16,16 +23,11 @@ const server = await setUpTestServer();
 let company, admin, driver, driverId, vehicleId;
 
 beforeEach(async () => {
-  server.clock.setTime("2027-08-07T10:00+02:00");
-  company = await createTestCompany(server);
-  driver = await addTestDriver(company);
-  ({ admin } = company);
-  ({ driverId, vehicleId } = driver.assignment);
+  ({ company, admin, driver, driverId, vehicleId } = await createDispatchScenario(server));
 });
 
 const listAlerts = async (user = admin) => (await user.call(alertEndpoints.list)).items;
 const listKinds = async (user?) => (await listAlerts(user)).map(({ kind }) => kind);
-const updateService = (params, body) => admin.call(serviceEndpoints.update, { params, body });
 const reportServices = (user, services) => user.call(reminderEndpoints.reportDelivery, { body: { services } });
 const dismissAlert = (user, { id }) => user.send(alertEndpoints.dismiss, { body: { alertId: id } });
 
@@ -35,7 +37,7 @@ it("follows a service from unassigned to late, for the office and for its driver
   const service = await addTestService(company);
   expect(await listAlerts()).toMatchObject([{ kind: "service_unassigned", targetId: service.id }]);
 
-  await reportServices(driver, [await updateService(service, driver.assignment)]);
+  await reportServices(driver, [await updateTestService(company, service, driver.assignment)]);
   for (const user of [admin, driver]) expect(await listKinds(user)).toEqual(["service_unconfirmed"]);
   await advanceTestService(driver, service.id, "confirmed");
   for (const user of [admin, driver]) expect(await listKinds(user)).toEqual([]);
@@ -70,7 +72,7 @@ it("reports a decline, an action to review and an incident", async () => {
   expect((await dismissAlert(admin, alerts[0])).status).toBe(400);
   expect((await dismissAlert(driver, alerts[2])).status).toBe(403);
   await dismissAlert(await addTestUser(company, { role: "dispatcher" }), alerts[2]);
-  await updateService(service, (await addTestDriver(company, "Omar Benali")).assignment);
+  await updateTestService(company, service, (await addTestDriver(company, "Omar Benali")).assignment);
   expect(await listKinds()).toEqual(["action_review"]);
 });
 
@@ -159,7 +161,7 @@ it("alerts once on each service that starts during an absence or a maintenance w
     { ...absenceAlert, targetId: services[2].id },
     { targetId: services[3].id, details: { ownerType: "vehicle", unavailabilityCause: "maintenance", document: null } },
   ]);
-  for (const service of services) await updateService(service, { driverId: null, vehicleId: null });
+  for (const service of services) await updateTestService(company, service, { driverId: null, vehicleId: null });
   expect(await listAlerts()).toEqual([]);
 });
 
@@ -187,15 +189,15 @@ describe("delivery tracking", () => {
     await reportServices(driver, []);
     expect(await listUndelivered()).toEqual(["assignment Nuria Campos"]);
     await reportServices(driver, [service]);
-    await updateService(service, { officeNotes: "Factura aparte" });
+    await updateTestService(company, service, { officeNotes: "Factura aparte" });
     expect(await listUndelivered()).toEqual([]);
 
     // The new start is far away, but the driver still expects the old one.
-    const movedService = await updateService(service, { start: "2027-08-20T10:00:00Z" });
+    const movedService = await updateTestService(company, service, { start: "2027-08-20T10:00:00Z" });
     await reportServices(driver, [service]);
     expect(await listUndelivered()).toEqual(["update Nuria Campos"]);
     await reportServices(driver, [movedService]);
-    await updateService(service, { pickup: "Puerto de Málaga" });
+    await updateTestService(company, service, { pickup: "Puerto de Málaga" });
     expect(await listUndelivered()).toEqual([]);
   });
 
@@ -213,7 +215,7 @@ describe("delivery tracking", () => {
   it("tracks both drivers of a reassignment, and a cancellation", async () => {
     const otherDriver = await addTestDriver(company, "Omar Benali");
     const service = await addTestService(company, driver.assignment);
-    const reassignedService = await updateService(service, otherDriver.assignment);
+    const reassignedService = await updateTestService(company, service, otherDriver.assignment);
     await reportServices(driver, [service]);
     expect(await listUndelivered()).toEqual(["assignment Omar Benali", "removal Nuria Campos"]);
     expect(new Set((await listAlerts()).map(({ id }) => id)).size).toBe(3);

@@ -1,4 +1,4 @@
-import { createTestCompany } from "@traslia/dev/testing/test-company";
+import { createDispatchScenario } from "@traslia/dev/testing/dispatch-scenario";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
@@ -14,11 +14,7 @@ const server = await setUpTestServer();
 let company, admin, driver, driverId, vehicleId;
 
 beforeEach(async () => {
-  server.clock.setTime("2027-08-07T10:00+02:00");
-  company = await createTestCompany(server);
-  driver = await addTestDriver(company);
-  ({ admin } = company);
-  ({ driverId, vehicleId } = driver.assignment);
+  ({ company, admin, driver, driverId, vehicleId } = await createDispatchScenario(server));
 });
 
 async function assignService(start) {

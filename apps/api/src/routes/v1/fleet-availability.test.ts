@@ -1,5 +1,5 @@
-import { createTestCompany } from "@traslia/dev/testing/test-company";
-import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
+import { createDispatchScenario } from "@traslia/dev/testing/dispatch-scenario";
+import { addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { absenceEndpoints } from "@traslia/shared/contract/absences";
 import { alertEndpoints } from "@traslia/shared/contract/alerts";
@@ -17,11 +17,7 @@ const server = await setUpTestServer();
 let company, admin, driver, driverId, vehicleId;
 
 beforeEach(async () => {
-  server.clock.setTime("2027-08-07T10:00+02:00");
-  company = await createTestCompany(server);
-  driver = await addTestDriver(company);
-  ({ admin } = company);
-  ({ driverId, vehicleId } = driver.assignment);
+  ({ company, admin, driver, driverId, vehicleId } = await createDispatchScenario(server));
 });
 
 const getDriver = () => admin.call(driverEndpoints.get, { params: { id: driverId } });

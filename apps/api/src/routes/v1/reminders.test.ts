@@ -1,7 +1,8 @@
 import { startLocalServer } from "@traslia/dev/server/start-local-server";
+import { createDispatchScenario } from "@traslia/dev/testing/dispatch-scenario";
 import { connectTestHub } from "@traslia/dev/testing/hub-client";
 import { runDueJobs, runScheduledJobs, SCHEDULE_NAMES } from "@traslia/dev/testing/run-jobs";
-import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
+import { addTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, updateTestService } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
@@ -16,11 +17,7 @@ const server = await setUpTestServer();
 let company, admin, driver, driverId, vehicleId;
 
 beforeEach(async () => {
-  server.clock.setTime("2027-08-07T10:00+02:00");
-  company = await createTestCompany(server);
-  driver = await addTestDriver(company);
-  ({ admin } = company);
-  ({ driverId, vehicleId } = driver.assignment);
+  ({ company, admin, driver, driverId, vehicleId } = await createDispatchScenario(server));
 });
 
 const listReminders = async (user) => (await user.call(reminderEndpoints.list)).items;

@@ -1,6 +1,6 @@
 import { routeSheetEndpoints } from "@traslia/shared/contract/route-sheets";
 import { renderRouteSheetPdf } from "../../pdf/route-sheet-pdf";
-import { getCompanyLogo } from "../../repositories/company-logo";
+import { getCompanyBranding } from "../../repositories/company-branding";
 import { getRouteSheet } from "../../use-cases/route-sheets/get-route-sheet";
 import { bindEndpoint, bindMultiTransactionEndpoint, type Route } from "../bind-endpoint";
 
@@ -9,8 +9,7 @@ export const routeSheetRoutes: Route[] = [
   bindMultiTransactionEndpoint(routeSheetEndpoints.getPdf, async (session, { params }) => {
     const document = await session.runInTransaction(async (context) => ({
       sheet: await getRouteSheet(context, params.id),
-      company: context.company,
-      logo: await getCompanyLogo(context),
+      ...(await getCompanyBranding(context)),
     }));
     return renderRouteSheetPdf(document);
   }),

@@ -28,15 +28,15 @@ beforeEach(async () => {
   service = await addTestService(company, { ...driver.assignment, paymentMethod: "cash", price: 50 });
 });
 
-const updateService = (body) => admin.send(serviceEndpoints.update, { params: service, body });
+const sendUpdate = (body) => admin.send(serviceEndpoints.update, { params: service, body });
 const getLastHistoryEntry = async () => (await admin.call(serviceEndpoints.listHistory, { params: service })).items[0];
 
 it("corrects the km and payment of a closed service, and records the old values", async () => {
-  expect((await updateService({ endKm: 1070 })).status).toBe(409);
+  expect((await sendUpdate({ endKm: 1070 })).status).toBe(409);
   await advanceTestService(driver, service.id, "closed");
-  expect((await updateService({ startKm: 1061 })).status).toBe(400);
+  expect((await sendUpdate({ startKm: 1061 })).status).toBe(400);
 
-  expect((await updateService({ endKm: 1070, collectedAmount: 55 })).data).toMatchObject({
+  expect((await sendUpdate({ endKm: 1070, collectedAmount: 55 })).data).toMatchObject({
     endKm: 1070,
     collectedAmount: 55,
   });
@@ -62,8 +62,8 @@ it("keeps km and expenses with the first driver and vehicle after a hand-over", 
   await advanceTestService(driver, service.id, "started");
   for (const action of [{ type: "arrive" }, TOLL]) await sendDriverAction(driver, service.id, action);
   const handover = { ...otherDriver.assignment, reason: "Avería" };
-  expect((await updateService({ ...handover, handoverKm: 999 })).error.details.fields[0].field).toBe("handoverKm");
-  await updateService({ ...handover, handoverKm: 1012 });
+  expect((await sendUpdate({ ...handover, handoverKm: 999 })).error.details.fields[0].field).toBe("handoverKm");
+  await sendUpdate({ ...handover, handoverKm: 1012 });
 
   const { handovers, ...handedService } = await getTestService(company, service);
   expect(handedService).toMatchObject({

@@ -1,6 +1,6 @@
 import { settlementEndpoints as endpoints } from "@traslia/shared/contract/settlement-endpoints";
 import { renderSettlementPdf } from "../../pdf/settlement-pdf";
-import { getCompanyLogo } from "../../repositories/company-logo";
+import { getCompanyBranding } from "../../repositories/company-branding";
 import {
   getSettlementDetail,
   getSettlementSummary,
@@ -28,8 +28,7 @@ export const settlementRoutes: Route[] = [
   bindMultiTransactionEndpoint(endpoints.getPdf, async (session, { params, query }) => {
     const document = await session.runInTransaction(async (context) => ({
       settlement: await getSettlementDetail(context, params.id),
-      company: context.company,
-      logo: await getCompanyLogo(context),
+      ...(await getCompanyBranding(context)),
     }));
     return renderSettlementPdf(document, query.language);
   }),

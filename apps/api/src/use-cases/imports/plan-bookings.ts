@@ -5,9 +5,9 @@ import { indexById } from "@traslia/shared/domain/collections";
 import { getBookingKeys } from "@traslia/shared/domain/imports/booking-keys";
 import { toBooking } from "@traslia/shared/domain/imports/merge-booking";
 import type { ParsedRow } from "@traslia/shared/domain/imports/row-reader";
-import { getLocalDate, getStartOfDay } from "@traslia/shared/domain/time/local-time";
+import { getStartOfDay } from "@traslia/shared/domain/time/local-time";
 import { mapInBatches } from "../../concurrency/map-in-batches";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { listCandidateServiceIds, listImportedBookings } from "../../repositories/imported-bookings";
 import { getServices, lockServices } from "../../repositories/services";
 import { runInWorker } from "../../workers/run-in-worker";
@@ -82,7 +82,7 @@ export async function planBookings(
       .filter((known) => !matchedServices.has(known) && !known.current.isCancelled)
       .map(({ current, service }) => [getBookingKeys(current, timeZone).trip, service.contractNumber]),
   );
-  const startOfToday = getStartOfDay(getLocalDate(context.now, timeZone), timeZone);
+  const startOfToday = getStartOfDay(getToday(context), timeZone);
 
   function planRow({ values: booking, ...row }: ParsedRow<Booking>): ImportRow & BookingPlan {
     if (!booking) return { ...row, status: "invalid" };

@@ -1,8 +1,7 @@
 import type { ImportOptions } from "@traslia/shared/contract/imports";
 import { DomainError } from "@traslia/shared/domain/errors";
 import type { ImportKind } from "@traslia/shared/domain/imports/import-fields";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantContext, TenantSession } from "../../db/tenant-context";
+import { getToday, type TenantContext, type TenantSession } from "../../db/tenant-context";
 import { agencyRepository, clientRepository } from "../../repositories/customers";
 import { getImportProfile } from "../../repositories/imports";
 import { createLimitError } from "../../spreadsheets/file-errors";
@@ -35,7 +34,7 @@ export async function readImport(
     return {
       options: await addRememberedOptions(context, chosenOptions),
       timeZone,
-      today: getLocalDate(context.now, timeZone),
+      today: getToday(context),
     };
   });
 

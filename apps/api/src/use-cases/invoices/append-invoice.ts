@@ -3,10 +3,9 @@ import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text
 import { isCorrection } from "@traslia/shared/domain/invoices/invoice-status";
 import { formatFullNumber, getSeriesKind, SERIES_FIELDS } from "@traslia/shared/domain/invoices/invoice-types";
 import { buildTaxQrUrl } from "@traslia/shared/domain/verifactu/tax-qr";
-import { getColumnDefaults } from "../../db/column-defaults";
-import { invoices, type InvoiceRow } from "../../db/schema/invoices";
+import type { InvoiceRow } from "../../db/schema/invoices";
 import { publishEntityChange } from "../../realtime/publish-events";
-import { findLastInSeries, insertInvoice } from "../../repositories/invoices";
+import { findLastInSeries, insertInvoice, INVOICE_DEFAULTS } from "../../repositories/invoices";
 import { computeInvoiceHash } from "../../security/invoice-hashes";
 import { appendRecord } from "../verifactu/append-record";
 import { getVerifactuConfig } from "../verifactu/get-verifactu-config";
@@ -23,7 +22,7 @@ async function numberInvoice(context: ChainContext, id: string, content: Invoice
   const fullNumber = formatFullNumber(series, number);
   const prevHash = chain.lastInvoice?.hash ?? "";
   return {
-    ...getColumnDefaults(invoices),
+    ...INVOICE_DEFAULTS,
     ...content,
     ...{ id, companyId, series, number, fullNumber, prevHash },
     issuer: { name, taxId, address },

@@ -6,9 +6,8 @@ import {
   SERIES_KINDS,
   type SeriesKind,
 } from "@traslia/shared/domain/invoices/invoice-types";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { CompanyRow } from "../../db/schema/companies";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { findLastInSeries } from "../../repositories/invoices";
 import { loadCertificate } from "../certificates/load-certificate";
 import { getVerifactuConfig } from "../verifactu/get-verifactu-config";
@@ -43,14 +42,14 @@ export async function assertInvoicingSettingsChange(
   requestedChanges: Partial<CompanyRow>,
 ): Promise<void> {
   const context = await lockChain(tenantContext);
-  const { company, chain, now } = context;
+  const { company, chain } = context;
   const changes = pickChangedFields(company, requestedChanges);
   for (const kind of SERIES_KINDS) await assertSeriesChange(context, kind, changes);
 
   if (changes.taxId && chain.lastRecord) {
     throw new DomainError("TAX_ID_LOCKED", "taxId cannot change once VERI*FACTU records exist");
   }
-  const year = getLocalDate(now, company.timeZone).slice(0, 4);
+  const year = getToday(context).slice(0, 4);
   if (changes.invoicingRegime === "verifactu") {
     getVerifactuConfig(context);
     await loadCertificate(context);

@@ -6,7 +6,7 @@ import { calculateTotals, getLineAmount } from "@traslia/shared/domain/invoices/
 import { buildServiceLine } from "@traslia/shared/domain/invoices/service-billing";
 import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { ServiceRow } from "../../db/schema/services";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { agencyRepository, clientRepository } from "../../repositories/customers";
 
 type InvoiceDates = Pick<InvoiceContent, "issueDate" | "operationDate" | "dueDate">;
@@ -32,12 +32,14 @@ function getAccrualInstant({ start, paymentMethod, contractedAt }: ServiceRow, n
 }
 
 function resolveDates(
-  { now, company: { timeZone } }: TenantContext,
+  context: TenantContext,
   request: NewInvoice,
   services: readonly ServiceRow[],
   termDays: number,
 ): InvoiceDates {
-  const issueDate = getLocalDate(now, timeZone);
+  const { now } = context;
+  const { timeZone } = context.company;
+  const issueDate = getToday(context);
   const lastAccrualInstant = services
     .map((service) => getAccrualInstant(service, now))
     .sort()

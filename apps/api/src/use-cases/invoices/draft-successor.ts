@@ -1,8 +1,7 @@
 import { invoiceContentSchema, type Invoice, type InvoiceContent } from "@traslia/shared/contract/invoices";
 import { assertIssuable } from "@traslia/shared/domain/invoices/check-invoice";
 import { assertActiveInvoice } from "@traslia/shared/domain/invoices/invoice-status";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 
 /** The content of an invoice, issued today, that refers to `original` and differs from it by `changes`. */
 export function draftSuccessor(
@@ -11,7 +10,7 @@ export function draftSuccessor(
   changes: Partial<InvoiceContent>,
 ): InvoiceContent {
   assertActiveInvoice(original);
-  const issueDate = getLocalDate(context.now, context.company.timeZone);
+  const issueDate = getToday(context);
   const dueDate = original.dueDate > issueDate ? original.dueDate : issueDate;
   // Parsing drops the original's number, hashes and state.
   const content = invoiceContentSchema.parse({ ...original, issueDate, dueDate, original, ...changes });

@@ -2,7 +2,7 @@ import type { InvoiceRow } from "../../db/schema/invoices";
 import type { TenantContext } from "../../db/tenant-context";
 import { renderInvoicePdf } from "../../pdf/invoice-pdf";
 import type { RenderedPdf } from "../../pdf/lay-out-pdf";
-import { getCompanyLogo } from "../../repositories/company-logo";
+import { getCompanyBranding } from "../../repositories/company-branding";
 import { getInvoicePdfBytes, insertInvoicePdf } from "../../repositories/invoice-pdfs";
 import { getInvoice } from "../../repositories/invoices";
 
@@ -11,12 +11,8 @@ export async function storeInvoicePdf(
   invoice: InvoiceRow,
   qrUrl: string | null,
 ): Promise<void> {
-  const logo = await getCompanyLogo(context);
-  await insertInvoicePdf(
-    context,
-    invoice.id,
-    await renderInvoicePdf({ invoice, company: context.company, logo, qrUrl }),
-  );
+  const branding = await getCompanyBranding(context);
+  await insertInvoicePdf(context, invoice.id, await renderInvoicePdf({ ...branding, invoice, qrUrl }));
 }
 
 export async function getInvoicePdf(context: TenantContext, id: string): Promise<RenderedPdf> {

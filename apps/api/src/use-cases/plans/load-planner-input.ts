@@ -3,9 +3,8 @@ import { indexById } from "@traslia/shared/domain/collections";
 import { DomainError } from "@traslia/shared/domain/errors";
 import { applyAssignments } from "@traslia/shared/domain/planner/apply-assignments";
 import type { PlannerInput } from "@traslia/shared/domain/planner/planner-input";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import type { PlanRow } from "../../db/schema/plans";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { driverRepository } from "../../repositories/drivers";
 import { listPlannerServices } from "../../repositories/plans";
 import { vehicleRepository } from "../../repositories/vehicles";
@@ -21,7 +20,7 @@ export async function loadPlannerInput(
   context: TenantContext,
   { date, seed, replanUnconfirmed }: PlanRequest,
 ): Promise<PlannerSnapshot> {
-  const { company, now } = context;
+  const { company } = context;
   const services = await listPlannerServices(context, date, MAX_SERVICE_COUNT + 1);
   if (services.length > MAX_SERVICE_COUNT) {
     throw new DomainError("PLAN_TOO_LARGE", `Date ${date} has more than ${MAX_SERVICE_COUNT} services`, {
@@ -53,7 +52,7 @@ export async function loadPlannerInput(
       depot: company.depot,
       settings: company,
       timeZone: company.timeZone,
-      today: getLocalDate(now, company.timeZone),
+      today: getToday(context),
     },
     baseline: [...services.filter(({ state }) => state === "draft"), ...releasedServices].map(
       ({ id, version, driverId, vehicleId }) => ({ serviceId: id, version, driverId, vehicleId }),

@@ -2,8 +2,7 @@ import type { OutgoingFile } from "@traslia/shared/contract/core/binary";
 import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import { privacyEndpoints } from "@traslia/shared/contract/privacy";
 import { addMilliseconds, MINUTE_MS } from "@traslia/shared/domain/time/clock";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { UserContext } from "../../db/tenant-context";
+import { getToday, type UserContext } from "../../db/tenant-context";
 import { createTenantSession } from "../../db/tenant-session";
 import type { Dependencies } from "../../dependencies";
 import { recordAuditEvent } from "../../repositories/audit-log";
@@ -26,10 +25,10 @@ export async function createExportLink(context: UserContext): Promise<{ url: str
 
 export async function exportCompany(dependencies: Dependencies, token: string): Promise<OutgoingFile> {
   const tokenScope = { token, invalidTokenError: createInvalidLinkError() };
-  const { company, now, tables } = await runInTokenTransaction(dependencies, tokenScope, async (context) => {
+  const { company, today, tables } = await runInTokenTransaction(dependencies, tokenScope, async (context) => {
     await consumeLinkToken(context, "company_export", token);
-    return { company: context.company, now: context.now, tables: await listExportTables(context) };
+    return { company: context.company, today: getToday(context), tables: await listExportTables(context) };
   });
   const session = createTenantSession(dependencies, company.id);
-  return streamArchive(session, tables, `traslia-${company.code}-${getLocalDate(now, company.timeZone)}.zip`);
+  return streamArchive(session, tables, `traslia-${company.code}-${today}.zip`);
 }

@@ -2,8 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Quote, QuoteFields } from "@traslia/shared/contract/quotes";
 import { pickChangedFields } from "@traslia/shared/domain/changed-fields";
 import { assertQuoteAction } from "@traslia/shared/domain/quotes/quote-states";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { allocateDocumentNumbers } from "../../repositories/document-numbers";
 import { isRepeatedRequest } from "../../repositories/processed-requests";
 import { applyExpiry, insertQuote, quoteRepository } from "../../repositories/quotes";
@@ -16,7 +15,7 @@ export async function createQuote(context: TenantContext, fields: QuoteFields & 
       ...fields,
       id,
       number: number!,
-      issueDate: getLocalDate(context.now, context.company.timeZone),
+      issueDate: getToday(context),
     });
   }
   return applyExpiry(context, await quoteRepository.get(context, id));

@@ -1,6 +1,5 @@
 import { groupBy, indexById } from "@traslia/shared/domain/collections";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantSession } from "../../db/tenant-context";
+import { getToday, type TenantSession } from "../../db/tenant-context";
 import { buildExpiryEmail } from "../../emails/expiry-email";
 import { listPendingEmailItems, markRemindersEmailed, updateEmailState } from "../../repositories/expiry-emails";
 
@@ -8,11 +7,11 @@ import { listPendingEmailItems, markRemindersEmailed, updateEmailState } from ".
 export async function sendExpiryEmails({ dependencies, runInTransaction }: TenantSession): Promise<void> {
   const { mail, config, logger } = dependencies;
   if (!mail.isConfigured) return;
-  const { company, now, items } = await runInTransaction(async (context) => ({
-    ...context,
+  const { company, today, items } = await runInTransaction(async (context) => ({
+    company: context.company,
+    today: getToday(context),
     items: await listPendingEmailItems(context),
   }));
-  const today = getLocalDate(now, company.timeZone);
 
   for (const [userId, userItems] of groupBy(items, (item) => item.user.id)) {
     const { email, language } = userItems[0]!.user;

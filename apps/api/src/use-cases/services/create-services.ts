@@ -1,14 +1,12 @@
 import { randomUUID } from "node:crypto";
 import type { NewService } from "@traslia/shared/contract/services";
 import { toZonedDateTime } from "@traslia/shared/domain/time/local-time";
-import { getColumnDefaults } from "../../db/column-defaults";
-import { services, type ServiceRow } from "../../db/schema/services";
+import type { ServiceRow } from "../../db/schema/services";
 import type { TenantContext } from "../../db/tenant-context";
 import { allocateNumbers } from "../../repositories/counters";
+import { SERVICE_DEFAULTS } from "../../repositories/services";
 import { applyTariffs } from "../tariffs/apply-tariffs";
 import { editServices, type CheckedService } from "./edit-services";
-
-const COLUMN_DEFAULTS = getColumnDefaults(services);
 
 /** Each input may also set columns that the editor does not offer, such as the link to its origin. */
 export async function createServices(
@@ -24,7 +22,7 @@ export async function createServices(
     context,
     pricedInputs.map(({ driverId, vehicleId, ...input }, index) => {
       const service: ServiceRow = {
-        ...COLUMN_DEFAULTS,
+        ...SERVICE_DEFAULTS,
         id: randomUUID(),
         vatRate: company.defaultVat,
         // A service that is entered after the fact was contracted no later than its start.

@@ -3,8 +3,7 @@ import { buildSchedule, type ScheduledService } from "@traslia/shared/domain/ass
 import { getInterval } from "@traslia/shared/domain/assignment/travel";
 import { indexById } from "@traslia/shared/domain/collections";
 import { DAY_MS } from "@traslia/shared/domain/time/clock";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { driverRepository } from "../../repositories/drivers";
 import { listScheduledServices } from "../../repositories/services";
 import { vehicleRepository } from "../../repositories/vehicles";
@@ -36,7 +35,7 @@ export async function loadAssignmentContext(
   context: TenantContext,
   services: readonly ScheduledService[],
 ): Promise<AssignmentContext> {
-  const { company, now } = context;
+  const { company } = context;
   const listIds = (field: "driverId" | "vehicleId"): string[] => [
     ...new Set(services.flatMap((service) => service[field] ?? [])),
   ];
@@ -53,6 +52,6 @@ export async function loadAssignmentContext(
     schedule: buildSchedule([...indexById([...storedServices, ...services]).values()]),
     settings: company,
     timeZone: company.timeZone,
-    today: getLocalDate(now, company.timeZone),
+    today: getToday(context),
   };
 }

@@ -1,7 +1,6 @@
 import type { SettlementDetail } from "@traslia/shared/contract/settlements";
 import { DomainError } from "@traslia/shared/domain/errors";
-import { getLocalDate } from "@traslia/shared/domain/time/local-time";
-import type { TenantContext } from "../../db/tenant-context";
+import { getToday, type TenantContext } from "../../db/tenant-context";
 import { isRepeatedRequest } from "../../repositories/processed-requests";
 import { getSettlementDetail, lockSettlements, updateSettlement } from "../../repositories/settlements";
 
@@ -32,7 +31,7 @@ export function markSettlementPaid(
   id: string,
   request: { id?: string; paidDate?: string },
 ): Promise<SettlementDetail> {
-  const { paidDate = getLocalDate(context.now, context.company.timeZone) } = request;
+  const { paidDate = getToday(context) } = request;
   return closeSettlement(context, id, { state: "paid", paidDate }, request.id);
 }
 

@@ -1,9 +1,6 @@
 import { randomUUID } from "node:crypto";
-import {
-  formatRecordDate,
-  formatRecordTimestamp,
-  type RecordHashFields,
-} from "@traslia/shared/domain/verifactu/record-hash";
+import { formatZonedInstant } from "@traslia/shared/domain/time/local-time";
+import { formatRecordDate, type RecordHashFields } from "@traslia/shared/domain/verifactu/record-hash";
 import { getRecordFlags, type RecordKind } from "@traslia/shared/domain/verifactu/record-status";
 import type { InvoiceRow } from "../../db/schema/invoices";
 import { buildRecordXml, type Recipient } from "../../gateways/aeat/build-record-xml";
@@ -30,7 +27,7 @@ export async function appendRecord(
     issuerTaxId: invoice.issuer.taxId,
     fullNumber: invoice.fullNumber,
     issueDate: formatRecordDate(invoice.issueDate),
-    generatedAt: formatRecordTimestamp(now, company.timeZone),
+    generatedAt: formatZonedInstant(now, company.timeZone),
   };
   const hashFields: RecordHashFields = {
     ...identity,

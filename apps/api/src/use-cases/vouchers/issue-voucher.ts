@@ -4,7 +4,7 @@ import type { Language } from "@traslia/shared/domain/languages";
 import { isFinishedState } from "@traslia/shared/domain/services/service-states";
 import type { UserContext } from "../../db/tenant-context";
 import type { VoucherDocument } from "../../pdf/voucher-pdf";
-import { getCompanyLogo } from "../../repositories/company-logo";
+import { getCompanyBranding } from "../../repositories/company-branding";
 import { agencyRepository } from "../../repositories/customers";
 import { getService } from "../../repositories/services";
 import { saveStatusToken } from "../../repositories/status-links";
@@ -32,5 +32,5 @@ export async function loadVoucherDocument(
 ): Promise<VoucherDocument> {
   const link = await issueStatusLink(context, serviceId, language);
   const [agency] = await agencyRepository.listByIds(context, [link.service.agencyId]);
-  return { ...link, language, agencyName: agency?.name, company: context.company, logo: await getCompanyLogo(context) };
+  return { ...link, language, agencyName: agency?.name, ...(await getCompanyBranding(context)) };
 }

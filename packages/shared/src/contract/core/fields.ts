@@ -86,6 +86,9 @@ export const emailField = createTextField(254).toLowerCase().pipe(z.email());
 export const netPriceField = createDecimalField(MAX_AMOUNT, 4);
 export const amountField = createDecimalField(MAX_AMOUNT, 2);
 export const percentageField = createDecimalField(100, 2);
+export const latitudeField = z.number().min(-90).max(90);
+export const longitudeField = z.number().min(-180).max(180);
+export const passengerCountField = z.int().min(1).max(999);
 export const odometerField = z.int().min(0).max(9_999_999);
 
 /** Query parameters arrive as text; the app's typed calls pass booleans. */

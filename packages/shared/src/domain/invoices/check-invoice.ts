@@ -5,7 +5,7 @@ import { isSimplifiedType } from "./invoice-types";
 
 /** RD 1619/2012 art. 4.2, for passenger transport; includes VAT. */
 const MAX_SIMPLIFIED_TOTAL = 3000;
-const MAX_AMOUNT = 999_999_999;
+const MAX_BASE_AMOUNT = 999_999_999;
 const MAX_RATE_COUNT = 12;
 const AEAT_VAT_RATES = [0, 4, 10, 21];
 
@@ -41,8 +41,8 @@ export function assertIssuable(content: InvoiceContent, company: Issuer): void {
       params: { limit: MAX_SIMPLIFIED_TOTAL },
     });
   }
-  if (taxBreakdown.length > MAX_RATE_COUNT || taxBreakdown.some(({ base }) => Math.abs(base) > MAX_AMOUNT)) {
-    const message = `Must have at most ${MAX_RATE_COUNT} VAT rates, each with a base of at most ${MAX_AMOUNT}`;
+  if (taxBreakdown.length > MAX_RATE_COUNT || taxBreakdown.some(({ base }) => Math.abs(base) > MAX_BASE_AMOUNT)) {
+    const message = `Must have at most ${MAX_RATE_COUNT} VAT rates, each with a base of at most ${MAX_BASE_AMOUNT}`;
     throw createValidationError({ field: "lines", code: "INVALID", message });
   }
 

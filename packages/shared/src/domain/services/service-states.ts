@@ -6,6 +6,8 @@ export type ServiceState = (typeof SERVICE_STATES)[number];
 /** States in which a service waits for an action of its driver. */
 export const OPEN_STATES: readonly ServiceState[] = ["assigned", "confirmed", "started"];
 
+export const PLANNED_STATES: readonly ServiceState[] = ["draft", "assigned", "confirmed"];
+
 const NEXT_STATES: Record<ServiceState, readonly ServiceState[]> = {
   draft: ["assigned", "cancelled"],
   assigned: ["confirmed", "draft", "cancelled"],
@@ -21,7 +23,7 @@ export function isFinishedState(state: ServiceState): boolean {
 
 /** The service has neither started nor been cancelled. */
 export function isPlannedState(state: ServiceState): boolean {
-  return state !== "started" && !isFinishedState(state);
+  return PLANNED_STATES.includes(state);
 }
 
 export function assertTransition(currentState: ServiceState, nextState: ServiceState): void {

@@ -1,5 +1,3 @@
-import { toZonedDateTime } from "../time/local-time";
-
 /** The hashed values of a record, as the text of their XML elements. */
 export type RecordHashFields = {
   issuerTaxId: string;
@@ -16,11 +14,6 @@ export type RecordHashFields = {
 
 export function formatRecordDate(date: string): string {
   return date.split("-").reverse().join("-");
-}
-
-/** Local time with its offset and no milliseconds, which the tax agency refuses. */
-export function formatRecordTimestamp(instant: string, timeZone: string): string {
-  return toZonedDateTime(instant, timeZone).toFormat("yyyy-MM-dd'T'HH:mm:ssZZ");
 }
 
 /** The text whose SHA-256, in upper-case hexadecimal, is the record's `Huella`. */

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
+import { formatZonedInstant } from "../time/local-time";
 import { getRetryDelayMs, isSubmissionDue } from "./flow-control";
-import { formatRecordTimestamp } from "./record-hash";
 import { getRecordFlags } from "./record-status";
 import { buildTaxQrUrl } from "./tax-qr";
 
@@ -8,7 +8,7 @@ it.each([
   ["Europe/Madrid", "2027-01-07T10:15:30+01:00"],
   ["Atlantic/Canary", "2027-01-07T09:15:30+00:00"],
 ])("formats a timestamp in %s with a numeric offset", (timeZone, expected) => {
-  expect(formatRecordTimestamp("2027-01-07T09:15:30.987Z", timeZone)).toBe(expected);
+  expect(formatZonedInstant("2027-01-07T09:15:30.987Z", timeZone)).toBe(expected);
 });
 
 it.each([
