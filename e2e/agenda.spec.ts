@@ -130,6 +130,8 @@ test("opens the filtered agenda from a dashboard count, and returns with Back", 
   await pressButton(page, "1 Unassigned");
   await expect(getButton(page, /^15:00/)).toBeVisible();
   await expect(getButton(page, /^12:00/)).toBeHidden();
+  // Unlike a role query, this also matches a hidden page that is still mounted.
+  await expect(page.locator("h1")).toHaveText(["Agenda"]);
   await page.goBack();
   await pressButton(page, "Nuria Campos Next at 12:00 Available");
   await expect(page.getByRole("heading", { name: "Nuria Campos" })).toBeVisible();

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useNavigationState, useRoute } from "@react-navigation/native";
-import { use, type ReactNode } from "react";
+import { useRoute } from "@react-navigation/native";
+import { createContext, use, type ReactNode } from "react";
 import { Platform } from "react-native";
 import { ShellContext } from "../screen-definition";
 import { MenuBar } from "./menu-bar";
@@ -11,12 +11,18 @@ const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "history";
 
 const Tabs = createBottomTabNavigator();
 
+/** The selected page's route key. `useNavigationState` misses a selection made through the parent stack's params. */
+const SelectedKeyContext = createContext<string | undefined>(undefined);
+
 export function MenuNavigator(): ReactNode {
   const { menuScreens, hasSidebar } = use(ShellContext);
   return (
     <Tabs.Navigator
       backBehavior={BACK_BEHAVIOR}
       screenOptions={{ headerShown: false, tabBarPosition: hasSidebar ? "left" : "bottom" }}
+      layout={({ state, children }) => (
+        <SelectedKeyContext value={state.routes[state.index]?.key}>{children}</SelectedKeyContext>
+      )}
       tabBar={(props) => <MenuBar {...props} />}
     >
       {menuScreens.map(({ name }) => (
@@ -29,6 +35,5 @@ export function MenuNavigator(): ReactNode {
 /** Only the selected page is mounted, so that the others neither refetch nor take keyboard focus. */
 function MenuPage(): ReactNode {
   const { key } = useRoute();
-  const isSelected = useNavigationState((state) => state.routes[state.index]?.key === key);
-  return isSelected && <ScreenHost />;
+  return use(SelectedKeyContext) === key && <ScreenHost />;
 }
