@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Badge } from "react-native-paper";
 import { fonts, spacing, typography } from "@/theme/tokens";
@@ -15,9 +15,9 @@ function CountBadge({ useBadgeCount }: Required<Pick<MenuEntry, "useBadgeCount">
 
 type Props = { menu: MenuEntry };
 
-export function MenuBadge({ menu }: Props): ReactNode {
+export const MenuBadge = memo(function MenuBadge({ menu }: Props): ReactNode {
   return menu.useBadgeCount && <CountBadge useBadgeCount={menu.useBadgeCount} />;
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

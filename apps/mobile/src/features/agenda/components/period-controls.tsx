@@ -17,9 +17,10 @@ export function PeriodControls({ selection: { date, range }, onChange }: Selecti
   const today = useToday();
 
   function describePeriod(): string | undefined {
+    if (range === "day")
+      return date === today && isWide ? `${t("common.today")}, ${formatDate(date, "short")}` : undefined;
     const weekDates = getWeekDates(date);
-    if (range === "week") return `${Number(weekDates[0]!.slice(-2))} – ${formatDate(weekDates[6]!, "dayMonth")}`;
-    return date === today && isWide ? `${t("common.today")}, ${formatDate(date, "short")}` : undefined;
+    return `${Number(weekDates[0]!.slice(-2))} – ${formatDate(weekDates[6]!, "dayMonth")}`;
   }
 
   return (

@@ -1,5 +1,5 @@
 import { serviceBatchEndpoints } from "@traslia/shared/contract/service-batches";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ExportButton, OpenFileButton } from "@/components/files";
 import { Button, Card, Dialog, ListRow } from "@/components/ui";
@@ -11,7 +11,7 @@ import { AGENDA_TOOLS } from "../agenda-tools";
 
 type Props = { date: string };
 
-export function ToolButtons({ date }: Props): ReactNode {
+export const ToolButtons = memo(function ToolButtons({ date }: Props): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useScreenFrame();
   const openScreen = useOpenScreen();
@@ -51,4 +51,4 @@ export function ToolButtons({ date }: Props): ReactNode {
       )}
     </>
   );
-}
+});

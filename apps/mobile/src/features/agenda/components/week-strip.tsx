@@ -1,5 +1,5 @@
 import { getWeekDates } from "@traslia/shared/domain/time/local-time";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Row, Text, Touchable } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
@@ -8,7 +8,7 @@ import { colors, radii, spacing } from "@/theme/tokens";
 
 type Props = { date: string; onSelect: (date: string) => void };
 
-export function WeekStrip({ date: selectedDate, onSelect }: Props): ReactNode {
+export const WeekStrip = memo(function WeekStrip({ date: selectedDate, onSelect }: Props): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
   return (
@@ -35,7 +35,7 @@ export function WeekStrip({ date: selectedDate, onSelect }: Props): ReactNode {
       })}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: { flex: 1, alignItems: "center", paddingVertical: spacing.xs, borderRadius: radii.md },

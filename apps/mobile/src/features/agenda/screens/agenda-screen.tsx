@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from "react";
+import { useCallback, useDeferredValue, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Row, Screen } from "@/components/ui";
 import { NewServiceButton } from "@/features/services";
@@ -20,6 +20,7 @@ export function AgendaScreen(params: AgendaParams): ReactNode {
   const { date = today, ...options } = agendaParamsSchema.parse(params);
   const selection = { ...options, date };
   const renderedRange = useDeferredValue(selection.range);
+  const selectDate = useCallback((selectedDate: string) => updateSelection({ date: selectedDate }), [updateSelection]);
 
   const periodControls = <PeriodControls selection={selection} onChange={updateSelection} />;
 
@@ -39,7 +40,7 @@ export function AgendaScreen(params: AgendaParams): ReactNode {
       {!isWide && <Row isWrapping>{periodControls}</Row>}
       {renderedRange === "day" ? (
         <>
-          {!isWide && <WeekStrip date={date} onSelect={(selectedDate) => updateSelection({ date: selectedDate })} />}
+          {!isWide && <WeekStrip date={date} onSelect={selectDate} />}
           <DayAgenda selection={selection} onChange={updateSelection} />
         </>
       ) : (

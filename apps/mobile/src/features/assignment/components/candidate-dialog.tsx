@@ -1,15 +1,14 @@
 import type { AssignmentContext } from "@traslia/shared/domain/assignment/check-assignment";
 import type { Candidate, ResourceType } from "@traslia/shared/domain/assignment/rank-candidates";
 import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DeferredContent, Dialog, SearchInput, Text } from "@/components/ui";
+import { Column, DeferredContent, Dialog, SearchInput, Text } from "@/components/ui";
+import { sizes, spacing } from "@/theme/tokens";
 import { describeResource } from "../describe-assignment";
 import { CandidateChip } from "./candidate-chip";
 
 const MAX_LISTED_COUNT = 30;
-/** About one screenful, which opens with the dialog. The other candidates follow in an interruptible render. */
-const INITIAL_DRIVER_COUNT = 12;
 
 type Props = {
   candidatesByType: Record<ResourceType, Candidate[]>;
@@ -21,24 +20,31 @@ type Props = {
 export function CandidateDialog({ candidatesByType, context, onSelect, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const driverCount = useDeferredValue(MAX_LISTED_COUNT, INITIAL_DRIVER_COUNT);
 
-  function renderChips(type: ResourceType, count: number): ReactNode {
-    return candidatesByType[type]
+  function renderChips(type: ResourceType): ReactNode {
+    const candidates = candidatesByType[type]
       .filter(({ resource }) => !search || matchesSearch(search, [describeResource(resource, context)]))
-      .slice(0, count)
-      .map((candidate) => (
-        <CandidateChip key={candidate.resource.id} candidate={candidate} context={context} onPress={onSelect} />
-      ));
+      .slice(0, MAX_LISTED_COUNT);
+    // Reserves the chips' height, so that the dialog opens at its final size.
+    const minHeight = Math.max(candidates.length * (sizes.control + spacing.md) - spacing.md, 0);
+    return (
+      <Column style={{ minHeight }}>
+        <DeferredContent>
+          {candidates.map((candidate) => (
+            <CandidateChip key={candidate.resource.id} candidate={candidate} context={context} onPress={onSelect} />
+          ))}
+        </DeferredContent>
+      </Column>
+    );
   }
 
   return (
     <Dialog title={t("assignment.tapToAssign")} onDismiss={onDismiss}>
       <SearchInput value={search} onChangeText={setSearch} />
       <Text variant="label">{t("fleet.drivers.title")}</Text>
-      {renderChips("driver", driverCount)}
+      {renderChips("driver")}
       <Text variant="label">{t("fleet.vehicles.title")}</Text>
-      <DeferredContent>{renderChips("vehicle", MAX_LISTED_COUNT)}</DeferredContent>
+      {renderChips("vehicle")}
     </Dialog>
   );
 }
