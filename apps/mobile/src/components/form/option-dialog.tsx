@@ -30,6 +30,8 @@ export function OptionDialog<Value>({ title, options, value, onSelect, onDismiss
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchInput
           ref={searchRef}
+          // Options that load after `onShow` mount the input later.
+          autoFocus={Platform.OS === "web"}
           value={search}
           onChangeText={setSearch}
           onSubmitEditing={() => search && firstMatch && onSelect(firstMatch.value)}

@@ -1,9 +1,13 @@
-import type { ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Modal } from "react-native";
 
 export type WindowProps = { title: string; onShow?: () => void; onDismiss: () => void; children: ReactNode };
 
 export function ModalWindow({ title, onShow, onDismiss, children }: WindowProps): ReactNode {
+  // react-native-web's Modal restores the focus only if no field inside it has `autoFocus`.
+  const [opener] = useState(() => globalThis.document?.activeElement as HTMLElement | undefined);
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+
   return (
     <Modal
       transparent

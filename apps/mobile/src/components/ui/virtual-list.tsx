@@ -5,6 +5,9 @@ import { View } from "react-native";
 /** FlashList's default on iOS and Android. Its web default renders twice as far beyond the viewport. */
 const DRAW_DISTANCE = 250;
 
+/** Sets `data-virtual-list` on the web, for `listTabStops`. */
+const MARKER_PROPS = { dataSet: { virtualList: true } };
+
 export type VirtualListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
 /**
@@ -22,6 +25,7 @@ export function VirtualList<Item extends { id: string }>(props: VirtualListProps
           drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          {...MARKER_PROPS}
           {...props}
         />
       </Activity>

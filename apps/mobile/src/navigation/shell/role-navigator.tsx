@@ -18,6 +18,7 @@ import { LiveUpdates } from "./live-updates";
 import { MenuNavigator } from "./menu-navigator";
 import { NavigationRoot } from "./navigation-root";
 import { ScreenHost } from "./screen-host";
+import { useListTabOrder } from "./use-list-tab-order";
 
 const DAILY_ITEM_COUNT = 4;
 const SIDE_PANEL_OPTIONS: NativeStackNavigationOptions = {
@@ -38,6 +39,7 @@ type Props = {
 export function RoleNavigator({ screens: roleScreens, children }: Props): ReactNode {
   const { role } = useSessionUser();
   const hasSidebar = useWindowDimensions().width >= DESKTOP_MIN_WIDTH && role !== "driver";
+  useListTabOrder();
 
   const shell = useMemo((): Shell => {
     const screens = [...roleScreens, ...accountScreens, ...linkScreens].filter(

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ComponentRef, type RefObject } from "react";
 import type { View } from "react-native";
 import { useBrowserEvent } from "@/hooks/use-browser-event";
+import { listTabStops } from "./tab-stops";
 
 type Options = { isSidePanel: boolean; isTopPanel: boolean; onClose: () => void };
 
@@ -11,11 +12,8 @@ function isDialogOpen(): boolean {
 
 /** Wraps Tab at both ends of the tab stops that are not on a covered screen: the top panel's, then the toasts'. */
 function cycleFocus(event: KeyboardEvent): void {
-  const tabStops = [...document.querySelectorAll<HTMLElement>("a, button, input, textarea, [tabindex]")].filter(
-    (element) =>
-      element === document.activeElement ||
-      (element.tabIndex >= 0 && element.offsetWidth > 0 && !element.closest("[aria-hidden=true], :disabled")),
-  );
+  if (event.defaultPrevented) return;
+  const tabStops = listTabStops(document);
   const index = tabStops.indexOf(document.activeElement as HTMLElement);
   const boundaryIndex = event.shiftKey ? 0 : tabStops.length - 1;
   if (index !== -1 && index !== boundaryIndex) return;
@@ -38,6 +36,12 @@ export function usePanelKeyboard({
     const activeElement = globalThis.document?.activeElement;
     if (activeElement === opener || activeElement?.tagName !== "INPUT") panelRef.current?.focus();
     return () => opener?.focus({ preventScroll: true });
+  }, [isSidePanel, opener]);
+
+  // A page chosen in the menu by keyboard takes the focus, so that Tab need not cross the rest of the menu.
+  useEffect(() => {
+    if (!isSidePanel && opener?.matches("[role=navigation] :focus-visible"))
+      listTabStops(panelRef.current as unknown as HTMLElement)[0]?.focus();
   }, [isSidePanel, opener]);
 
   useBrowserEvent("keydown", (event) => event.key === "Tab" && !isDialogOpen() && cycleFocus(event), isTopPanel);
