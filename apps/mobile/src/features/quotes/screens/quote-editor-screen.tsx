@@ -1,4 +1,6 @@
 import { quoteEndpoints, type Quote } from "@traslia/shared/contract/quotes";
+import { getDefaultValidity } from "@traslia/shared/domain/quotes/default-validity";
+import { getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { useEffect, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,24 +19,31 @@ import { Card, Notice } from "@/components/ui";
 import { AgencySelectField, ClientSelectField } from "@/features/customers";
 import { FareFields, ServiceKindField } from "@/features/services";
 import { TariffSuggestion } from "@/features/tariffs";
+import { useToday } from "@/hooks/use-now";
 import { useOpenScreen } from "@/navigation/use-open-screen";
-import { useDefaultValidity } from "../hooks/use-default-validity";
+import { useFormatter } from "@/services/i18n/use-formatter";
 
 type Props = { record: Quote | undefined };
 
 function QuoteEditor({ record }: Props): ReactNode {
   const { t } = useTranslation();
+  const today = useToday();
+  const { timeZone } = useFormatter();
   const replaceScreen = useOpenScreen("replace");
   const closeAfterSave = useCloseAfterSave();
   const form = useRecordForm({
     endpoints: quoteEndpoints,
     schema: quoteEndpoints.create.body,
     record,
-    defaultValues: { kind: "transfer", passengerCount: 1 },
+    defaultValues: { kind: "transfer", passengerCount: 1, validUntil: getDefaultValidity(today) },
     onSuccess: ({ id }) => (record ? closeAfterSave() : replaceScreen("Quote", { id })),
   });
   const { control, getFieldState, resetField } = form;
-  const defaultValidity = useDefaultValidity(useWatch({ control, name: "start" }));
+  const start: unknown = useWatch({ control, name: "start" });
+  const defaultValidity = getDefaultValidity(
+    today,
+    typeof start === "string" ? getLocalDate(start, timeZone) : undefined,
+  );
   useEffect(() => {
     if (!record && !getFieldState("validUntil").isDirty) resetField("validUntil", { defaultValue: defaultValidity });
   }, [record, defaultValidity, getFieldState, resetField]);
