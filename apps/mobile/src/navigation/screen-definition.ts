@@ -18,6 +18,8 @@ export type MenuEntry = {
   useBadgeCount?: () => number;
 };
 
+export const SETTINGS_GROUPS = ["company", "access", "compliance", "data"] as const;
+
 export type ScreenDefinition = {
   [Name in ScreenName]: {
     name: Name;
@@ -29,7 +31,7 @@ export type ScreenDefinition = {
     /** With it, the screen is a page of the menu. Without it, the screen opens over the current page. */
     menu?: MenuEntry;
     /** Lists the screen in Settings. */
-    settings?: { icon: IconName; descriptionKey: ParseKeys };
+    settings?: { group: (typeof SETTINGS_GROUPS)[number]; icon: IconName; descriptionKey: ParseKeys };
     /** Width of the side panel in which the screen opens on a desktop. */
     panelWidth?: number;
   };

@@ -19,6 +19,8 @@ type Props = {
   icon?: IconName;
   /** Shows only `icon`; `label` remains the accessible name. */
   isIconOnly?: boolean;
+  /** Shows `label` as a caption under `icon`. */
+  isStacked?: boolean;
   /** For the one dominant action of a driver's card. */
   isLarge?: boolean;
   isLoading?: boolean;
@@ -32,23 +34,32 @@ export function Button({
   variant = "secondary",
   icon,
   isIconOnly,
+  isStacked,
   isLarge,
   isLoading,
   isDisabled,
   style,
 }: Props): ReactNode {
   const { color, ...surface } = VARIANTS[variant];
+  const labelVariant = isLarge ? "heading" : "strong";
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, surface, !isIconOnly && styles.labelled, isLarge && styles.large, style]}
+      style={[
+        styles.button,
+        surface,
+        !isIconOnly && styles.labelled,
+        isLarge && styles.large,
+        isStacked && styles.stacked,
+        style,
+      ]}
     >
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
       {!isIconOnly && (
-        <Text variant={isLarge ? "heading" : "strong"} color={color} style={styles.label}>
+        <Text variant={isStacked ? "caption" : labelVariant} color={color} style={styles.label}>
           {label}
         </Text>
       )}
@@ -70,5 +81,14 @@ const styles = StyleSheet.create({
   },
   labelled: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   large: { minHeight: sizes.largeControl },
+  stacked: {
+    flex: 1,
+    alignSelf: "stretch",
+    flexDirection: "column",
+    justifyContent: "flex-start",
+    gap: spacing.xs,
+    paddingHorizontal: 0,
+    borderWidth: 0,
+  },
   label: { flexShrink: 1, textAlign: "center" },
 });

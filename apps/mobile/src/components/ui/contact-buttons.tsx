@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, Platform, type StyleProp, type ViewStyle } from "react-native";
+import { Linking, Platform } from "react-native";
 import { showToast } from "@/store/feedback-store";
 import { Button } from "./button";
 
@@ -10,11 +10,12 @@ const NAVIGATION_URL_PREFIX = Platform.select({
   default: "https://www.google.com/maps/dir/?api=1&destination=",
 });
 
-type Props = { phone?: string | null; address?: string; buttonStyle?: StyleProp<ViewStyle> };
+type Props = { phone?: string | null; address?: string; hasCaptions?: boolean };
 
 /** Call, WhatsApp and navigate buttons that open the device's own apps. Put them in a `Row`. */
-export function ContactButtons({ phone, address, buttonStyle }: Props): ReactNode {
+export function ContactButtons({ phone, address, hasCaptions }: Props): ReactNode {
   const { t } = useTranslation();
+  const buttonProps = hasCaptions ? ({ isStacked: true, variant: "plain" } as const) : { isIconOnly: true };
   const links = [
     { icon: "call-outline", label: t("common.call"), url: phone && `tel:${phone}` },
     // WhatsApp links need the country prefix.
@@ -31,6 +32,6 @@ export function ContactButtons({ phone, address, buttonStyle }: Props): ReactNod
   }
 
   return links.map(({ url, ...link }) =>
-    url ? <Button key={link.icon} isIconOnly {...link} onPress={() => openLink(url)} style={buttonStyle} /> : null,
+    url ? <Button key={link.icon} {...buttonProps} {...link} onPress={() => openLink(url)} /> : null,
   );
 }

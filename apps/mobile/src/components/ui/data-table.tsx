@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     backgroundColor: colors.card,
-    borderBottomWidth: 1,
+    // On top, because FlashList lets a row overlap the last pixel of the one before it.
+    borderTopWidth: 1,
     borderColor: colors.border,
   },
   header: { minHeight: sizes.compactRow, backgroundColor: colors.tint },

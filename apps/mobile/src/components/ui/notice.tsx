@@ -35,6 +35,6 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, borderWidth: 1, borderRadius: radii.sm },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  notice: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderWidth: 1, borderRadius: radii.sm },
+  message: { flex: 1, paddingVertical: spacing.xs },
 });

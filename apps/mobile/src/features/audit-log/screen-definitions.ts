@@ -14,6 +14,6 @@ export const auditLogScreens: ScreenDefinition[] = [
     titleKey: "auditLog.title",
     component: AuditLogScreen,
     permission: "company:manage",
-    settings: { icon: "reader-outline", descriptionKey: "auditLog.description" },
+    settings: { group: "data", icon: "reader-outline", descriptionKey: "auditLog.description" },
   },
 ];

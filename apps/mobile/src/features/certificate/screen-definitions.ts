@@ -14,6 +14,6 @@ export const certificateScreens: ScreenDefinition[] = [
     titleKey: "certificate.title",
     component: CertificateScreen,
     permission: "company:manage",
-    settings: { icon: "ribbon-outline", descriptionKey: "certificate.description" },
+    settings: { group: "compliance", icon: "ribbon-outline", descriptionKey: "certificate.description" },
   },
 ];

@@ -18,7 +18,7 @@ export const errorLogScreens: ScreenDefinition[] = [
     titleKey: "errorLogs.title",
     component: ErrorLogsScreen,
     permission,
-    settings: { icon: "bug-outline", descriptionKey: "errorLogs.description" },
+    settings: { group: "data", icon: "bug-outline", descriptionKey: "errorLogs.description" },
   },
   { name: "ErrorLog", path: "settings/errors/:id", titleKey: "errorLogs.entry", component: ErrorLogScreen, permission },
 ];

@@ -70,13 +70,17 @@ export const invoiceSettingsScreens: ScreenDefinition[] = [
     titleKey: "invoices.settings.title",
     component: InvoicingSettingsScreen,
     permission: "company:manage",
-    settings: { icon: "receipt-outline", descriptionKey: "invoices.settings.description" },
+    settings: { group: "compliance", icon: "receipt-outline", descriptionKey: "invoices.settings.description" },
   },
   {
     name: "InvoicingDeclaration",
     path: "invoices/declaration",
     titleKey: "verifactu.declaration",
     component: DeclarationScreen,
-    settings: { icon: "shield-checkmark-outline", descriptionKey: "verifactu.declarationDescription" },
+    settings: {
+      group: "compliance",
+      icon: "shield-checkmark-outline",
+      descriptionKey: "verifactu.declarationDescription",
+    },
   },
 ];

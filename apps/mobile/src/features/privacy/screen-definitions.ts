@@ -20,7 +20,7 @@ export const privacyScreens: ScreenDefinition[] = [
     titleKey: "privacy.retention.title",
     component: RetentionSettingsScreen,
     permission,
-    settings: { icon: "hourglass-outline", descriptionKey: "privacy.retention.description" },
+    settings: { group: "data", icon: "hourglass-outline", descriptionKey: "privacy.retention.description" },
   },
   {
     name: "PassengerData",
@@ -28,7 +28,7 @@ export const privacyScreens: ScreenDefinition[] = [
     titleKey: "privacy.passenger.title",
     component: PassengerDataScreen,
     permission,
-    settings: { icon: "person-remove-outline", descriptionKey: "privacy.passenger.description" },
+    settings: { group: "data", icon: "person-remove-outline", descriptionKey: "privacy.passenger.description" },
   },
   {
     name: "CompanyData",
@@ -36,6 +36,6 @@ export const privacyScreens: ScreenDefinition[] = [
     titleKey: "privacy.company.title",
     component: CompanyDataScreen,
     permission,
-    settings: { icon: "cloud-download-outline", descriptionKey: "privacy.company.description" },
+    settings: { group: "data", icon: "cloud-download-outline", descriptionKey: "privacy.company.description" },
   },
 ];

@@ -28,7 +28,7 @@ export const settingsScreens: ScreenDefinition[] = [
     titleKey: "settings.company",
     component: CompanySettingsScreen,
     permission: "company:manage",
-    settings: { icon: "business-outline", descriptionKey: "settings.companyDescription" },
+    settings: { group: "company", icon: "business-outline", descriptionKey: "settings.companyDescription" },
   },
   {
     name: "DispatchSettings",
@@ -36,7 +36,7 @@ export const settingsScreens: ScreenDefinition[] = [
     titleKey: "settings.dispatch",
     component: DispatchSettingsScreen,
     permission: "company:manage",
-    settings: { icon: "calendar-outline", descriptionKey: "settings.dispatchDescription" },
+    settings: { group: "company", icon: "calendar-outline", descriptionKey: "settings.dispatchDescription" },
   },
   {
     name: "ReminderSettings",
@@ -44,6 +44,6 @@ export const settingsScreens: ScreenDefinition[] = [
     titleKey: "alerts.settings.title",
     component: ReminderSettingsScreen,
     permission: "company:manage",
-    settings: { icon: "notifications-outline", descriptionKey: "alerts.settings.description" },
+    settings: { group: "company", icon: "notifications-outline", descriptionKey: "alerts.settings.description" },
   },
 ];

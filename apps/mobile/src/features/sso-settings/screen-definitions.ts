@@ -14,6 +14,6 @@ export const ssoSettingsScreens: ScreenDefinition[] = [
     titleKey: "sso.title",
     component: SsoSettingsScreen,
     permission: "company:manage",
-    settings: { icon: "log-in-outline", descriptionKey: "sso.description" },
+    settings: { group: "access", icon: "log-in-outline", descriptionKey: "sso.description" },
   },
 ];

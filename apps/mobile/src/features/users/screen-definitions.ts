@@ -22,7 +22,7 @@ export const userScreens: ScreenDefinition[] = [
     titleKey: "users.list.title",
     component: UsersScreen,
     permission,
-    settings: { icon: "key-outline", descriptionKey: "users.description" },
+    settings: { group: "access", icon: "key-outline", descriptionKey: "users.description" },
   },
   {
     name: "InviteUser",

@@ -26,6 +26,6 @@ export const vtcSettingsScreens: ScreenDefinition[] = [
     titleKey: "vtc.title",
     component: VtcSettingsScreen,
     permission: "company:manage",
-    settings: { icon: "shield-checkmark-outline", descriptionKey: "vtc.settings.description" },
+    settings: { group: "compliance", icon: "shield-checkmark-outline", descriptionKey: "vtc.settings.description" },
   },
 ];

@@ -11,6 +11,7 @@ export const driverDay = {
   noPastMessage: "The services that you close appear here.",
   expenses: "Expenses",
   nameSign: "Name sign",
+  nameSignShortcut: "Name sign",
   nextPassenger: "Next passenger",
   needsReview: "Needs office review",
   needsReviewHint: "What you recorded is saved.",

@@ -138,6 +138,13 @@ export const invoices = {
     noEmail: "The client has no email address",
     emailStatuses: { sent: "Sent", failed: "Not sent" },
     excluded: "Left out",
+    reasonHints: {
+      client_data_incomplete: "Add them, or issue a simplified invoice from the service.",
+      no_payer: "Set the agency's billing client, or give the service a client.",
+      no_price: "Edit the service and enter its price.",
+      not_closed: "The driver closes them or, if Settings allow, an admin.",
+      not_on_account: "Their invoice is issued from the service.",
+    },
     reasons: {
       client_data_incomplete: "The client lacks a tax ID or address",
       no_payer: "No client to invoice",

@@ -1,5 +1,6 @@
 export const settings = {
   title: "Settings",
+  groups: { company: "Company", access: "Access", compliance: "Tax and transport authorities", data: "Data and logs" },
   company: "Company data",
   companyDescription: "Legal name, tax ID, contact, $t(invoices.taxName) and time zone",
   logo: "Logo",

@@ -5,7 +5,7 @@ export const settlements = {
   settlePeriod: "Settle a period",
   preview: "Preview",
   emptyTitle: "No settlements yet",
-  emptyMessage: "Press “Settle” to see what each driver and agency is due.",
+  emptyMessage: "Choose a period to see what each driver and agency is due.",
   emptyOwnMessage: "They appear here when the office issues them.",
   noMatches: "Change the filters to see other settlements.",
   number: "Number",

@@ -22,7 +22,7 @@ export const common = {
   tomorrow: "Mañana",
   loading: "Cargando",
   call: "Llamar",
-  navigate: "Cómo llegar",
+  navigate: "Navegar",
   openSettings: "Abrir ajustes",
   noAppForLink: "No hay ninguna aplicación que pueda abrirlo",
   noResults: "Sin resultados",

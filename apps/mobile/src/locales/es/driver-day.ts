@@ -11,6 +11,7 @@ export const driverDay = {
   noPastMessage: "Aquí verás los que hayas finalizado.",
   expenses: "Gastos",
   nameSign: "Cartel con el nombre",
+  nameSignShortcut: "Cartel",
   nextPassenger: "Siguiente pasajero",
   needsReview: "Necesita revisión de la oficina",
   needsReviewHint: "Lo que anotaste está guardado.",

@@ -138,6 +138,13 @@ export const invoices = {
     noEmail: "El cliente no tiene correo",
     emailStatuses: { sent: "Enviada", failed: "No enviada" },
     excluded: "Quedan fuera",
+    reasonHints: {
+      client_data_incomplete: "Complétalos, o emite una simplificada desde el servicio.",
+      no_payer: "Indica en la agencia a quién facturar, o ponle un cliente al servicio.",
+      no_price: "Edita el servicio y ponle precio.",
+      not_closed: "Los finaliza el conductor o, según Ajustes, un administrador.",
+      not_on_account: "Su factura se emite desde el servicio.",
+    },
     reasons: {
       client_data_incomplete: "Al cliente le falta NIF o dirección",
       no_payer: "Sin cliente al que facturar",

@@ -1,5 +1,6 @@
 export const settings = {
   title: "Ajustes",
+  groups: { company: "Empresa", access: "Acceso", compliance: "Hacienda y Transportes", data: "Datos y registros" },
   company: "Datos de la empresa",
   companyDescription: "Razón social, NIF, contacto, $t(invoices.taxName) y zona horaria",
   logo: "Logotipo",

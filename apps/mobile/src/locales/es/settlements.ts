@@ -5,7 +5,7 @@ export const settlements = {
   settlePeriod: "Liquidar un periodo",
   preview: "Vista previa",
   emptyTitle: "Aún no hay liquidaciones",
-  emptyMessage: "Pulsa «Liquidar» para ver qué corresponde a cada conductor y agencia.",
+  emptyMessage: "Elige un periodo para ver qué corresponde a cada conductor y agencia.",
   emptyOwnMessage: "Aparecerán aquí cuando la oficina las emita.",
   noMatches: "Cambia los filtros para ver otras liquidaciones.",
   number: "Número",

@@ -1,7 +1,7 @@
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { OfficeContactCard } from "@/components/office-contact-card";
-import { Card, ListRow, Screen } from "@/components/ui";
+import { Card, Icon, ListRow, Row, Screen } from "@/components/ui";
 import { ShellContext } from "@/navigation/screen-definition";
 import { MenuBadge } from "@/navigation/shell/menu-badge";
 import { useOpenScreen } from "@/navigation/use-open-screen";
@@ -24,7 +24,12 @@ export function MoreScreen(): ReactNode {
               key={name}
               icon={`${menu.icon}-outline`}
               title={t(titleKey)}
-              accessory={menu.useBadgeCount && <MenuBadge menu={menu} />}
+              accessory={
+                <Row>
+                  <MenuBadge menu={menu} />
+                  <Icon name="chevron-forward" size={16} />
+                </Row>
+              }
               onPress={() => openScreen(name)}
             />
           ))}

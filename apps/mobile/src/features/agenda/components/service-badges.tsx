@@ -16,7 +16,7 @@ export function ServiceBadges({ service, context }: Props): ReactNode {
       {isDeclined ? (
         <StatusBadge tone="error" label={t("services.declined")} />
       ) : (
-        <ServiceStateBadge state={service.state} />
+        <ServiceStateBadge state={service.state} outcome={service.outcome} />
       )}
       <IssueBadge issues={checkAssignment(service, context)} />
       <VtcBadge isWarningOnly service={service} />

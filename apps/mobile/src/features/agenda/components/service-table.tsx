@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Column, joinParts } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Row, joinParts } from "@/components/ui";
 import { DataTable } from "@/components/ui/data-table";
 import { describeAssignment, DragItemView, DropRegion, type DayPlan } from "@/features/assignment";
 import { useServiceLabels } from "@/hooks/use-service-labels";
@@ -37,10 +38,11 @@ export function ServiceTable({ plan: { services, context } }: Props): ReactNode 
           { title: t("services.assignment"), flex: 1.8, renderCell: (service) => describeAssignment(service, context) },
           {
             title: t("fields.status"),
+            flex: 1.4,
             renderCell: (service) => (
-              <Column gap="xs">
+              <Row isWrapping gap="xs" style={styles.badges}>
                 <ServiceBadges service={service} context={context} />
-              </Column>
+              </Row>
             ),
           },
         ]}
@@ -48,3 +50,5 @@ export function ServiceTable({ plan: { services, context } }: Props): ReactNode 
     </DropRegion>
   );
 }
+
+const styles = StyleSheet.create({ badges: { maxWidth: "100%" } });

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { Button, ContactButtons, Row } from "@/components/ui";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import type { OwnService } from "@/services/outbox/apply-entries";
 
 const SCREEN_SHORTCUTS = [
-  { screenName: "NameSign", icon: "tablet-landscape-outline", labelKey: "driverDay.nameSign" },
+  { screenName: "NameSign", icon: "tablet-landscape-outline", labelKey: "driverDay.nameSignShortcut" },
   { screenName: "ServiceRouteSheet", icon: "qr-code-outline", labelKey: "routeSheet.title" },
 ] as const;
 
@@ -17,26 +16,22 @@ export function ServiceShortcuts({ service }: Props): ReactNode {
   const openScreen = useOpenScreen();
   const { id, passengers, arrivedAt, boardedAt, pickup, dropoff } = service;
   return (
-    <Row>
+    <Row gap="none">
       <ContactButtons
         phone={passengers.find(({ phone }) => phone)?.phone}
         address={(arrivedAt ?? boardedAt) ? dropoff : pickup}
-        buttonStyle={styles.button}
+        hasCaptions
       />
       {SCREEN_SHORTCUTS.map(({ screenName, icon, labelKey }) => (
         <Button
           key={screenName}
-          isIconOnly
+          isStacked
+          variant="plain"
           icon={icon}
           label={t(labelKey)}
           onPress={() => openScreen(screenName, { id })}
-          style={styles.button}
         />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { addDays, getLocalDate } from "@traslia/shared/domain/time/local-time";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,11 +29,15 @@ export function TodayScreen(): ReactNode {
   const nowMs = useNowMs();
   const { refetch } = useOwnServices();
   const refresh = useAction(() => Promise.all([sendOutbox(), refetch()]));
-  const tomorrow = addDays(today, 1);
+
+  function describeDate(date: string): string {
+    if (date === today) return t("common.today");
+    return date === addDays(today, 1) ? t("common.tomorrow") : capitalizeText(formatDate(date, "long"));
+  }
 
   function renderServices(ownServices: OwnService[]): ReactNode {
     const services = listTodayServices(ownServices, today, timeZone);
-    const firstOfTomorrow = services.find(({ start }) => getLocalDate(start, timeZone) === tomorrow);
+    const dates = services.map(({ start }) => getLocalDate(start, timeZone));
     const currentService = findCurrentService(services, nowMs);
     return (
       <>
@@ -40,9 +45,11 @@ export function TodayScreen(): ReactNode {
         {services.length === 0 && (
           <EmptyState icon="cafe-outline" title={t("driverDay.emptyTitle")} message={t("driverDay.emptyMessage")} />
         )}
-        {services.map((service) => (
+        {services.map((service, index) => (
           <Fragment key={service.id}>
-            {service === firstOfTomorrow && <Text variant="heading">{t("common.tomorrow")}</Text>}
+            {dates[index] !== (dates[index - 1] ?? today) && (
+              <Text variant="heading">{describeDate(dates[index]!)}</Text>
+            )}
             {service === currentService ? (
               <DriverServiceCard service={service} />
             ) : (

@@ -21,6 +21,7 @@ export function ExclusionsCard({ exclusions }: Props): ReactNode {
           <ListRow
             icon={reason === expandedReason ? "chevron-down" : "chevron-forward"}
             title={t(`invoices.run.reasons.${reason}`)}
+            subtitle={reason === "already_invoiced" ? undefined : t(`invoices.run.reasonHints.${reason}`)}
             accessory={<Text variant="detail">{t("invoices.run.serviceCount", { count: serviceCount })}</Text>}
             onPress={() => setExpandedReason(reason === expandedReason ? undefined : reason)}
           />

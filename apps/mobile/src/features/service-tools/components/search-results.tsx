@@ -29,7 +29,7 @@ export function SearchResults({ search }: Props): ReactNode {
           getCardContent={(service) => ({
             title: joinParts(formatDate(service.start), describeTrip(service)),
             subtitle: joinParts(service.passengers[0]?.name, service.flightNumber, service.externalReference),
-            accessory: <ServiceStateBadge state={service.state} />,
+            accessory: <ServiceStateBadge state={service.state} outcome={service.outcome} />,
           })}
           emptyState={<NoResults message={t("serviceTools.searchHint")} />}
         />

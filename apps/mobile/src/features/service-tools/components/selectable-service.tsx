@@ -14,7 +14,7 @@ export function SelectableService({ service, assignee, isSelected, onToggle }: P
           icon={isSelected ? "checkbox" : "square-outline"}
           title={describeTrip(service)}
           subtitle={joinParts(service.passengers[0]?.name, assignee)}
-          accessory={<ServiceStateBadge state={service.state} />}
+          accessory={<ServiceStateBadge state={service.state} outcome={service.outcome} />}
         />
       </Card>
     </Touchable>

@@ -26,7 +26,7 @@ export function TripCard({ service }: Props): ReactNode {
     <Card
       title={joinParts(formatTime(service.start), formatDate(service.start, "short"))}
       icon="time-outline"
-      accessory={<ServiceStateBadge state={service.state} />}
+      accessory={<ServiceStateBadge state={service.state} outcome={service.outcome} />}
     >
       {service.cancelReason !== null && (
         <Notice tone="neutral" message={t("services.cancelledBecause", { reason: service.cancelReason })} />

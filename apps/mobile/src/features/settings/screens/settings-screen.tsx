@@ -1,7 +1,7 @@
 import { use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, ListRow, Screen } from "@/components/ui";
-import { ShellContext } from "@/navigation/screen-definition";
+import { SETTINGS_GROUPS, ShellContext } from "@/navigation/screen-definition";
 import { useOpenScreen } from "@/navigation/use-open-screen";
 import { useSessionUser } from "@/store/session-store";
 
@@ -12,20 +12,22 @@ export function SettingsScreen(): ReactNode {
   const openScreen = useOpenScreen();
   return (
     <Screen isNarrow title={t("settings.title")} subtitle={`${t("auth.companyCode")}: ${company.code}`}>
-      <Card isFlush>
-        {screens.map(
-          ({ name, titleKey, settings }) =>
-            settings && (
-              <ListRow
-                key={name}
-                icon={settings.icon}
-                title={t(titleKey)}
-                subtitle={t(settings.descriptionKey)}
-                onPress={() => openScreen(name)}
-              />
-            ),
-        )}
-      </Card>
+      {SETTINGS_GROUPS.map((group) => (
+        <Card key={group} isFlush title={t(`settings.groups.${group}`)}>
+          {screens.map(
+            ({ name, titleKey, settings }) =>
+              settings?.group === group && (
+                <ListRow
+                  key={name}
+                  icon={settings.icon}
+                  title={t(titleKey)}
+                  subtitle={t(settings.descriptionKey)}
+                  onPress={() => openScreen(name)}
+                />
+              ),
+          )}
+        </Card>
+      ))}
     </Screen>
   );
 }

@@ -54,6 +54,9 @@ export function SettlementsScreen(params: Props): ReactNode {
       icon="wallet-outline"
       title={t("settlements.emptyTitle")}
       message={t(canSettle ? "settlements.emptyMessage" : "settlements.emptyOwnMessage")}
+      action={
+        canSettle && <Button label={t("settlements.settlePeriod")} onPress={() => openScreen("PendingSettlements")} />
+      }
     />
   );
 
