@@ -1,4 +1,5 @@
 import expoConfig from "eslint-config-expo/flat.js";
+import importPlugin from "eslint-plugin-import";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescriptEslint from "typescript-eslint";
 
@@ -21,7 +22,11 @@ function forbidLayers(...layers) {
   };
 }
 
-const SQL_PATTERN = { regex: "^drizzle-orm", message: "Queries belong in repositories." };
+const SQL_PATTERN = {
+  regex: "^drizzle-orm|/db/(schema/|bulk-write|prepared-query)|/core/tenant-filter",
+  allowTypeImports: true,
+  message: "Queries belong in repositories.",
+};
 const FEATURE_INTERNALS_PATTERN = {
   regex: "^@/features/[^/]+/|^\\.\\./\\.\\./",
   message: "Import another feature through its index.ts.",
@@ -32,8 +37,11 @@ export default defineConfig(
   { files: ["apps/mobile/**", "dev/app/**"], extends: [expoConfig] },
   {
     files: ["**/*.{ts,tsx}"],
-    extends: [typescriptEslint.configs.recommended],
+    extends: [importPlugin.flatConfigs.typescript, typescriptEslint.configs.recommended],
+    // The app's project defines the `@/` alias.
+    settings: { "import/resolver": { typescript: { project: "apps/mobile" } } },
     rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       eqeqeq: "error",
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],

@@ -6,7 +6,9 @@ export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
   test: {
     include: ["{packages,apps/api,dev,scripts}/**/*.test.ts"],
-    globalSetup: fileURLToPath(new URL("dev/testing/global-setup.ts", import.meta.url)),
+    globalSetup: fileURLToPath(
+      new URL(fileURLToPath(new URL("dev/testing/global-setup.ts", import.meta.url)), import.meta.url),
+    ),
     // Test files share no state, so a worker loads the modules once.
     isolate: false,
     maxWorkers: 2,
