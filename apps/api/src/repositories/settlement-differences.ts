@@ -73,7 +73,7 @@ export function buildDifferencesClause(context: TenantContext, scope: Settlement
         when kind = 'pay' and max_rate is null then value is null
         else coalesce(value, 0) <> base_amount or rate <> min_rate or rate <> max_rate
       end
-    ), outstanding as (
+    ), outstanding as materialized (
       select party_id, kind, source_id, service_id, value, rate, base_amount, amount, max_rate, category, is_unpriced,
         amount is not null or start < ${periodStart} or start >= ${periodEnd}
           or (start <@ any(settled_ranges)) is true as is_adjustment
