@@ -14,6 +14,9 @@ import { JOB_BINDINGS } from "../jobs";
 const server = await setUpTestServer();
 const { pool, jobQueue } = server.dependencies;
 for (const { name } of JOB_BINDINGS) if (name !== "operation") await jobQueue.offWork(name);
+// Early in a month, so that the demo company has services in the previous one.
+server.clock.setTime("2027-08-02T08:00:00Z");
+const companyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
 
 /** Their number depends on timing: the transactions that poll an operation, and batched hub notifications. */
 const IGNORED_STATEMENT_PATTERN = /^(BEGIN|COMMIT)|"sessions"|"operations"|pg_notify/;
@@ -48,8 +51,6 @@ async function countReadStatements(company) {
 }
 
 it("runs no more statements for more rows, in every read and batch write", async () => {
-  server.clock.setTime("2027-08-12T08:00:00Z");
-  const companyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
   const smallCounts = await countReadStatements(await loadWalkedCompany(server, DEMO_COMPANY_CODE));
 
   const profile = { companyId, servicesPerDay: 12, dayCount: 70, loggedDayCount: 5 };
