@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import { DeferredContent } from "@/components/ui";
 import { spacing } from "@/theme/tokens";
 import { assignService } from "../assign-service";
 import { DragPreview } from "./drag-preview";
@@ -33,7 +34,11 @@ export function DragArea({ context, children }: Props): ReactNode {
           {children}
         </View>
       </GestureDetector>
-      {draggedItem && <DragPreview item={draggedItem} pointer={pointer} context={context} />}
+      {draggedItem && (
+        <DeferredContent>
+          <DragPreview item={draggedItem} pointer={pointer} context={context} />
+        </DeferredContent>
+      )}
     </GestureHandlerRootView>
   );
 }
