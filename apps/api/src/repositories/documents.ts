@@ -35,7 +35,7 @@ export const vehicleAuthorization = sql<Vehicle["authorization"]>`${subqueryBuil
       isCurrentDocument,
     ),
   )
-  .limit(1)}`;
+  .limit(1)}`.inlineParams();
 
 export const documentRepository = createRecordRepository({
   table: documents,
