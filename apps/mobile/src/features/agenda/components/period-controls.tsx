@@ -20,7 +20,10 @@ export function PeriodControls({ selection: { date, range }, onChange }: Selecti
     if (range === "day")
       return date === today && isWide ? `${t("common.today")}, ${formatDate(date, "short")}` : undefined;
     const weekDates = getWeekDates(date);
-    return `${Number(weekDates[0]!.slice(-2))} – ${formatDate(weekDates[6]!, "dayMonth")}`;
+    const [firstDate, lastDate] = [weekDates[0]!, weekDates[6]!];
+    const isOneMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7);
+    const firstText = isOneMonth ? Number(firstDate.slice(-2)) : formatDate(firstDate, "dayMonth");
+    return `${firstText} – ${formatDate(lastDate, "dayMonth")}`;
   }
 
   return (
