@@ -1,9 +1,14 @@
 import { is, sql, type SQL } from "drizzle-orm";
 import { PgColumn } from "drizzle-orm/pg-core";
 
+/** A timestamp as ISO 8601 text in UTC, as the contract carries it. */
+export function selectInstantText(value: PgColumn | SQL): SQL<string> {
+  return sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function selectJsonValue(value: PgColumn | SQL): PgColumn | SQL {
   const isInstant = is(value, PgColumn) && value.getSQLType().startsWith("timestamp");
-  return isInstant ? sql`to_char(${value} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : value;
+  return isInstant ? selectInstantText(value) : value;
 }
 
 /**

@@ -2,6 +2,7 @@ import type { InvoicePeriod } from "@traslia/shared/contract/invoice-runs";
 import { indexById } from "@traslia/shared/domain/collections";
 import type { PeriodService } from "@traslia/shared/domain/invoices/plan-invoice-run";
 import { and, eq, sql } from "drizzle-orm";
+import { selectInstantText } from "../db/row-json";
 import { agencies } from "../db/schema/customers";
 import { services, type ServiceRow } from "../db/schema/services";
 import type { TenantContext } from "../db/tenant-context";
@@ -26,7 +27,7 @@ export async function listPeriodServices(
     serviceIds && isAnyId(services.id, serviceIds),
   );
   const { rows } = await context.tx.execute<Omit<ListedService, "payer"> & { payerId: string | null }>(sql`
-    select services.id, state, to_char(start at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as start, pickup, dropoff,
+    select services.id, state, ${selectInstantText(services.start)} as start, pickup, dropoff,
       price::float8, cancellation_fee::float8 as "cancellationFee", vat_rate::float8 as "vatRate",
       payment_method as "paymentMethod", invoice_id as "invoiceId", agency_id as "agencyId", ${payerId} as "payerId",
       to_char(start at time zone ${context.company.timeZone}, 'YYYY-MM') as month, agencies.name as "agencyName"

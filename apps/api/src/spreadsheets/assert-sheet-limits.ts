@@ -39,11 +39,10 @@ function countFilledRows(sheetXml: string): number {
   return filledRowCount;
 }
 
-/** The xlsx reader needs a minute and a gigabyte for a million rows, so the workbook's `parts` are measured first. */
-export function assertSheetLimits(parts: Buffer[]): void {
+/** The xlsx reader needs a minute and a gigabyte for a million rows, so a workbook's sheets are measured first. */
+export function assertSheetLimits(sheetXmls: string[]): void {
   let [filledRowCount, gridCellCount] = [0, 0];
-  for (const part of parts.filter((candidate) => candidate.includes("sheetData"))) {
-    const sheetXml = part.toString("latin1");
+  for (const sheetXml of sheetXmls) {
     filledRowCount += countFilledRows(sheetXml);
     if (filledRowCount > MAX_FILLED_ROW_COUNT) throw createLimitError(MAX_IMPORT_ROW_COUNT, "rows");
     gridCellCount += countGridCells(sheetXml);

@@ -1,7 +1,10 @@
 import { encodeWorkbook, LIST_VARIANTS } from "@traslia/dev/testing/spreadsheet-variants";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
+import { normalizeSheet } from "./normalize-sheet";
 import { parseImportFile } from "./parse-import-file";
+
+const SHEET_PATH = "xl/worksheets/sheet1.xml";
 
 function parseList(content, options = {}) {
   const bytes = Array.isArray(content) ? Buffer.from(content.join("\n")) : content;
@@ -184,8 +187,22 @@ describe("layouts", () => {
   });
 });
 
+it("keeps the row numbers of a workbook with formatted empty rows", async () => {
+  const booking = ["07/08/2027", "10:00", "Ana", "Nerja", "AGP"];
+  const parts = unzipSync(
+    await encodeWorkbook({ Traslados: [["Fecha", "Hora", "Pasajero", "Origen", "Destino"], booking] }),
+  );
+  const emptyRows = '<row r="2" ht="15"/><row r="3"><c r="A3" s="0"/><c r="B3" s="0"/></row>';
+  const sheetXml = strFromU8(parts[SHEET_PATH])
+    .replace(/r="([A-E]?)2"/g, 'r="$14"')
+    .replace('<row r="4"', `${emptyRows}$&`);
+
+  expect(normalizeSheet(sheetXml).match(/<row r="\d+"/g)).toEqual(['<row r="1"', '<row r="4"']);
+  const { rows } = await parseList(zipSync({ ...parts, [SHEET_PATH]: strToU8(sheetXml) }));
+  expect(rows).toMatchObject([{ rowNumber: 4, values: { passengerName: "Ana" } }]);
+});
+
 describe("refused files", async () => {
-  const SHEET_PATH = "xl/worksheets/sheet1.xml";
   const workbook = await encodeWorkbook({ Traslados: [["Fecha"], [1]] });
   const parts = unzipSync(workbook);
   const getRefusal = async (content) => (await parseList(content)).refusal.details.fields[0];

@@ -3,8 +3,10 @@ import { splitTimestamp } from "@traslia/shared/domain/imports/date-cells";
 import type { Cell, Sheet, SheetRow } from "@traslia/shared/domain/imports/sheet";
 import { zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
+import { assertSheetLimits } from "./assert-sheet-limits";
 import { createRowCollector } from "./create-row-collector";
 import { createFileError } from "./file-errors";
+import { normalizeSheet } from "./normalize-sheet";
 import { unpackWorkbook } from "./unpack-workbook";
 
 /** A cell that holds only a time is dated at the epoch of its workbook: 1899 or 1904. */
@@ -18,18 +20,20 @@ function toCell(value: unknown): Cell {
   return `${date} ${time}`;
 }
 
-/** The reader returns null for a cell of type `e`, such as `#N/A`, which an update would take as a cleared value. */
-function convertErrorCellsToText(part: Uint8Array): Uint8Array {
-  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
-  if (!xml.includes(' t="e"')) return part;
-  return Buffer.from(xml.toString("latin1").replace(/ t="e"(?=[^<>]{0,80}>)/g, ' t="str"'), "latin1");
+/** The reader has no limits of its own, so it receives only sheets that have been measured. */
+function repackWorkbook(bytes: Uint8Array): Uint8Array {
+  const parts = unpackWorkbook(bytes);
+  const sheetPaths = Object.keys(parts).filter((path) => parts[path]!.includes("sheetData"));
+  // Latin-1 maps bytes to characters one to one, whatever the part's encoding.
+  const sheetXmls = sheetPaths.map((path) => normalizeSheet(parts[path]!.toString("latin1")));
+  assertSheetLimits(sheetXmls);
+  for (const [index, path] of sheetPaths.entries()) parts[path] = Buffer.from(sheetXmls[index]!, "latin1");
+  return zipSync(parts, { level: 0 });
 }
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    // The reader has no limits of its own, so it receives only parts that have been measured.
-    const parts = Object.entries(unpackWorkbook(bytes)).map(([path, part]) => [path, convertErrorCellsToText(part)]);
-    const archive = zipSync(Object.fromEntries(parts), { level: 0 });
+    const archive = repackWorkbook(bytes);
     const collectRow = createRowCollector();
     return (await readXlsxFile(archive.buffer as ArrayBuffer)).map(({ sheet, data }) => {
       const rows: SheetRow[] = [];

@@ -1,13 +1,12 @@
 import { MAX_UNPACKED_IMPORT_BYTES } from "@traslia/shared/contract/imports";
 import { Unzip, UnzipInflate } from "fflate";
-import { assertSheetLimits } from "./assert-sheet-limits";
 import { createLimitError } from "./file-errors";
 
 /** Deflate expands a chunk about a thousandfold at most, which bounds the excess over the limit. */
 const CHUNK_BYTES = 8192;
 
 /** The XML parts of an xlsx file by path. Counts the inflated bytes, because an archive's declared sizes can be false. */
-export function unpackWorkbook(bytes: Uint8Array): Record<string, Uint8Array> {
+export function unpackWorkbook(bytes: Uint8Array): Record<string, Buffer> {
   const parts: Record<string, Buffer> = {};
   let unpackedByteCount = 0;
   const archive = new Unzip((entry) => {
@@ -26,7 +25,5 @@ export function unpackWorkbook(bytes: Uint8Array): Record<string, Uint8Array> {
   archive.register(UnzipInflate);
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES)
     archive.push(bytes.subarray(offset, offset + CHUNK_BYTES), offset + CHUNK_BYTES >= bytes.length);
-
-  assertSheetLimits(Object.values(parts));
   return parts;
 }
