@@ -57,3 +57,12 @@ test("a declined service returns to the office with its reason", async ({ openAp
 
   await expect((await openApp("/agenda", company.admin)).getByText("Declined by the driver: Off sick")).toBeVisible();
 });
+
+test("a driver with nothing left today sees when work resumes", async ({ company, openApp }) => {
+  const driver = await addTestDriver(company);
+  await addTestService(company, { ...driver.assignment, start: "2027-08-09T07:30:00+02:00" });
+  const page = await openApp("/", { ...driver, width: PHONE_WIDTH });
+
+  await page.getByText(/^Next: .*9 Aug at 07:30$/).click();
+  await expect(page).toHaveURL(/\/upcoming$/);
+});

@@ -35,6 +35,7 @@ export const sizes = {
   touchTarget: 44,
   control: 48,
   largeControl: 56,
+  screenHeader: 76,
   compactRow: 40,
   dialogWidth: 480,
   columnWidth: 720,

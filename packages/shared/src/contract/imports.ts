@@ -65,6 +65,8 @@ const importRowSchema = z.object({
   label: z.string(),
   issues: z.array(importIssueSchema),
   changes: z.array(importChangeSchema).optional(),
+  /** The fields and expiry dates of a new driver, vehicle or client, other than its `label`. */
+  newValues: z.array(importChangeSchema).optional(),
   /** Changes that are not applied, because the office has edited the same field. */
   conflicts: z.array(importChangeSchema).optional(),
   trip: z

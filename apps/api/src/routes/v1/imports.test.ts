@@ -245,6 +245,17 @@ describe("a company's first day", () => {
     expect(await importTestList(company, vehicleLines, { kind: "vehicles" })).toMatchObject({
       createdCount: 1,
       errorCount: 1,
+      preview: {
+        rows: expect.arrayContaining([
+          expect.objectContaining({
+            label: "1234-bcd Mercedes Vito",
+            newValues: [
+              { field: "seats", from: null, to: 8 },
+              { field: "inspectionExpiry", from: null, to: "2028-03-15" },
+            ],
+          }),
+        ]),
+      },
     });
     const [vehicle] = await listRecords(vehicleEndpoints);
     expect(vehicle).toMatchObject({

@@ -51,18 +51,18 @@ function planWrite({ fields, documentExpiries }: ListedRecord, stored: StoredRec
 
 function listChanges(
   { fields, documents }: RecordWrite,
-  stored: StoredRecord,
+  stored: StoredRecord | undefined,
   platesById: Map<unknown, string>,
 ): ImportChange[] {
   return [
     ...Object.entries(fields).map(([field, to]) =>
       field === "defaultVehicleId"
-        ? { field: "plate", from: platesById.get(stored[field]) ?? null, to: platesById.get(to)! }
-        : { field, from: stored[field] as ImportChange["from"], to },
+        ? { field: "plate", from: platesById.get(stored?.[field]) ?? null, to: platesById.get(to)! }
+        : { field, from: (stored?.[field] ?? null) as ImportChange["from"], to },
     ),
     ...documents.map(({ type, expiry }) => ({
       field: `${type}Expiry`,
-      from: stored.documentExpiries?.[type] ?? null,
+      from: stored?.documentExpiries?.[type] ?? null,
       to: expiry,
     })),
   ];
@@ -94,10 +94,12 @@ export async function planRecords(
     const stored = findRecord(values.fields);
     const fields = kind === "drivers" ? linkDefaultVehicle(values.fields, row.issues) : values.fields;
     const write = planWrite({ ...values, fields }, stored);
-    const changes = stored && listChanges(write, stored, platesById);
-    if (changes?.length === 0) return { ...row, status: "unchanged" };
+    const changes = listChanges(write, stored, platesById);
+    if (changes.length === 0) return { ...row, status: "unchanged" };
     writes.push(write);
-    return { ...row, status: stored ? "changed" : "new", changes };
+    if (stored) return { ...row, status: "changed", changes };
+    const labelFields = kind === "vehicles" ? ["plate", "model"] : ["name"];
+    return { ...row, status: "new", newValues: changes.filter(({ field }) => !labelFields.includes(field)) };
   });
   return { rows, writes };
 }

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: "center", width: "100%", maxWidth: sizes.columnWidth, paddingHorizontal: spacing.lg },
   wideColumn: { maxWidth: sizes.pageWidth, paddingHorizontal: spacing.xxl },
-  header: { minHeight: 76, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  header: { minHeight: sizes.screenHeader, paddingTop: spacing.xl, paddingBottom: spacing.sm },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   content: { gap: spacing.md, paddingTop: spacing.xs },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.xxl },

@@ -27,7 +27,7 @@ export function EventBanner({ view, onHide }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.overlay, hasSidebar && styles.cornerOverlay, { top }]}>
+    <View style={[styles.overlay, hasSidebar ? styles.cornerOverlay : styles.belowHeader, { top }]}>
       <Row role="status" aria-live="polite" aria-label={t("alerts.newAlert")} gap="none" style={styles.banner}>
         <Touchable onPress={openTarget} style={styles.content}>
           <Icon name={view.icon} size={24} color={colors.primary} />
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   },
   // Over the wordmark and the page's title, where it covers no control.
   cornerOverlay: { alignSelf: "flex-start", maxWidth: 440 },
+  belowHeader: { marginTop: sizes.screenHeader - spacing.sm },
   banner: {
     overflow: "hidden",
     backgroundColor: colors.card,

@@ -22,8 +22,8 @@ type Props = { row: ImportRow };
 export function PreviewRow({ row }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate, formatTime } = useFormatter();
-  const { describeChange, describeIssue } = useRowTexts();
-  const { sheetName, rowNumber, status, label, trip, issues, changes = [], conflicts = [] } = row;
+  const { describeChange, describeIssue, describeNewValue } = useRowTexts();
+  const { sheetName, rowNumber, status, label, trip, issues, changes = [], conflicts = [], newValues = [] } = row;
   const currentYear = useToday().slice(0, 4);
   const dateStyle = trip?.start.startsWith(currentYear) ? "short" : "numeric";
   const notes = [
@@ -45,6 +45,7 @@ export function PreviewRow({ row }: Props): ReactNode {
         <StatusBadge tone={TONE_BY_ROW_STATUS[status]} label={t(`imports.statuses.${status}`)} />
       </Row>
       {trip && <Text>{`${trip.pickup} → ${trip.dropoff}`}</Text>}
+      {newValues.length > 0 && <Text>{joinParts(...newValues.map(describeNewValue))}</Text>}
       <Text variant="detail">
         {joinParts(
           sheetName,

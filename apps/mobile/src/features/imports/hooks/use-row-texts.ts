@@ -8,6 +8,7 @@ import { useFormatter } from "@/services/i18n/use-formatter";
 type RowTexts = {
   describeIssue: (issue: ImportIssue) => string;
   describeChange: (change: ImportChange, outcome: "change" | "conflict") => string;
+  describeNewValue: (change: ImportChange) => string;
 };
 
 export function useRowTexts(): RowTexts {
@@ -30,6 +31,7 @@ export function useRowTexts(): RowTexts {
         ? t(value ? "imports.cellIssue" : "imports.emptyCellIssue", { column, heading, value, cause })
         : cause;
     },
+    describeNewValue: ({ field, to }) => `${t(`imports.fields.${field as ImportField}`)}: ${formatValue(field, to)}`,
     describeChange: ({ field, from, to }, outcome) =>
       t(`imports.${outcome}`, {
         field: t(`imports.fields.${field as ImportField}`),
