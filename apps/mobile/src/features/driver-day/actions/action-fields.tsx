@@ -25,7 +25,11 @@ export function ActionFields({ form: { control, setValue }, type, service }: Pro
         <ClosingFields
           control={control}
           hasCollection={!service || isPaidOnBoard(service.paymentMethod)}
-          endKmHint={service && t("driverDay.endKmHint", { km: formatNumber(service.startKm ?? 0) })}
+          endKmHint={
+            typeof service?.startKm === "number"
+              ? t("driverDay.endKmHint", { km: formatNumber(service.startKm) })
+              : undefined
+          }
           collectionHint={service && t(`services.paymentMethods.${service.paymentMethod}`)}
           onSelectOutcome={(outcome) => {
             if (service && isPaidOnBoard(service.paymentMethod)) {

@@ -1,5 +1,6 @@
 import { serviceBatchEndpoints } from "@traslia/shared/contract/service-batches";
 import type { Service } from "@traslia/shared/contract/services";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -42,7 +43,7 @@ export function FlightDelayForm({ plan, servicesByFlight, initialFlightNumber }:
     <FormScreen
       form={form}
       title={t("serviceTools.delayFlight")}
-      subtitle={formatDate(plan.date, "long")}
+      subtitle={capitalizeText(formatDate(plan.date, "long"))}
       submitLabel={t("serviceTools.moveServices")}
     >
       <Card>

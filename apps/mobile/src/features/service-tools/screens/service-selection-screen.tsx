@@ -1,4 +1,5 @@
 import type { Service } from "@traslia/shared/contract/services";
+import { capitalizeText } from "@traslia/shared/domain/formatter";
 import { matchesSearch } from "@traslia/shared/domain/input/normalize-text";
 import { buildServiceSearchText } from "@traslia/shared/domain/services/search-text";
 import { useState, type ReactNode } from "react";
@@ -46,7 +47,7 @@ export function ServiceSelectionScreen(params: Props): ReactNode {
     <Screen
       hasOwnScroll
       title={t("serviceTools.selectMany")}
-      subtitle={formatDate(date, "long")}
+      subtitle={capitalizeText(formatDate(date, "long"))}
       actions={
         <Button
           label={t(hasSelection ? "common.none" : "serviceTools.selectAll")}
