@@ -1,5 +1,7 @@
 import { HttpTransportType, HubConnectionBuilder, LogLevel, type HubConnection } from "@microsoft/signalr";
+import type { SessionUser } from "@traslia/shared/contract/auth";
 import { HUB_EVENT_NAMES, HUB_PATH, type HubEvents } from "@traslia/shared/contract/hub";
+import type { LocalServer } from "../server/start-local-server";
 
 export type TestHubClient = {
   connection: HubConnection;
@@ -31,4 +33,17 @@ export async function connectTestHub(
   );
   await connection.start();
   return { connection, events: events as TestHubClient["events"], closeReason };
+}
+
+/** Events arrive in order, so a sentinel event proves that every earlier one has arrived. Clears and returns the changes. */
+export async function drainEntityChanges(
+  { dependencies }: LocalServer,
+  { connection, events, user }: TestHubClient & { user: SessionUser },
+): Promise<HubEvents["entityChanged"][]> {
+  const sentinel = new Promise((resolve) => connection.on("resyncRequired", resolve));
+  const event = { target: "resyncRequired", argument: null } as const;
+  dependencies.hubPublisher.publish([{ companyId: user.companyId, group: `user:${user.id}`, event }]);
+  await sentinel;
+  events.resyncRequired.pop();
+  return events.entityChanged.splice(0);
 }

@@ -8,7 +8,7 @@ test("holds every municipality with a province and a centre, and every airport w
   const { records, airports } = getGazetteer();
   expect(records).toHaveLength(8131);
   expect(records.filter(({ municipality }) => !municipality.province || !(municipality.lat > 27))).toEqual([]);
-  expect(airports.filter((airport) => !airport.municipality).map((airport) => airport.code)).toEqual(["GIB"]);
+  expect(airports.filter((airport) => !airport.municipalityCode).map((airport) => airport.code)).toEqual(["GIB"]);
 });
 
 test.each([

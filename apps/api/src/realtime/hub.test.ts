@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { startLocalServer } from "@traslia/dev/server/start-local-server";
-import { connectTestHub } from "@traslia/dev/testing/hub-client";
+import { connectTestHub, drainEntityChanges } from "@traslia/dev/testing/hub-client";
 import { addTestUser, createTestCompany } from "@traslia/dev/testing/test-company";
 import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
 import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
@@ -20,13 +20,7 @@ const server = await setUpTestServer();
 const { dependencies } = server;
 const connectUser = async (user, options) => ({ ...(await connectTestHub(server.url, user, options)), ...user });
 
-/** Events arrive in order, so a sentinel event proves that every earlier one has arrived. Clears and returns the changes. */
-async function drainChanges({ events, user }) {
-  const event = { target: "resyncRequired", argument: null };
-  dependencies.hubPublisher.publish([{ companyId: user.companyId, group: `user:${user.id}`, event }]);
-  await expect.poll(() => events.resyncRequired.pop(), POLL_OPTIONS).toBeNull();
-  return events.entityChanged.splice(0);
-}
+const drainChanges = (client) => drainEntityChanges(server, client);
 
 async function openRawSocket(user, { sendsHandshake = true } = {}) {
   const socket = new WebSocket(`${server.url}/hubs/fleet?access_token=${user.getAccessToken()}`);

@@ -2,7 +2,7 @@ import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
 import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { readExportedRows } from "@traslia/dev/testing/finance-records";
-import { connectTestHub } from "@traslia/dev/testing/hub-client";
+import { connectTestHub, drainEntityChanges } from "@traslia/dev/testing/hub-client";
 import { buildIdProbes } from "@traslia/dev/testing/id-probes";
 import { signInTestUser } from "@traslia/dev/testing/test-company";
 import { addBillingClient, issueTestInvoice } from "@traslia/dev/testing/test-invoices";
@@ -179,6 +179,8 @@ it("sends a partner no hub event about another agency's requests, services or dr
   const [ownHub, otherHub, officeHub] = await Promise.all(
     [own.partner, other.partner, admin].map((user) => connectTestHub(server.url, user)),
   );
+  // The previous test's events may still be in a batch.
+  await drainEntityChanges(server, { ...ownHub, ...own.partner });
   const ping = { lat: 36.7, lng: -4.4, at: NOW };
   const { serviceId } = await addAssignedRequest(other.partner, SECRET, "started");
   await driver.call(locationEndpoints.create, { body: { pings: [{ ...ping, at: server.clock.now().toISOString() }] } });

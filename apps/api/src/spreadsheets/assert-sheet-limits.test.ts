@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { assertSheetLimits } from "./assert-sheet-limits";
 
-const buildSheet = (rowXml, rowCount) => Buffer.from(`<sheetData>${rowXml.repeat(rowCount)}</sheetData>`);
+const buildSheet = (rowXml, rowCount) => `<sheetData>${rowXml.repeat(rowCount)}</sheetData>`;
 
 it.each([
   ["numbers", "<row><c><v>1</v></c></row>", 20_001, /20000 rows/],
