@@ -90,6 +90,7 @@ test("follows the device's language until the user changes it", async ({ openApp
   const page = await openApp("/more", { ...company.admin, locale: "es-ES" });
   await expect(getButton(page, "Cerrar sesión")).toBeVisible();
   await page.getByRole("radio", { name: "English" }).click();
+  await expect(getButton(page, "Sign out")).toBeVisible();
   await page.reload();
   await expect(getButton(page, "Sign out")).toBeVisible();
 });

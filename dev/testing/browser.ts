@@ -7,6 +7,26 @@ import { DEMO_PASSWORD } from "../demo/demo-logins";
 export const PHONE_WIDTH = 390;
 export const DESKTOP_WIDTH = 1440;
 
+/**
+ * The first two would start a renderer process for the address bar of each context. The switch replaces Playwright's
+ * own, so the others repeat those of its features that affect automation or contact Google.
+ */
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "ThirdPartyStoragePartitioning",
+];
+
 export function getLaunchOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -14,7 +34,13 @@ export function getLaunchOptions(): LaunchOptions {
   if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
   return {
     executablePath,
-    args: ["--disable-background-networking", "--disable-component-update", "--disable-sync", "--disable-gpu"],
+    args: [
+      "--disable-background-networking",
+      "--disable-component-update",
+      "--disable-sync",
+      "--disable-gpu",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
+    ],
   };
 }
 

@@ -1,6 +1,6 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { readFileSync } from "node:fs";
-import type { Environment } from "@traslia/dev/server/start-local-server";
+import type { Environment } from "../server/start-local-server";
 import packageJson from "../../package.json";
 
 /** The kernel reports CPU time in hundredths of a second. */

@@ -1,16 +1,16 @@
 import { once } from "node:events";
 import { createInterface } from "node:readline";
-import { DEVELOPMENT_SECRETS, type Environment, type LocalServer } from "@traslia/dev/server/start-local-server";
-import { startTestServer } from "@traslia/dev/testing/start-test-server";
+import { DEVELOPMENT_SECRETS, type Environment, type LocalServer } from "../server/start-local-server";
+import { startTestServer } from "./start-test-server";
 import { spawnServer } from "./server-process";
 
 /** `url` addresses the production process; `dependencies` reach the same database from this one, for seeding. */
-export type BenchmarkServer = LocalServer & { processId: number };
+export type ProductionServer = LocalServer & { processId: number };
 
 /** Runs `work` against the command of `npm start`, in a process of its own, on the database of `server`. */
 export async function runWithInstance<Result>(
   server: LocalServer,
-  work: (server: BenchmarkServer) => Promise<Result>,
+  work: (server: ProductionServer) => Promise<Result>,
   environment: Environment = {},
 ): Promise<Result> {
   const child = spawnServer({
@@ -39,7 +39,7 @@ export async function runWithInstance<Result>(
 
 /** `runWithInstance` on a new database. */
 export async function runWithProductionServer(
-  work: (server: BenchmarkServer) => Promise<void>,
+  work: (server: ProductionServer) => Promise<void>,
   environment?: Environment,
 ): Promise<void> {
   const seedingServer = await startTestServer();
