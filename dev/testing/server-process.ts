@@ -1,7 +1,7 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
 import { readFileSync } from "node:fs";
 import type { Environment } from "../server/start-local-server";
-import packageJson from "../../package.json";
+import packageJson from "../../package.json" with { type: "json" };
 
 /** The kernel reports CPU time in hundredths of a second. */
 const MS_PER_CLOCK_TICK = 10;
