@@ -13,6 +13,7 @@ export default defineConfig({
     isolate: false,
     maxWorkers: 2,
     testTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     hookTimeout: 60_000,
     // Differs from every company's time zone, so that use of the process's zone fails a test.
     env: { TZ: "America/Los_Angeles" },

@@ -6,7 +6,8 @@ export default defineConfig({
   outputDir: "../test-results",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // The third keeps two cores busy while a test waits for a timeout or a reconnection.
+  workers: 3,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
