@@ -74,6 +74,28 @@ function applyOfficeChange(random, id, driver) {
   });
 }
 
+/** Queues actions for two services that the office then reassigns and cancels. The random steps may cause no conflict. */
+async function queueConflictingActions(app, [reassignedId, cancelledId]) {
+  const attempts = [];
+  for (const serviceId of [reassignedId, cancelledId]) {
+    const { routeSheetHash } = app.listServices().find(({ id }) => id === serviceId);
+    for (const [index, type] of ["confirm", "start"].entries()) {
+      const action = {
+        id: randomUUID(),
+        type,
+        startKm: 10,
+        routeSheetHash,
+        occurredAt: `2027-08-01T08:0${index}:00.000Z`,
+      };
+      await app.enqueueAction(serviceId, action, null);
+      attempts.push({ serviceId, action, photo: null, result: "saved" });
+    }
+  }
+  await admin.call(serviceEndpoints.update, { params: { id: reassignedId }, body: otherDriver.assignment });
+  await admin.call(serviceEndpoints.cancel, { params: { id: cancelledId }, body: { reason: "Test" } });
+  return attempts;
+}
+
 /** Runs random steps under faults, then lets the outbox drain. Returns every attempt to record an action. */
 async function simulateDay(seed, driver, serviceIds, injectedFaults) {
   const random = createRandom(`steps:${seed}`);
@@ -84,17 +106,19 @@ async function simulateDay(seed, driver, serviceIds, injectedFaults) {
   const device = { storage: new Map(), keychain, files, isOffline: false, random: null, injectedFaults };
   let deviceTimeMs = 0;
   const clock = { now: () => new Date(deviceTimeMs) };
-  const attempts = [];
   /** Absent once the office has changed the service, or a crash has hidden whether an action was stored. */
   const expectedStates = new Map(serviceIds.map((id) => [id, "assigned"]));
 
   let app = await launchApp(device, driver.user, clock);
+  device.isOffline = true;
+  const attempts = await queueConflictingActions(app, serviceIds);
+  device.isOffline = false;
   device.random = createRandom(`faults:${seed}`);
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
     // The clock jumps both ways. Its milliseconds identify the step.
     deviceTimeMs = Date.parse("2027-08-07") + random.pickInteger(-9000, 9000) * DAY_MS + stepIndex;
     while (!app.appProcess.isAlive) app = await launchApp(device, driver.user, clock);
-    const serviceId = random.pickItem(serviceIds);
+    const serviceId = random.pickItem(serviceIds.slice(2));
     const service = app.listServices().find(({ id }) => id === serviceId);
     if (expectedStates.has(serviceId))
       expect(service?.state ?? "draft", `seed ${seed}`).toBe(expectedStates.get(serviceId));
@@ -172,7 +196,7 @@ it(
     for (let seed = 0; seed < SEED_COUNT; seed += 1) {
       server.clock.setTime("2027-08-01T08:00:00Z");
       const driver = await addTestDriver(company);
-      const services = await Promise.all(Array.from({ length: 6 }, () => addTestService(company, driver.assignment)));
+      const services = await Promise.all(Array.from({ length: 8 }, () => addTestService(company, driver.assignment)));
       const attempts = await simulateDay(
         seed,
         driver,

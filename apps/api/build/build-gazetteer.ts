@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from "node:fs/promises";
+import { mkdir, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { GAZETTEER_DATA_PATH, type GazetteerData } from "../src/gazetteer/gazetteer-data";
 import { extractAirports } from "./extract-airports";
@@ -12,4 +12,7 @@ const records = extractMunicipalities().sort(
 const data: GazetteerData = { records, airports: extractAirports(records) };
 
 await mkdir(path.dirname(GAZETTEER_DATA_PATH), { recursive: true });
-await writeFile(GAZETTEER_DATA_PATH, JSON.stringify(data));
+// A test run or a development server may read the file during a build.
+const temporaryPath = `${GAZETTEER_DATA_PATH}.${process.pid}`;
+await writeFile(temporaryPath, JSON.stringify(data));
+await rename(temporaryPath, GAZETTEER_DATA_PATH);
