@@ -48,7 +48,10 @@ it("signs a driver in, stores the refresh token in the keychain and confirms the
   });
 });
 
-it("opens a stored route sheet after a restart without a network", async () => {
+it.each([
+  ["the service's shortcut", 0],
+  ["the bottom bar", 1],
+])("opens a stored route sheet from %s after a restart without a network", async (_, buttonIndex) => {
   const { store, httpAdapter } = createFakeApi();
   const content = { ...buildSampleValue(toJsonSchema(routeSheetSchema)), ...SERVICE, timeZone: "Europe/Madrid" };
   const routeSheetHash = createHash("sha256").update(serializeRouteSheet(content)).digest("hex");
@@ -65,7 +68,8 @@ it("opens a stored route sheet after a restart without a network", async () => {
   screen.unmount();
 
   await renderApp({ httpAdapter: () => Promise.reject(new AxiosError("Network Error")) }, "driver");
-  fireEvent.press(await screen.findByText("Route sheet"));
+  await screen.findByText("Confirm");
+  fireEvent.press(screen.getAllByText("Route sheet")[buttonIndex]);
   await screen.findByText("Stored on this phone");
   expect(screen.getByLabelText("QR code of the route sheet")).toBeVisible();
   expect(screen.getByText("07/08/2027 12:00")).toBeVisible();
