@@ -4,7 +4,12 @@ import type { LocalServer } from "../server/start-local-server";
 
 const POLL_INTERVAL_MS = 15;
 
-export const SCHEDULE_NAMES = JOB_BINDINGS.filter(({ cron }) => cron).map(({ name }) => name);
+const SCHEDULE_NAMES = JOB_BINDINGS.filter(({ cron }) => cron).map(({ name }) => name);
+
+/** Applies to every instance on the database, until another one starts. */
+export async function stopSchedules({ dependencies: { jobQueue } }: LocalServer): Promise<void> {
+  for (const name of SCHEDULE_NAMES) await jobQueue.unschedule(name);
+}
 
 /**
  * Runs every job that is due by the injected clock, and one more attempt of every job that awaits a retry.

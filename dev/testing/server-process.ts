@@ -1,5 +1,8 @@
 import { spawn, type ChildProcessWithoutNullStreams } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { getTestAuthorityPem } from "../certificates/test-certificates";
 import type { Environment } from "../server/start-local-server";
 import packageJson from "../../package.json" with { type: "json" };
 
@@ -8,14 +11,18 @@ const MS_PER_CLOCK_TICK = 10;
 
 /**
  * Runs the command of `npm start`, with `nodeOptions` overriding its own. The process inherits only `PATH`, so that it
- * cannot reach a gateway that the caller's environment names.
+ * cannot reach a gateway that the caller's environment names. It trusts the stand-ins' certificates.
  */
 export function spawnServer(environment: Environment, ...nodeOptions: string[]): ChildProcessWithoutNullStreams {
   const command = packageJson.scripts.start
     .split(" ")
     .toSpliced(-1, 0, ...nodeOptions)
     .join(" ");
-  return spawn(command, { shell: true, env: { PATH: process.env.PATH, NODE_ENV: "production", ...environment } });
+  const directory = mkdtempSync(path.join(tmpdir(), "traslia-authority-"));
+  const authorityPath = path.join(directory, "authority.pem");
+  writeFileSync(authorityPath, getTestAuthorityPem());
+  const env = { PATH: process.env.PATH, NODE_ENV: "production", NODE_EXTRA_CA_CERTS: authorityPath, ...environment };
+  return spawn(command, { shell: true, env }).once("exit", () => rmSync(directory, { recursive: true }));
 }
 
 function readStatusMb(processId: number, field: string): number {

@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { dropDatabase, getDatabaseUrl } from "../database";
 import { startLocalServer, type Environment, type LocalServer } from "../server/start-local-server";
-import { SCHEDULE_NAMES } from "./run-jobs";
+import { stopSchedules } from "./run-jobs";
 
 /** The real API on a free port and a new database, which `stop` drops. Its schedules tick only in `runScheduledJobs`. */
 export async function startTestServer(environment: Environment = {}): Promise<LocalServer> {
@@ -12,7 +12,7 @@ export async function startTestServer(environment: Environment = {}): Promise<Lo
     RATE_LIMIT_PER_MINUTE: "1000000",
     ...environment,
   });
-  for (const name of SCHEDULE_NAMES) await server.dependencies.jobQueue.unschedule(name);
+  await stopSchedules(server);
   return {
     ...server,
     async stop() {

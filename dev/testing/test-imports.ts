@@ -8,9 +8,22 @@ import {
 import { tariffEndpoints, type Tariff } from "@traslia/shared/contract/tariffs";
 import { zoneEndpoints } from "@traslia/shared/contract/zones";
 import type { ImportKind } from "@traslia/shared/domain/imports/import-fields";
+import { addDays } from "@traslia/shared/domain/time/local-time";
 import type { TestCompany } from "./test-company";
 
 type ListOptions = ImportOptions & { kind?: ImportKind };
+
+/** The lines of a CSV file. By default the bookings are spread over 200 days of 2040. */
+export function buildBookingList(
+  rowCount: number,
+  getDate = (index: number): string => addDays("2040-01-01", index % 200),
+): string[] {
+  const rows = Array.from({ length: rowCount }, (_, index) => {
+    const date = getDate(index);
+    return `${date}/${index};${date};10:30;Pasajero ${index};Aeropuerto de Málaga;Hotel ${index % 300}, Nerja`;
+  });
+  return ["Ref;Fecha;Hora;Pasajero;Origen;Destino", ...rows];
+}
 
 /** `content` is a file's bytes or the lines of a CSV file. */
 export function previewTestList(

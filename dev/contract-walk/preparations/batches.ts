@@ -9,6 +9,7 @@ import { serviceBatchEndpoints } from "@traslia/shared/contract/service-batches"
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
 import { addMilliseconds } from "@traslia/shared/domain/time/clock";
 import { addDays } from "@traslia/shared/domain/time/local-time";
+import { buildBookingList } from "../../testing/test-imports";
 import { addServices, addSingleService, getDriverAssignment } from "../add-services";
 import { definePreparation } from "../preparation";
 import type { WalkedCompany } from "../walked-company";
@@ -26,11 +27,7 @@ async function preparePlan(company: WalkedCompany): Promise<{ params: { id: stri
 
 function prepareUpload({ batchSize, allocateDate }: WalkedCompany): { body: { file: File } } {
   const date = allocateDate();
-  const rows = Array.from(
-    { length: batchSize },
-    (_, index) => `${date}/${index};${date};10:30;Pasajero ${index};Aeropuerto de Málaga;Hotel ${index}, Nerja`,
-  );
-  return { body: { file: new File([["Ref;Fecha;Hora;Pasajero;Origen;Destino", ...rows].join("\n")], "list.csv") } };
+  return { body: { file: new File([buildBookingList(batchSize, () => date).join("\n")], "list.csv") } };
 }
 
 async function prepareImport(company: WalkedCompany): Promise<{ params: { id: string }; body: object }> {

@@ -40,13 +40,12 @@ export async function previewInvoiceRun(context: TenantContext, period: InvoiceP
 async function issuePeriodInvoices(session: OperationSession, period: InvoicePeriod): Promise<InvoiceRunResult> {
   const { invoices } = await session.runInTransaction((context) => previewInvoiceRun(context, period));
 
-  const result: InvoiceRunResult = { invoiceIds: [], invoices: [], total: 0, failures: [] };
+  const result: Omit<InvoiceRunResult, "invoiceIds"> = { invoices: [], total: 0, failures: [] };
   for (const [index, { serviceIds, clientId, clientName }] of invoices.entries()) {
     try {
       const { id, fullNumber, total } = await runInChainTransaction(session, (context) =>
         issueInvoice(context, { serviceIds, isSimplified: false }),
       );
-      result.invoiceIds.push(id);
       result.invoices.push({ id, fullNumber, clientId });
       result.total = sumAmounts([result.total, total]);
     } catch (error) {
@@ -55,7 +54,7 @@ async function issuePeriodInvoices(session: OperationSession, period: InvoicePer
     }
     session.reportProgress((index + 1) / invoices.length);
   }
-  return result;
+  return { ...result, invoiceIds: result.invoices.map(({ id }) => id) };
 }
 
 export const invoiceRunOperation = defineOperation(invoiceRunEndpoints.issue, {
