@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { describeFailure } from "@traslia/api/cli/run-command";
 import { Client, escapeIdentifier, type QueryResult } from "pg";
 
@@ -7,6 +8,10 @@ export const DEVELOPMENT_DATABASE_URL =
 /** The URL of the database `name` on the development server. */
 export function getDatabaseUrl(name: string): string {
   return Object.assign(new URL(DEVELOPMENT_DATABASE_URL), { pathname: `/${name}` }).href;
+}
+
+export function generateTestDatabaseName(): string {
+  return `traslia_test_${randomBytes(6).toString("hex")}`;
 }
 
 function getDatabaseName(databaseUrl: string): string {
@@ -26,11 +31,13 @@ async function runMaintenanceQuery(query: string, values?: unknown[]): Promise<Q
   return client.query(query, values).finally(() => client.end());
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string, templateName = "template0"): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runMaintenanceQuery("SELECT FROM pg_database WHERE datname = $1", [name]);
   if (rowCount === 0)
-    await runMaintenanceQuery(`CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE template0`);
+    await runMaintenanceQuery(
+      `CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${escapeIdentifier(templateName)}`,
+    );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

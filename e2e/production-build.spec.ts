@@ -10,7 +10,8 @@ test("the compiled server migrates, renders a PDF on a worker thread and serves 
     await issueTestInvoice(company);
 
     const page = await createAppPage(browser, productionServer.url, company.admin);
-    await page.goto("/invoices");
+    const [bundle] = await Promise.all([page.waitForResponse("**/index-*.js"), page.goto("/invoices")]);
+    expect(bundle.headers()["content-encoding"]).toBe("br");
     await expect(page.getByText("F-000001")).toBeVisible();
     await page.context().close();
   }));

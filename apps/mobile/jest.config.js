@@ -1,8 +1,12 @@
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
 
+// These need neither Flow nor Expo's Babel plugins, and SWC compiles them in a fraction of Babel's time.
+const SWC_PACKAGES = "@react-navigation|react-native-(gesture-handler|paper|reanimated|svg)";
+const SWC_PATTERN = `(^(?!.*/node_modules/)|/node_modules/(${SWC_PACKAGES})/).*${SCRIPT_PATTERN}`;
+const SWC_OPTIONS = { jsc: { transform: { react: { runtime: "automatic" } } } };
+
 function createProject(platform) {
-  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, babelOptions] = transform[SCRIPT_PATTERN];
+  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   const [allowlistPattern, ...otherPatterns] = transformIgnorePatterns;
   return {
     preset: `jest-expo/${platform}`,
@@ -10,13 +14,7 @@ function createProject(platform) {
     setupFiles: ["./jest.setup.js"],
     // Tests run without the generated map page, so another asset replaces it.
     moduleNameMapper: { "^@traslia/map/map.html$": "<rootDir>/assets/icon.png", "^@/(.*)$": "<rootDir>/src/$1" },
-    // Jest runs CommonJS, in which the lazy screens' import() must become require().
-    transform: {
-      [SCRIPT_PATTERN]: [
-        transformer,
-        { ...babelOptions, plugins: [require.resolve("@babel/plugin-transform-dynamic-import")] },
-      ],
-    },
+    transform: { [SWC_PATTERN]: ["@swc/jest", SWC_OPTIONS] },
     // These packages ship only ES modules.
     transformIgnorePatterns: [allowlistPattern.replace("(?!(", "(?!(color|"), ...otherPatterns],
   };

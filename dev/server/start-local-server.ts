@@ -2,7 +2,6 @@ import { loadConfig } from "@traslia/api/config/environment";
 import { createDependencies, type Dependencies } from "@traslia/api/dependencies";
 import { startServer } from "@traslia/api/start-server";
 import { getCallbackUrl } from "@traslia/api/use-cases/sso/sso-settings";
-import { createDatabaseIfMissing } from "../database";
 import { FakeIdentityProvider } from "../sso/fake-identity-provider";
 import { startGatewayStandIns, type GatewayStandIns } from "./start-gateway-stand-ins";
 
@@ -31,7 +30,6 @@ export async function startLocalServer(environment: Environment): Promise<LocalS
     ...standIns.gatewayEnvironment,
     ...environment,
   });
-  await createDatabaseIfMissing(config.databaseUrl);
 
   const dependencies = {
     ...createDependencies(config),

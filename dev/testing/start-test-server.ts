@@ -1,11 +1,11 @@
-import { randomBytes } from "node:crypto";
-import { dropDatabase, getDatabaseUrl } from "../database";
+import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseName, getDatabaseUrl } from "../database";
 import { startLocalServer, type Environment, type LocalServer } from "../server/start-local-server";
 import { stopSchedules } from "./run-jobs";
 
 /** The real API on a free port and a new database, which `stop` drops. Its schedules tick only in `runScheduledJobs`. */
-export async function startTestServer(environment: Environment = {}): Promise<LocalServer> {
-  const databaseUrl = getDatabaseUrl(`traslia_test_${randomBytes(6).toString("hex")}`);
+export async function startTestServer(environment: Environment = {}, templateName?: string): Promise<LocalServer> {
+  const databaseUrl = getDatabaseUrl(generateTestDatabaseName());
+  await createDatabaseIfMissing(databaseUrl, templateName);
   const server = await startLocalServer({
     DATABASE_URL: databaseUrl,
     PORT: "0",

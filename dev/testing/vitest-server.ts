@@ -1,10 +1,10 @@
-import { afterAll, afterEach } from "vitest";
+import { afterAll, afterEach, inject } from "vitest";
 import type { Environment, LocalServer } from "../server/start-local-server";
 import { startTestServer } from "./start-test-server";
 
 /** Await at the top level of a test file. Resets the clock after each test and stops the server after the last. */
 export async function setUpTestServer(environment?: Environment): Promise<LocalServer> {
-  const server = await startTestServer(environment);
+  const server = await startTestServer(environment, inject("templateDatabaseName"));
   afterEach(() => server.clock.resetTime());
   afterAll(() => server.stop());
   return server;

@@ -35,6 +35,8 @@ export const test = base.extend<TestFixtures, { server: LocalServer }>({
     await provide(async (path, options) => {
       const page = await createAppPage(browser, server.url, { now: server.clock.now(), ...options });
       pages.push(page);
+      // Each context has an empty cache, for which the server would compress the whole app again.
+      await page.setExtraHTTPHeaders({ "Accept-Encoding": "identity" });
       page.on("pageerror", (error) => problems.push(`Uncaught ${error.stack}`));
       page.context().on("request", (request) => {
         if (/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/.test(request.url()))

@@ -1,7 +1,7 @@
 import { startLocalServer } from "@traslia/dev/server/start-local-server";
 import { createDispatchScenario } from "@traslia/dev/testing/dispatch-scenario";
 import { connectTestHub } from "@traslia/dev/testing/hub-client";
-import { runDueJobs, runScheduledJobs, SCHEDULE_NAMES } from "@traslia/dev/testing/run-jobs";
+import { runDueJobs, runScheduledJobs, stopSchedules } from "@traslia/dev/testing/run-jobs";
 import { addTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, updateTestService } from "@traslia/dev/testing/test-records";
@@ -140,7 +140,7 @@ it("creates and delivers each reminder once when two instances resume after mont
 
   const otherServer = await startLocalServer({ DATABASE_URL: server.dependencies.config.databaseUrl, PORT: "0" });
   onTestFinished(() => otherServer.stop());
-  for (const name of SCHEDULE_NAMES) await otherServer.dependencies.jobQueue.unschedule(name);
+  await stopSchedules(otherServer);
   const servers = [server, otherServer];
   for (const { clock } of servers) clock.setTime("2027-12-28T10:00Z");
   const { events } = await connectTestHub(otherServer.url, driver);
