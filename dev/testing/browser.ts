@@ -1,4 +1,4 @@
-import type { Browser, LaunchOptions, Page } from "@playwright/test";
+import type { Browser, BrowserContext, LaunchOptions, Page } from "@playwright/test";
 import { authEndpoints, type SessionUser } from "@traslia/shared/contract/auth";
 import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import which from "which";
@@ -27,7 +27,7 @@ const DISABLED_FEATURES = [
   "ThirdPartyStoragePartitioning",
 ];
 
-export function getLaunchOptions(): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -40,6 +40,7 @@ export function getLaunchOptions(): LaunchOptions {
       "--disable-sync",
       "--disable-gpu",
       `--disable-features=${DISABLED_FEATURES.join()}`,
+      ...extraArguments,
     ],
   };
 }
@@ -55,13 +56,27 @@ export type PageOptions = {
   hasServiceWorker?: boolean;
 };
 
+/** The first page stores the session and deletes the marker cookie. `storageState` would open a second page for this. */
+async function signIn(context: BrowserContext, serverUrl: string, user: SessionUser): Promise<void> {
+  const data = { companyCode: user.company.code, email: user.email, password: DEMO_PASSWORD, useCookie: true };
+  await context.request.post(API_BASE_PATH + authEndpoints.login.path, { data, failOnStatusCode: true });
+  await context.addCookies([{ name: "isFirstPage", value: "1", url: serverUrl }]);
+  await context.addInitScript(
+    (session) => {
+      if (origin === "null" || !document.cookie.includes("isFirstPage=")) return;
+      localStorage.setItem("traslia:session", session);
+      document.cookie = "isFirstPage=; path=/; max-age=0";
+    },
+    JSON.stringify({ version: 1, state: { user } }),
+  );
+}
+
 /** A blank page in a browser context of its own. */
 export async function createAppPage(
   browser: Browser,
   serverUrl: string,
   { user, width = DESKTOP_WIDTH, locale = "en-GB", now, hasServiceWorker }: PageOptions,
 ): Promise<Page> {
-  const session = { name: "traslia:session", value: JSON.stringify({ version: 1, state: { user } }) };
   const context = await browser.newContext({
     baseURL: serverUrl,
     locale,
@@ -70,12 +85,8 @@ export async function createAppPage(
     viewport: { width, height: width < 768 ? 844 : 900 },
     serviceWorkers: hasServiceWorker ? "allow" : "block",
     hasTouch: width < 1024,
-    storageState: { cookies: [], origins: user ? [{ origin: serverUrl, localStorage: [session] }] : [] },
   });
   if (now) await context.clock.setSystemTime(now);
-  if (user) {
-    const data = { companyCode: user.company.code, email: user.email, password: DEMO_PASSWORD, useCookie: true };
-    await context.request.post(API_BASE_PATH + authEndpoints.login.path, { data, failOnStatusCode: true });
-  }
+  if (user) await signIn(context, serverUrl, user);
   return context.newPage();
 }
