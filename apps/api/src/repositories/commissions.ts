@@ -1,9 +1,8 @@
 import type { Commission, CommissionFilter } from "@traslia/shared/contract/commissions";
 import type { Page, PageQuery } from "@traslia/shared/contract/core/page";
 import { groupBy } from "@traslia/shared/domain/collections";
-import { getPercentageAmount, sumAmounts } from "@traslia/shared/domain/money/amounts";
+import { getPercentageAmount, multiplyAmount, sumAmounts } from "@traslia/shared/domain/money/amounts";
 import { getMonthPeriod } from "@traslia/shared/domain/time/month";
-import Big from "big.js";
 import { and, eq, isNotNull, sql, type SQL } from "drizzle-orm";
 import { agencies } from "../db/schema/customers";
 import { services } from "../db/schema/services";
@@ -37,7 +36,6 @@ function buildFilter(context: UserContext, { month, agencyId }: CommissionFilter
   );
 }
 
-/** Decimal arithmetic is slow and fares repeat, so it runs once per distinct price and rate. */
 function addAmounts<Row extends Omit<Commission, "amount">>(
   rows: Row[],
 ): { items: (Row & Commission)[]; total: number } {
@@ -47,7 +45,7 @@ function addAmounts<Row extends Omit<Commission, "amount">>(
     for (const [netPrice, group] of groupBy(rateItems, (item) => item.price ?? 0)) {
       const amount = getPercentageAmount(netPrice, rate);
       for (const item of group) item.amount = amount;
-      subtotals.push(new Big(amount).times(group.length).toNumber());
+      subtotals.push(multiplyAmount(amount, group.length));
     }
   }
   return { items, total: sumAmounts(subtotals) };

@@ -60,17 +60,19 @@ function selectRequests({ tx }: TenantContext) {
     .leftJoin(vehicles, joinByReference(services, services.vehicleId, vehicles));
 }
 
-function toRequest({
-  service,
-  assignment,
-  ...request
-}: Awaited<ReturnType<typeof selectRequests>>[number]): TransferRequest {
-  if (!service) return { ...request, serviceId: null, service };
+/** Extends `row` in place, because copying a page of wide rows takes longer than its query. */
+function toRequest(row: Awaited<ReturnType<typeof selectRequests>>[number]): TransferRequest {
+  const { service, assignment } = row;
+  if (!service) return Object.assign(row, { serviceId: null, service, assignment: null });
   const stage = getTripStage(service);
   const disclosedAssignment = isAssignmentDisclosed(stage)
     ? assignment
     : { driverName: null, plate: null, vehicleModel: null };
-  return { ...request, serviceId: service.id, service: { ...service, stage, ...disclosedAssignment } };
+  return Object.assign(row, {
+    serviceId: service.id,
+    service: Object.assign(service, { stage }, disclosedAssignment),
+    assignment: null,
+  });
 }
 
 function whereReadable(context: TenantContext, ...conditions: (SQL | undefined)[]): SQL | undefined {

@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { SettlementScope } from "@traslia/shared/contract/settlement-endpoints";
 import type { SettlementItem, SettlementPreview } from "@traslia/shared/contract/settlements";
 import { groupBy } from "@traslia/shared/domain/collections";
-import { sumAmounts } from "@traslia/shared/domain/money/amounts";
+import { multiplyAmount, sumAmounts } from "@traslia/shared/domain/money/amounts";
 import { getOutstandingAmounts, getSettlementTotals } from "@traslia/shared/domain/settlements/settlement-items";
-import Big from "big.js";
 import type { TenantContext } from "../../db/tenant-context";
 import { agencyRepository } from "../../repositories/customers";
 import { driverRepository } from "../../repositories/drivers";
@@ -36,7 +35,7 @@ async function buildStatements<Group extends SourceGroup>(
       .filter((item) => item.isUnpriced && item.rate !== null)
       .reduce((sum, item) => sum + item.sourceCount, 0);
     const totals = getSettlementTotals(
-      items.map(({ kind, amount, sourceCount }) => ({ kind, amount: new Big(amount).times(sourceCount).toNumber() })),
+      items.map(({ kind, amount, sourceCount }) => ({ kind, amount: multiplyAmount(amount, sourceCount) })),
     );
     return {
       partyType,

@@ -1,6 +1,6 @@
 import type { Service } from "../../contract/services";
 import { groupBy, splitIntoBatches } from "../collections";
-import { sumAmounts } from "../money/amounts";
+import { multiplyAmount, sumAmounts } from "../money/amounts";
 import { getGrossAmount } from "../money/vat";
 import { hasBillingData } from "./check-invoice";
 import { MAX_INVOICE_LINE_COUNT } from "./invoice-types";
@@ -49,6 +49,16 @@ function getExclusionReason(service: PeriodService): ExclusionReason | null {
   return hasBillingData(service.payer) ? null : "client_data_incomplete";
 }
 
+function sumGrossAmounts(services: readonly PeriodService[]): number {
+  return sumAmounts(
+    [...groupBy(services, (service) => service.vatRate)].flatMap(([vatRate, rateServices]) =>
+      [...groupBy(rateServices, getBillablePrice)].map(([price, group]) =>
+        multiplyAmount(getGrossAmount(price!, vatRate), group.length),
+      ),
+    ),
+  );
+}
+
 function planInvoices(group: readonly PeriodService[]): PlannedInvoice[] {
   return splitIntoBatches(group, MAX_INVOICE_LINE_COUNT).map((services) => {
     const { payer, agencyName, month } = services[0]!;
@@ -58,7 +68,7 @@ function planInvoices(group: readonly PeriodService[]): PlannedInvoice[] {
       agencyName,
       month,
       serviceIds: services.map((service) => service.id),
-      total: sumAmounts(services.map((service) => getGrossAmount(getBillablePrice(service)!, service.vatRate))),
+      total: sumGrossAmounts(services),
     };
   });
 }
