@@ -20,4 +20,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, maxWorkers: 2, projects: ["ios", "android"].map(createProject) };
+module.exports = { testTimeout: 120_000, maxWorkers: 1, projects: ["ios", "android"].map(createProject) };
