@@ -19,6 +19,8 @@ function createPool(minThreads: number): Piscina<TaskMessage> {
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
     execArgv: [],
+    // A thread that blocks in `Atomics.wait` between tasks cannot collect its garbage.
+    atomics: "disabled",
   });
 }
 
