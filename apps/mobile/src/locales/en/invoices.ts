@@ -167,7 +167,7 @@ export const invoices = {
     recordCount: "VERI*FACTU records",
     explanation: "Each invoice includes the previous one's fingerprint. The check recomputes them all, from the first.",
     advice:
-      "This is the first fault in the chain. The data was changed outside the app: ask whoever runs the server to compare it with a backup.",
+      "The chain may have further faults. The data was changed outside the app: ask whoever runs the server to compare it with a backup.",
     open: "Open {{fullNumber}}",
     repeat: "Check again",
   },

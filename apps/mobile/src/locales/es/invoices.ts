@@ -168,7 +168,7 @@ export const invoices = {
     explanation:
       "Cada factura incluye la huella de la anterior. La comprobación vuelve a calcularlas todas, desde la primera.",
     advice:
-      "Es el primer fallo de la cadena. Los datos se han cambiado fuera de la aplicación: pide a quien administra el servidor que los compare con una copia de seguridad.",
+      "La cadena puede tener más fallos. Los datos se han cambiado fuera de la aplicación: pide a quien administra el servidor que los compare con una copia de seguridad.",
     open: "Abrir {{fullNumber}}",
     repeat: "Comprobar de nuevo",
   },
