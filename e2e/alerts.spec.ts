@@ -51,9 +51,18 @@ test("reminds the driver with a browser notification at the configured time", as
 
   await page.context().grantPermissions(["notifications"]);
   const workerPromise = page.context().waitForEvent("serviceworker", (worker) => worker.url().includes("notification"));
+  // A concurrent `getNotifications` can delete Chromium's record of a notification, so the test waits until it is shown.
+  await page.evaluate(() => {
+    const { showNotification } = ServiceWorkerRegistration.prototype;
+    ServiceWorkerRegistration.prototype.showNotification = async function (...parameters) {
+      await showNotification.apply(this, parameters);
+      document.body.dataset.isNotificationShown = "true";
+    };
+  });
   await page.clock.fastForward("05:00");
   await expect(page.getByRole("status", { name: "New alert" })).toContainText("Service at 12:00");
   const worker = await workerPromise;
+  await expect(page.locator("body")).toHaveAttribute("data-is-notification-shown");
   await expect
     .poll(() => worker.evaluate("registration.getNotifications().then((all) => all.map(({ title }) => title))"))
     .toEqual(["Service at 12:00"]);

@@ -8,10 +8,11 @@ export const PHONE_WIDTH = 390;
 export const DESKTOP_WIDTH = 1440;
 
 /**
- * The first two would start a renderer process for the address bar of each context. The switch replaces Playwright's
+ * The first three would each start an unused renderer process for every context. The switch replaces Playwright's
  * own, so the others repeat those of its features that affect automation or contact Google.
  */
 const DISABLED_FEATURES = [
+  "SpareRendererForSitePerProcess",
   "WebUIOmniboxPopup",
   "WebUIOmniboxAimPopup",
   "AimEnabled",
