@@ -3,6 +3,7 @@ import type { LocalServer } from "@traslia/dev/server/start-local-server";
 import { createAppPage, type PageOptions } from "@traslia/dev/testing/browser";
 import { startTestServer } from "@traslia/dev/testing/start-test-server";
 import { createTestCompany, type TestCompany } from "@traslia/dev/testing/test-company";
+import { deferPageLoads } from "./defer-page-loads";
 
 /** Each test starts on Saturday 7 August 2027 at 10:00 in Madrid. */
 const START_INSTANT = "2027-08-07T08:00:00Z";
@@ -42,6 +43,7 @@ export const test = base.extend<TestFixtures, { server: LocalServer }>({
         if (/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/.test(request.url()))
           problems.push(`Request to ${request.url()}`);
       });
+      await deferPageLoads(page);
       await page.goto(path);
       return page;
     });
