@@ -1,6 +1,6 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addTestDriver, addTestService, getTestService } from "@traslia/dev/testing/test-records";
-import { fillFields, pressButton } from "./support/actions";
+import { fillFields, getButton, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance check 3: Today lists only the driver's own services", async ({ openApp, company }) => {
@@ -44,6 +44,12 @@ test("acceptance check 4: close is refused while end km is below start km", asyn
   await expect
     .poll(() => getTestService(company, { id }))
     .toMatchObject({ state: "closed", startKm: 84210, endKm: 84278 });
+
+  // The close screen's URL now shows the closed service, without the form.
+  await expect(page).toHaveURL("/today");
+  await page.goForward();
+  await expect(page.getByRole("heading", { name: "Service", exact: true })).toBeVisible();
+  await expect(getButton(page, "Close service")).toBeHidden();
 });
 
 test("a declined service returns to the office with its reason", async ({ openApp, company }) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormScreen } from "@/components/form";
 import { Card } from "@/components/ui";
@@ -10,6 +10,8 @@ import { ActionWarnings } from "../actions/action-warnings";
 import { useActionForm } from "../actions/use-action-form";
 import { OwnRecordsCard } from "../components/own-records-card";
 import { createServiceScreen } from "../create-service-screen";
+import { isOpenService } from "../service-predicates";
+import { DriverServiceScreen } from "./driver-service-screen";
 
 type Props = { service: OwnService };
 
@@ -34,4 +36,10 @@ function CloseServiceForm({ service }: Props): ReactNode {
   );
 }
 
-export const CloseServiceScreen = createServiceScreen(CloseServiceForm);
+/** The browser's history can return here after the service has ended. A form that is already shown keeps its values. */
+function CloseServiceContent({ service }: Props): ReactNode {
+  const [wasOpenOnMount] = useState(isOpenService(service));
+  return wasOpenOnMount ? <CloseServiceForm service={service} /> : <DriverServiceScreen id={service.id} />;
+}
+
+export const CloseServiceScreen = createServiceScreen(CloseServiceContent);
