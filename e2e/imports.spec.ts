@@ -38,13 +38,18 @@ test("imports a dropped list after corrections, then a newer one from pasted cel
   expect(await listTestServices(company)).toMatchObject([{ start: "2027-08-08T09:15:00.000Z", price: 80 }]);
 });
 
-test("explains an unreadable file, then imports vehicles", async ({ openApp, company }) => {
+test("explains an oversized and an unreadable file, then imports vehicles", async ({ openApp, company }) => {
   const page = await openApp("/vehicles", { ...company.admin, width: 390 });
   async function chooseFile(text: string) {
     const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Choose file")]);
     await chooser.setFiles({ name: "flota.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
   }
   await pressButton(page, "Import");
+  // A proxy refuses the file before the server sees it.
+  await page.route("**/api/v1/imports", (route) => route.fulfill({ status: 413, body: "<html></html>" }));
+  await chooseFile("Matrícula");
+  await expect(page.getByText("It is too large to send.")).toBeVisible();
+  await page.unrouteAll();
   await chooseFile("%PDF-1.7");
   await expect(page.getByText("This file cannot be read.")).toBeVisible();
   await chooseFile("Matrícula;Modelo;Plazas\n1234-bcd;Mercedes Vito;8");

@@ -56,8 +56,11 @@ export async function sendRequest<E extends Endpoint>(
   const { status, data: envelope } = response;
   if (status >= 400) {
     const failure = failureEnvelopeSchema.safeParse(isDownload ? decodeEnvelope(response) : envelope).data?.error;
-    if (!failure)
-      throw new ApiError("SERVICE_UNAVAILABLE", `${requestName}: status ${status} without an error envelope`);
+    if (!failure) {
+      // A proxy answered instead of the server.
+      const code = status === 413 ? "PAYLOAD_TOO_LARGE" : "SERVICE_UNAVAILABLE";
+      throw new ApiError(code, `${requestName}: status ${status} without an error envelope`);
+    }
     throw new ApiError(failure.code, `${requestName}: ${failure.message}`, { ...failure, status });
   }
 
