@@ -19,7 +19,7 @@ server.clock.setTime("2027-08-02T08:00:00Z");
 const companyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
 
 /** Their number depends on timing: a new connection's setup, an operation's polls, and batched hub notifications. */
-const IGNORED_STATEMENT_PATTERN = /^(SET|BEGIN|COMMIT)|"sessions"|"operations"|pg_notify/;
+const IGNORED_STATEMENT_PATTERN = /^(SET jit = off$|BEGIN|COMMIT)|"sessions"|"operations"|pg_notify/;
 
 async function countStatements(endpoint, company, request) {
   // pg-boss polls on connections of its own.
