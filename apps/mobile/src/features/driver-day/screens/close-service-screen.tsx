@@ -11,7 +11,7 @@ import { useActionForm } from "../actions/use-action-form";
 import { OwnRecordsCard } from "../components/own-records-card";
 import { createServiceScreen } from "../create-service-screen";
 import { isOpenService } from "../service-predicates";
-import { DriverServiceScreen } from "./driver-service-screen";
+import { DriverServiceDetail } from "./driver-service-screen";
 
 type Props = { service: OwnService };
 
@@ -39,7 +39,7 @@ function CloseServiceForm({ service }: Props): ReactNode {
 /** The browser's history can return here after the service has ended. A form that is already shown keeps its values. */
 function CloseServiceContent({ service }: Props): ReactNode {
   const [wasOpenOnMount] = useState(isOpenService(service));
-  return wasOpenOnMount ? <CloseServiceForm service={service} /> : <DriverServiceScreen id={service.id} />;
+  return wasOpenOnMount ? <CloseServiceForm service={service} /> : <DriverServiceDetail service={service} />;
 }
 
 export const CloseServiceScreen = createServiceScreen(CloseServiceContent);

@@ -11,7 +11,7 @@ import { OutboxBanner } from "../outbox/outbox-banner";
 
 type Props = { service: OwnService };
 
-function DriverServiceDetail({ service }: Props): ReactNode {
+export function DriverServiceDetail({ service }: Props): ReactNode {
   const { t } = useTranslation();
   const scheduleQuery = useOwnServices();
   return (
