@@ -1,5 +1,10 @@
 const { availableParallelism } = require("node:os");
 const { getDefaultConfig } = require("expo/metro-config");
 
+const config = getDefaultConfig(__dirname);
+
 // Metro's default is a single worker on two cores.
-module.exports = { ...getDefaultConfig(__dirname), maxWorkers: Math.min(availableParallelism(), 8) };
+config.maxWorkers = Math.min(availableParallelism(), 8);
+config.transformer.minifierPath = require.resolve("./minify-module");
+
+module.exports = config;

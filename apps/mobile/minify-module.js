@@ -1,0 +1,14 @@
+const remapping = require("@jridgewell/remapping");
+const { minifySync } = require("@swc/core");
+
+/** Metro's minifier interface over SWC, which takes Terser's options and a fraction of its time. */
+module.exports = function minifyModule({ code, map, reserved, config }) {
+  const result = minifySync(code, {
+    compress: config.compress,
+    mangle: { ...config.mangle, reserved },
+    format: config.output,
+    module: false,
+    sourceMap: true,
+  });
+  return { code: result.code, map: remapping([result.map, map], () => null) };
+};
