@@ -55,8 +55,20 @@ export async function listAxeViolations(): Promise<string[]> {
   return violations.map(({ id, nodes }) => `axe ${id} at ${nodes[0]?.html.slice(0, 200)} ${nodes[0]?.failureSummary}`);
 }
 
-/** Resolves after two frames with whether the screen has a heading and no spinner. */
+/** Whether the screen has a heading and no spinner, and a frame with its `onLayout` handlers left the DOM unchanged. */
 export async function isScreenRendered(): Promise<boolean> {
-  await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-  return Boolean(document.querySelector("h1")) && !document.querySelector("[role=progressbar]:not([aria-valuenow])");
+  let hasChanged = false;
+  const mutationObserver = new MutationObserver(() => (hasChanged = true));
+  mutationObserver.observe(document.body, { subtree: true, childList: true, attributes: true });
+
+  // Playwright's clock turns `requestAnimationFrame` into a timer, whereas a `ResizeObserver` runs in a real frame.
+  await new Promise((resolve) =>
+    new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
+  );
+  // React Native Web calls `onLayout` from a timer, and React renders the result in a later task.
+  await new Promise((resolve) => setTimeout(resolve));
+  await scheduler.postTask(() => mutationObserver.disconnect(), { priority: "background" });
+
+  const isLoading = document.querySelector("[role=progressbar]:not([aria-valuenow])") || !document.querySelector("h1");
+  return !hasChanged && !isLoading;
 }
