@@ -67,7 +67,7 @@ test("the office's map shows a driver's Start and position, and greys it after t
   await setHubReachable(false);
   await expect(office.getByText(/^Live updates disconnected/)).toBeVisible();
   server.clock.advanceTime(11 * MINUTE_MS);
-  await office.clock.setSystemTime(server.clock.now());
+  await office.clock.fastForward(11 * MINUTE_MS);
   await expect(marker).toHaveCSS("background-color", "rgb(82, 96, 117)");
   await expect(office.getByText(/^Last signal: 10:0/)).toBeVisible();
 

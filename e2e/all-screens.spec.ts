@@ -15,7 +15,9 @@ const AXE_WIDTH_BY_LOCALE = { "es-ES": 360, "en-GB": 1440 };
 /** An admin copies both values: the name of a token claim, and the reference of a logged error. */
 const INTENDED_RAW_TEXT = /^\/settings\/sso .* raw code "xms_edov"|^\/settings\/errors\/:id .* raw id /;
 
-/** Loaded once per worker. */
+// One worker runs this file, and loads the demo company once. Files start in alphabetical order, and this is the longest.
+test.describe.configure({ mode: "default" });
+
 let demoRows;
 
 for (const [role, visits] of Object.entries(VISITS_BY_ROLE)) {
