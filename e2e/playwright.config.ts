@@ -1,12 +1,16 @@
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "@traslia/dev/testing/browser";
 
-/** A test's page closes before optimised code pays for its compilation, and fewer processes exchange fewer messages. */
 const CPU_SAVING_ARGUMENTS = [
-  "--js-flags=--disable-optimizing-compilers",
+  // Optimised code ends with its page, so only the hottest functions repay it. Bytecode serves the context's next page.
+  "--js-flags=--no-turbofan --invocation-count-for-maglev=4000 --no-flush-bytecode --min-semi-space-size=32",
+  // Fewer processes exchange fewer messages.
   "--in-process-gpu",
   "--enable-features=NetworkServiceInProcess2",
 ];
+
+/** Streaming parses a script again although the process holds its bytecode. */
+const DISABLED_FEATURES = ["ScriptStreaming"];
 
 export default defineConfig({
   testMatch: "*.spec.ts",
@@ -18,5 +22,9 @@ export default defineConfig({
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  use: { launchOptions: getLaunchOptions(CPU_SAVING_ARGUMENTS), actionTimeout: 20_000, screenshot: "only-on-failure" },
+  use: {
+    launchOptions: getLaunchOptions(CPU_SAVING_ARGUMENTS, DISABLED_FEATURES),
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+  },
 });

@@ -1,4 +1,4 @@
-import type { Browser, BrowserContext, LaunchOptions, Page } from "@playwright/test";
+import type { Browser, BrowserContextOptions, LaunchOptions, Page } from "@playwright/test";
 import { authEndpoints, type SessionUser } from "@traslia/shared/contract/auth";
 import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import which from "which";
@@ -28,7 +28,7 @@ const DISABLED_FEATURES = [
   "ThirdPartyStoragePartitioning",
 ];
 
-export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
+export function getLaunchOptions(extraArguments: string[] = [], extraDisabledFeatures: string[] = []): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
@@ -40,7 +40,7 @@ export function getLaunchOptions(extraArguments: string[] = []): LaunchOptions {
       "--disable-component-update",
       "--disable-sync",
       "--disable-gpu",
-      `--disable-features=${DISABLED_FEATURES.join()}`,
+      `--disable-features=${[...DISABLED_FEATURES, ...extraDisabledFeatures].join()}`,
       ...extraArguments,
     ],
   };
@@ -57,28 +57,26 @@ export type PageOptions = {
   hasServiceWorker?: boolean;
 };
 
-/** The first page stores the session and deletes the marker cookie. `storageState` would open a second page for this. */
-async function signIn(context: BrowserContext, serverUrl: string, user: SessionUser): Promise<void> {
+/** The first document stores the session and deletes the marker cookie. `storageState` would open a second page. */
+async function signIn(page: Page, user: SessionUser): Promise<void> {
   const data = { companyCode: user.company.code, email: user.email, password: DEMO_PASSWORD, useCookie: true };
-  await context.request.post(API_BASE_PATH + authEndpoints.login.path, { data, failOnStatusCode: true });
-  await context.addCookies([{ name: "isFirstPage", value: "1", url: serverUrl }]);
-  await context.addInitScript(
+  const response = await page.request.post(API_BASE_PATH + authEndpoints.login.path, { data, failOnStatusCode: true });
+  await page.context().addCookies([{ name: "isFirstDocument", value: "1", url: new URL(response.url()).origin }]);
+  await page.addInitScript(
     (session) => {
-      if (origin === "null" || !document.cookie.includes("isFirstPage=")) return;
+      if (origin === "null" || !document.cookie.includes("isFirstDocument=")) return;
       localStorage.setItem("traslia:session", session);
-      document.cookie = "isFirstPage=; path=/; max-age=0";
+      document.cookie = "isFirstDocument=; path=/; max-age=0";
     },
     JSON.stringify({ version: 1, state: { user } }),
   );
 }
 
-/** A blank page in a browser context of its own. */
-export async function createAppPage(
-  browser: Browser,
+export function getContextOptions(
   serverUrl: string,
-  { user, width = DESKTOP_WIDTH, locale = "en-GB", now, hasServiceWorker }: PageOptions,
-): Promise<Page> {
-  const context = await browser.newContext({
+  { width = DESKTOP_WIDTH, locale = "en-GB", hasServiceWorker }: PageOptions,
+): BrowserContextOptions {
+  return {
     baseURL: serverUrl,
     locale,
     // Differs from every company's time zone, so that use of the device's zone shows.
@@ -86,8 +84,18 @@ export async function createAppPage(
     viewport: { width, height: width < 768 ? 844 : 900 },
     serviceWorkers: hasServiceWorker ? "allow" : "block",
     hasTouch: width < 1024,
-  });
-  if (now) await context.clock.setSystemTime(now);
-  if (user) await signIn(context, serverUrl, user);
-  return context.newPage();
+  };
+}
+
+/** Call before the first navigation of `page`. */
+export async function preparePage(page: Page, { user, now }: PageOptions): Promise<Page> {
+  if (now) await page.clock.setSystemTime(now);
+  if (user) await signIn(page, user);
+  return page;
+}
+
+/** A blank page in a browser context of its own. */
+export async function createAppPage(browser: Browser, serverUrl: string, options: PageOptions): Promise<Page> {
+  const context = await browser.newContext(getContextOptions(serverUrl, options));
+  return preparePage(await context.newPage(), options);
 }

@@ -1,8 +1,9 @@
-import { test as base, expect, type Page } from "@playwright/test";
+import { test as base, expect, type Page, type Request } from "@playwright/test";
 import type { LocalServer } from "@traslia/dev/server/start-local-server";
-import { createAppPage, type PageOptions } from "@traslia/dev/testing/browser";
+import type { PageOptions } from "@traslia/dev/testing/browser";
 import { startTestServer } from "@traslia/dev/testing/start-test-server";
 import { createTestCompany, type TestCompany } from "@traslia/dev/testing/test-company";
+import { createContextPool, type ContextPool } from "./context-pool";
 import { deferPageLoads } from "./defer-page-loads";
 
 /** Each test starts on Saturday 7 August 2027 at 10:00 in Madrid. */
@@ -10,11 +11,11 @@ const START_INSTANT = "2027-08-07T08:00:00Z";
 
 type TestFixtures = {
   company: TestCompany;
-  /** Opens `path` in a new browser context. The test fails on an uncaught error or a request that leaves loopback. */
+  /** Opens `path` in an empty browser context. The test fails on an uncaught error or a request that leaves loopback. */
   openApp: (path: string, options?: PageOptions) => Promise<Page>;
 };
 
-export const test = base.extend<TestFixtures, { server: LocalServer }>({
+export const test = base.extend<TestFixtures, { server: LocalServer; contextPool: ContextPool }>({
   server: [
     async ({}, provide) => {
       const server = await startTestServer();
@@ -23,6 +24,7 @@ export const test = base.extend<TestFixtures, { server: LocalServer }>({
     },
     { scope: "worker" },
   ],
+  contextPool: [({ browser, server }, provide) => provide(createContextPool(browser, server.url)), { scope: "worker" }],
   company: [
     async ({ server }, provide) => {
       server.clock.setTime(START_INSTANT);
@@ -30,24 +32,23 @@ export const test = base.extend<TestFixtures, { server: LocalServer }>({
     },
     { auto: true },
   ],
-  async openApp({ browser, server }, provide) {
+  async openApp({ contextPool, server }, provide) {
     const pages: Page[] = [];
     const problems: string[] = [];
+    const checkRequest = (request: Request): void => {
+      if (/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/.test(request.url()))
+        problems.push(`Request to ${request.url()}`);
+    };
     await provide(async (path, options) => {
-      const page = await createAppPage(browser, server.url, { now: server.clock.now(), ...options });
+      const page = await contextPool.openPage({ now: server.clock.now(), ...options });
       pages.push(page);
-      // Each context has an empty cache, for which the server would compress the whole app again.
-      await page.setExtraHTTPHeaders({ "Accept-Encoding": "identity" });
       page.on("pageerror", (error) => problems.push(`Uncaught ${error.stack}`));
-      page.context().on("request", (request) => {
-        if (/^https?:\/\/(?!127\.0\.0\.1[:/]|localhost[:/])/.test(request.url()))
-          problems.push(`Request to ${request.url()}`);
-      });
+      page.context().on("request", checkRequest);
       await deferPageLoads(page);
       await page.goto(path);
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    await Promise.all(pages.map((page) => contextPool.releaseContext(page.context().off("request", checkRequest))));
     expect(problems).toEqual([]);
   },
 });

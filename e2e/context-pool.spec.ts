@@ -1,0 +1,41 @@
+import { getButton } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+
+const FIXED_INSTANT = "2030-01-01T00:00:00.000Z";
+
+async function listChangedSettings(page) {
+  const changes = await page.evaluate(
+    async (fixedInstant) => ({
+      localStorage: localStorage.length > 0,
+      sessionStorage: sessionStorage.length > 0,
+      caches: (await caches.keys()).length > 0,
+      permissions: (await navigator.permissions.query({ name: "geolocation" })).state === "granted",
+      network: !navigator.onLine,
+      clock: new Date().toISOString() === fixedInstant,
+    }),
+    FIXED_INSTANT,
+  );
+  changes.cookies = (await page.context().cookies()).length > 0;
+  return Object.keys(changes).filter((name) => changes[name]);
+}
+
+test("a reused browser context keeps no state of its previous page", async ({ contextPool, company, server }) => {
+  const now = server.clock.now();
+  const firstPage = await contextPool.openPage({ ...company.admin, now });
+  const context = firstPage.context();
+  await firstPage.goto("/agenda");
+  await expect(getButton(firstPage, "New service")).toBeVisible();
+  await firstPage.evaluate(() => caches.open("test").then(() => sessionStorage.setItem("test", "1")));
+  await context.grantPermissions(["geolocation"]);
+  await context.setOffline(true);
+  await context.clock.setFixedTime(FIXED_INSTANT);
+  expect(await listChangedSettings(firstPage)).toHaveLength(7);
+  await contextPool.releaseContext(context);
+
+  const secondPage = await contextPool.openPage({ now });
+  await secondPage.goto("/favicon.ico");
+  expect(secondPage.context()).toBe(context);
+  expect(await listChangedSettings(secondPage)).toEqual([]);
+  await expect.poll(() => secondPage.evaluate(() => Date.now())).toBeGreaterThan(now.getTime());
+  await contextPool.releaseContext(context);
+});
