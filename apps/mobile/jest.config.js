@@ -1,9 +1,12 @@
-const SCRIPT_PATTERN = "\\.[jt]sx?$";
+// Only Expo's packages need its Babel plugins. SWC compiles the rest in a fraction of Babel's time.
+const OUTSIDE_EXPO_PATTERN = "^(?!.*/node_modules/(@|jest-)?expo).*";
+const FLOW_PARSER = { syntax: "flow", jsx: true, enums: true, components: true, patternMatching: true };
 
-// These need neither Flow nor Expo's Babel plugins, and SWC compiles them in a fraction of Babel's time.
-const SWC_PACKAGES = "@react-navigation|react-native-(gesture-handler|paper|reanimated|svg)";
-const SWC_PATTERN = `(^(?!.*/node_modules/)|/node_modules/(${SWC_PACKAGES})/).*${SCRIPT_PATTERN}`;
-const SWC_OPTIONS = { jsc: { transform: { react: { runtime: "automatic" } } } };
+function createSwcTransform(parser) {
+  // React Native's classes rely on their fields being assigned, as its Babel preset does.
+  const transform = { react: { runtime: "automatic" }, useDefineForClassFields: false };
+  return ["@swc/jest", { jsc: { parser, transform } }];
+}
 
 function createProject(platform) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -14,7 +17,10 @@ function createProject(platform) {
     setupFiles: ["./jest.setup.js"],
     // Tests run without the generated map page, so another asset replaces it.
     moduleNameMapper: { "^@traslia/map/map.html$": "<rootDir>/assets/icon.png", "^@/(.*)$": "<rootDir>/src/$1" },
-    transform: { [SWC_PATTERN]: ["@swc/jest", SWC_OPTIONS] },
+    transform: {
+      [`${OUTSIDE_EXPO_PATTERN}\\.tsx?$`]: createSwcTransform(),
+      [`${OUTSIDE_EXPO_PATTERN}\\.jsx?$`]: createSwcTransform(FLOW_PARSER),
+    },
     // These packages ship only ES modules.
     transformIgnorePatterns: [allowlistPattern.replace("(?!(", "(?!(color|"), ...otherPatterns],
   };
