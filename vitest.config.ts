@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -9,7 +10,7 @@ export default defineConfig({
     globalSetup: fileURLToPath(new URL("dev/testing/global-setup.ts", import.meta.url)),
     // Test files share no state, so a worker loads the modules once.
     isolate: false,
-    maxWorkers: 2,
+    maxWorkers: availableParallelism() > 2 ? 2 : 1,
     testTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
     hookTimeout: 60_000,

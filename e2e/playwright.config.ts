@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "@traslia/dev/testing/browser";
 
@@ -17,8 +18,8 @@ export default defineConfig({
   outputDir: "../test-results",
   fullyParallel: true,
   forbidOnly: true,
-  // The third keeps two cores busy while a test waits for a timeout or a reconnection.
-  workers: 3,
+  // Each worker starts and warms up a server and a browser of its own.
+  workers: Math.min(availableParallelism(), 3),
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -23,7 +23,10 @@ async function resetContext(opener: Page): Promise<void> {
 }
 
 async function openPopup(opener: Page): Promise<Page> {
-  const [popup] = await Promise.all([opener.waitForEvent("popup"), opener.evaluate(() => (open()!.opener = null))]);
+  const [popup] = await Promise.all([
+    opener.waitForEvent("popup"),
+    opener.evaluate(() => (open("", "", "popup")!.opener = null)),
+  ]);
   return popup;
 }
 
