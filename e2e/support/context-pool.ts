@@ -16,7 +16,6 @@ async function resetContext(opener: Page): Promise<void> {
   const session = await context.newCDPSession(opener);
   await session.send("Storage.clearDataForOrigin", { origin: new URL(opener.url()).origin, storageTypes: "all" });
   await session.detach();
-  await context.clearCookies();
   await context.clearPermissions();
   await context.setGeolocation(null);
   await context.setOffline(false);
