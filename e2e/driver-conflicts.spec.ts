@@ -8,7 +8,7 @@ import {
 } from "@traslia/dev/testing/test-records";
 import { errorLogEndpoints } from "@traslia/shared/contract/error-logs";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, pressButton } from "./support/actions";
+import { attachPhoto, fillFields, getButton, getField, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 /** The browser still reports a connection, so only the outbox's own timer notices when `unrouteAll` restores it. */
@@ -68,6 +68,35 @@ test("a rejected close stays on the device until the driver corrects it", async 
   await pressButton(page, "Send again");
   await expect(page.getByText("Everything is sent")).toBeVisible();
   expect(await company.admin.call(serviceEndpoints.get, { params })).toMatchObject({ state: "closed", endKm: 1160 });
+});
+
+test("an expense whose photo a proxy refuses stays on the device until the driver removes the photo", async ({
+  openApp,
+  company,
+}) => {
+  const driver = await addTestDriver(company);
+  const params = await addTestService(company, driver.assignment);
+  await advanceTestService(driver, params.id, "started");
+  const page = await openApp(`/services/${params.id}/close`, { ...driver, width: PHONE_WIDTH });
+  await page.route("**/api/v1/files", (route) => route.fulfill({ status: 413, body: "<html></html>" }));
+  await pressButton(page, "Add expense");
+  await page.getByRole("radio", { name: "Fuel" }).click();
+  await fillFields(page, { Amount: "12,50" });
+  await attachPhoto(page, "Take photo", 400);
+  await pressButton(page.getByRole("dialog").last(), "Add expense");
+  await expect(getField(page, "Amount")).toBeHidden();
+  await fillFields(page, { "End km": "1060" });
+  await pressButton(page, "Close service");
+
+  await expect(page.getByText("1 change needs your correction")).toBeVisible();
+  await pressButton(page, "View");
+  await expect(page.getByText("It is too large to send.")).toBeVisible();
+  for (const name of ["Correct", "Remove", "Send again"]) await pressButton(page, name);
+  await expect(page.getByText("Everything is sent")).toBeVisible();
+  expect(await company.admin.call(serviceEndpoints.get, { params })).toMatchObject({
+    state: "closed",
+    expenses: [{ amount: 12.5, receiptUrl: null }],
+  });
 });
 
 test("a failed write to device storage is reported and not shown as saved", async ({ openApp, company }) => {

@@ -1,23 +1,16 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { disconnectPage } from "@traslia/dev/testing/offline-page";
-import { createTestImage, findQrCode } from "@traslia/dev/testing/test-images";
+import { findQrCode } from "@traslia/dev/testing/test-images";
 import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
 import { routeSheetEndpoints } from "@traslia/shared/contract/route-sheets";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, pressButton } from "./support/actions";
+import { attachPhoto, fillFields, getButton, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const PHONE = { width: PHONE_WIDTH, hasServiceWorker: true };
 
 async function decodeQrCode(page) {
   return (await findQrCode(await page.screenshot()))?.data;
-}
-
-async function attachPhoto(page, buttonName) {
-  const buffer = await createTestImage(3200, 2400).png().toBuffer();
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, buttonName)]);
-  await chooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
-  await expect(getButton(page, "Remove")).toBeVisible();
 }
 
 test("acceptance check 5: the route sheet opens after a reload in airplane mode", async ({ openApp, company }) => {
@@ -79,11 +72,11 @@ test("acceptance check 6: a service driven offline, with a 12.50 fuel expense, r
   await pressButton(page, "Add expense");
   await page.getByRole("radio", { name: "Fuel" }).click();
   await fillFields(page, { Amount: "12,50" });
-  await attachPhoto(page, "Take photo");
+  await attachPhoto(page, "Take photo", 3200);
   await pressButton(dialog, "Add expense");
   await pressButton(page, "Add incident");
   await fillFields(page, { "What happened": "Suitcase left in the boot" });
-  await attachPhoto(page, "Gallery");
+  await attachPhoto(page, "Gallery", 3200);
   await pressButton(dialog, "Add incident");
   await pressButton(page, "Close service");
   await expect(page.getByText("68 km · Fuel €12.50")).toBeVisible();

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page } from "@playwright/test";
+import { createTestImage } from "@traslia/dev/testing/test-images";
 
 type Name = string | RegExp;
 
@@ -29,6 +30,15 @@ export async function selectOption(page: Page, label: string, option: string): P
 export async function saveForm(page: Page): Promise<void> {
   await pressButton(page, "Save");
   await expect(getButton(page, "Save")).toBeHidden();
+}
+
+export async function attachPhoto(page: Page, buttonName: Name, width: number): Promise<void> {
+  const buffer = await createTestImage(width, width * 0.75)
+    .png()
+    .toBuffer();
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, buttonName)]);
+  await chooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
+  await expect(getButton(page, "Remove")).toBeVisible();
 }
 
 export async function downloadFile(page: Page, buttonName: Name): Promise<{ fileName: string; bytes: Buffer }> {
