@@ -6,6 +6,7 @@ import { addTestDriver } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { downloadFile, fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test("a company signs up, invites a colleague by email and reads its audit log", async ({ openApp, server }) => {
   const page = await openApp("/");
@@ -24,7 +25,7 @@ test("a company signs up, invites a colleague by email and reads its audit log",
   await pressButton(page, "Create company");
   await expect(page.getByText("First steps")).toBeVisible();
 
-  await page.goto("/settings/users/new");
+  await openUrl(page, "/settings/users/new");
   await selectOption(page, "Role", "Dispatcher");
   await fillFields(page, { Name: "Leo Marín", Email: "leo@sur.example" });
   await expect(page.getByRole("checkbox", { name: "Send the invitation by email" })).toBeChecked();
@@ -35,7 +36,7 @@ test("a company signs up, invites a colleague by email and reads its audit log",
   await pressButton(invitedPage, "Save and sign in");
   await expect(getButton(invitedPage, "Leo Marín")).toBeVisible();
 
-  await page.goto("/settings/audit-log");
+  await openUrl(page, "/settings/audit-log");
   for (const text of ["User invited · Leo Marín", "Role: Dispatcher", "Password: new value"])
     await expect(page.getByText(text)).toBeVisible();
 });
@@ -109,7 +110,7 @@ test("an admin exports the company, then erases a passenger and a user", async (
   const page = await openApp("/settings/export", company.admin);
   expect((await downloadFile(page, "Download the copy")).bytes.toString("latin1")).toContain("services.jsonl");
 
-  await page.goto("/settings/passenger-data");
+  await openUrl(page, "/settings/passenger-data");
   await fillFields(page, { "Full name": "familia becker" });
   await pressButton(page, "Search");
   expect((await downloadFile(page, "Export their data")).bytes.toString("latin1")).toContain("+447700900101");
@@ -120,7 +121,7 @@ test("an admin exports the company, then erases a passenger and a user", async (
     { name: "***" },
   ]);
 
-  await page.goto("/settings/users");
+  await openUrl(page, "/settings/users");
   for (const buttonName of [/Nuria Campos.*@/, "Deactivate user", "Erase their data", "Erase permanently"])
     await pressButton(page, buttonName);
   await expect(page).toHaveURL("/settings/users");

@@ -1,9 +1,9 @@
-import AxeBuilder from "@axe-core/playwright";
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { driverEndpoints } from "@traslia/shared/contract/drivers";
 import { fillFields, getButton, pressButton, saveForm } from "./support/actions";
+import { expectAccessible } from "./support/expect-accessible";
 import { expect, test } from "./support/fixtures";
 
 test("alerts the office until an assignment reaches the driver's phone, and announces a decline", async ({
@@ -22,7 +22,7 @@ test("alerts the office until an assignment reaches the driver's phone, and anno
   const officePage = await openApp("/alerts", company.admin);
   const alert = officePage.getByRole("group", { name: "Assignment not received" });
   for (const name of ["Call", "WhatsApp"]) await expect(getButton(alert, name)).toBeVisible();
-  expect((await new AxeBuilder({ page: officePage }).analyze()).violations).toEqual([]);
+  await expectAccessible(officePage);
 
   const driverPage = await openApp("/today", { ...driver, width: PHONE_WIDTH });
   await expect(officePage.getByText("All clear")).toBeVisible();

@@ -1,4 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
 import { drawDemoLogo } from "@traslia/dev/demo/demo-logo";
 import { addClosedTestService, readExportedRows } from "@traslia/dev/testing/finance-records";
 import { addTestDriver } from "@traslia/dev/testing/test-records";
@@ -7,7 +6,9 @@ import { clientEndpoints } from "@traslia/shared/contract/clients";
 import { quoteEndpoints } from "@traslia/shared/contract/quotes";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { downloadFile, fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
+import { expectAccessible } from "./support/expect-accessible";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test("acceptance check 8: an accepted quote creates a draft service linked to it", async ({
   openApp,
@@ -24,7 +25,7 @@ test("acceptance check 8: an accepted quote creates a draft service linked to it
   await expect(page.getByRole("group", { name: "Logo" }).getByRole("button")).toHaveCount(2);
   await saveForm(page);
 
-  await page.goto("/quotes");
+  await openUrl(page, "/quotes");
   await pressButton(page, "New quote");
   await fillFields(page, { Date: "20/08/2027", Time: "09:30", Pickup: "Puerto", "Drop-off": "Ronda" });
   await pressButton(page, "Add client");
@@ -82,7 +83,7 @@ test("the office settles a month and reads its report, and the driver sees their
   await fillFields(page, { "Percentage of the price excl. VAT": "40" });
   await saveForm(page);
 
-  await page.goto("/settlements");
+  await openUrl(page, "/settlements");
   await pressButton(page, "Settle");
   await pressButton(page, /Nuria Campos.*€45\.00/);
   await expect(page.getByText("40 % × €200.00")).toBeVisible();
@@ -106,9 +107,9 @@ test("the office settles a month and reads its report, and the driver sees their
   await pressButton(page, "Previous month");
   await expect(page.getByText("10 % × €200.00")).toBeVisible();
 
-  await page.goto("/reports");
+  await openUrl(page, "/reports");
   await expect(page.getByRole("listitem", { name: "July 2027: Revenue €250.00" })).toBeVisible();
-  expect((await new AxeBuilder({ page }).include("[role=main]").analyze()).violations).toEqual([]);
+  await expectAccessible(page, "[role=main]");
   await page.getByRole("radio", { name: "By agency" }).click();
   await expect(page.getByRole("listitem", { name: "Sunway: Revenue €200.00" })).toBeVisible();
   const [firstRow] = await readExportedRows(await downloadFile(page, "Export to Excel"));

@@ -4,6 +4,7 @@ import { addTestPartner } from "@traslia/dev/testing/test-requests";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test("imports a dropped list after corrections, then a newer one from pasted cells", async ({ openApp, company }) => {
   await company.admin.call(agencyEndpoints.create, { body: { name: "Sunway", commissionRate: 10 } });
@@ -82,7 +83,7 @@ test("a new tariff prices the editor's trip until the user types a price", async
   await fillFields(page, { Address: "Hotel Sol, Nerja", "Other names": "Sunhotel" });
   await saveForm(page);
 
-  await page.goto("/services/new/edit");
+  await openUrl(page, "/services/new/edit");
   await fillFields(page, { Time: "10:00", Pickup: "agp" });
   await expect(getButton(page, /\(AGP\)$/)).toBeVisible();
   await page.keyboard.press("ArrowDown");

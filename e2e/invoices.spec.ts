@@ -4,6 +4,7 @@ import { addBillingClient, setUpInvoicing } from "@traslia/dev/testing/test-invo
 import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
 import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 async function previewAndIssueInvoice(page, expectedNumber) {
   await pressButton(page, "Preview");
@@ -25,11 +26,11 @@ test("acceptance check 9: the second invoice's prevHash is the first's hash, and
   const firstHash = await page.getByTestId("hash").innerText();
   expect(firstHash).toMatch(/^[\da-f]{64}$/);
 
-  await page.goto(`/services/${service.id}/edit`);
+  await openUrl(page, `/services/${service.id}/edit`);
   const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Reopen invoice")]);
   expect(download.suggestedFilename()).toBe("F-000001.pdf");
 
-  await page.goto("/invoices");
+  await openUrl(page, "/invoices");
   await pressButton(page, "New invoice");
   await fillFields(page, { Description: "Espera", VAT: "21", "Price excl. VAT": "14,50" });
   await pressButton(page, "Add line");
@@ -55,7 +56,7 @@ test("acceptance check 9: the second invoice's prevHash is the first's hash, and
   await previewAndIssueInvoice(page, "FR-000002");
   await expect(page.getByTestId("invoice-total").last()).toHaveText("-€107.55");
 
-  await page.goto("/invoices/verification");
+  await openUrl(page, "/invoices/verification");
   await expect(page.getByText("The chain is intact")).toBeVisible();
   await server.dependencies.pool.query(
     `set local session_replication_role = replica; update invoices set total = 1 where prev_hash = '${firstHash}'`,

@@ -1,4 +1,3 @@
-import AxeBuilder from "@axe-core/playwright";
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addClosedTestService } from "@traslia/dev/testing/finance-records";
 import { disconnectPage } from "@traslia/dev/testing/offline-page";
@@ -10,7 +9,9 @@ import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
 import { downloadFile, fillFields, getField, pressButton } from "./support/actions";
+import { expectAccessible } from "./support/expect-accessible";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 const TRIP_FIELDS = {
   "Pickup time": "1630",
@@ -22,7 +23,6 @@ const TRIP_FIELDS = {
 const getMenuItem = (page, name) => page.getByRole("navigation").getByText(name, { exact: true });
 const expectText = (page, text) =>
   expect(page.getByText(text, { exact: true }).filter({ visible: true }).last()).toBeVisible();
-const expectAccessible = async (page) => expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
 test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a closed 100 € service", async ({
   openApp,
@@ -42,7 +42,7 @@ test("acceptance check 10: an invited partner with a 10% rate sees 10 € for a 
   await runDueJobs(server);
   const [invitation] = server.smtp.listMessages("elena@miramar.example");
   const portal = await openApp(/http\S+/.exec(invitation.text)[0], { width: PHONE_WIDTH });
-  await office.goto("/requests");
+  await openUrl(office, "/requests");
   await fillFields(portal, { Password: "concierge-2027" });
   await portal.keyboard.press("Enter");
   await expect(portal.getByRole("navigation")).toHaveText(/Request.*Transfers.*Commissions.*Invoices.*More/);
@@ -126,7 +126,7 @@ test("a partner books a return, edits, withdraws and amends, and the office deci
   for (const name of ["See the return", "Withdraw", "Withdraw request"]) await pressButton(portal, name);
   await expectText(portal, "Withdrawn");
 
-  await Promise.all([portal, office].map((page) => page.goto(`/requests/${accepted.id}`)));
+  await Promise.all([portal, office].map((page) => openUrl(page, `/requests/${accepted.id}`)));
   await pressButton(portal, "Ask for a change");
   await fillFields(portal, { "Pickup time": "18:15" });
   await pressButton(portal, "Send the change");

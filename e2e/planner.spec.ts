@@ -3,6 +3,7 @@ import { addTestDriver, addTestService, listTestServices } from "@traslia/dev/te
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, getButton, pressButton, saveForm } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 const BOOKING_LIST = `Ref;Fecha;Hora;Pasajero;Pax;Origen;Destino
 A1;07/08/2027;12:00;Ana Gil;2;AGP;Nerja
@@ -55,7 +56,7 @@ test("on a phone, counts the depot, notices a change, replans, applies and undoe
   await fillFields(page, { Depot: "AGP" });
   await saveForm(page);
 
-  await page.goto("/planner");
+  await openUrl(page, "/planner");
   await expect(page.getByRole("heading", { name: "Nuria Campos" })).toBeVisible();
   await expect(page.getByText("Empty km").locator("..")).toContainText(/^5[01]Empty/);
   await company.admin.call(serviceEndpoints.update, { params: service, body: { start: "2027-08-07T15:00:00+02:00" } });

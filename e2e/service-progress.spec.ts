@@ -2,6 +2,7 @@ import { addTestDriver, addTestService, advanceTestService, sendDriverAction } f
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { fillFields, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test("the office hands a service over, closes it for the driver and corrects it", async ({ openApp, company }) => {
   const [driver, otherDriver] = [await addTestDriver(company), await addTestDriver(company, "Omar Benali")];
@@ -12,7 +13,7 @@ test("the office hands a service over, closes it for the driver and corrects it"
   const page = await openApp("/settings/dispatch", company.admin);
   await page.getByRole("checkbox", { name: "Let an admin close services" }).click();
   await saveForm(page);
-  await page.goto(`/services/${params.id}`);
+  await openUrl(page, `/services/${params.id}`);
 
   await pressButton(page, "Hand over");
   await selectOption(page, "Driver", "Omar Benali");

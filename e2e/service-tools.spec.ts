@@ -3,6 +3,7 @@ import { addTestDriver, addTestService, advanceTestService, listTestServices } f
 import { clientEndpoints } from "@traslia/shared/contract/clients";
 import { fillFields, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test("finds a service on another date, creates its return, repeats it and edits the series", async ({
   openApp,
@@ -19,7 +20,7 @@ test("finds a service on another date, creates its return, repeats it and edits 
   await fillFields(page, { Time: "19:00" });
   await saveForm(page);
 
-  await page.goto(`/services/${(await listTestServices(company))[1].id}`);
+  await openUrl(page, `/services/${(await listTestServices(company))[1].id}`);
   await pressButton(page, "Repeat");
   await fillFields(page, { Until: "1/11/2027" });
   await pressButton(page, "Create services");
@@ -58,7 +59,7 @@ test("assigns a selection, delays its flight into a conflict, then invoices and 
   await pressButton(page, "Assign");
   await expect(page.getByText("3 services updated", { exact: true })).toBeVisible();
 
-  await page.goto("/agenda/flight-delay?flightNumber=FR2542");
+  await openUrl(page, "/agenda/flight-delay?flightNumber=FR2542");
   await fillFields(page, { Delay: "200" });
   await expect(page.getByText("The driver overlaps with their service at 16:00.")).toBeVisible();
   await pressButton(page, "Move and tell the drivers");

@@ -3,6 +3,7 @@ import { addTestDriver, addTestService, getTestService } from "@traslia/dev/test
 import { setUpVtc } from "@traslia/dev/testing/test-vtc";
 import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openUrl } from "./support/open-url";
 
 test.afterEach(({ server }) => server.vtcRegister.setMode("accept"));
 
@@ -76,7 +77,7 @@ test("the office completes a service, communicates the day, resends a lost one a
   await expect(page.getByRole("alert").getByText("It was sent, but no reply came.")).toBeVisible();
   await server.vtcRegister.setMode("accept");
 
-  await page.goto("/vtc");
+  await openUrl(page, "/vtc");
   await pressButton(page, "Communicate the day");
   await expect(page.getByText("Communicated: 1. Not communicated: 1.")).toBeVisible();
   await page.getByText("Unconfirmed").click();

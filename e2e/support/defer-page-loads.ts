@@ -15,7 +15,7 @@ function trackHistoryTraversals(): void {
 }
 
 /** A background task runs after the React effect that calls `history.go`. */
-function waitForHistoryTraversal(): Promise<unknown> {
+export function waitForHistoryTraversal(): Promise<unknown> {
   return scheduler.postTask(() => window.historyTraversal, { priority: "background" });
 }
 
