@@ -54,7 +54,12 @@ test("logs an offline screen error after a reconnection, while other screens kee
   await expect(page.getByText("No clients yet")).toBeVisible();
   expect((await company.admin.send(errorLogEndpoints.get, request)).status).toBe(404);
 
-  await page.context().setOffline(false);
+  // The browser reports a connection before requests succeed.
+  await page.route("**/api/v1/error-logs", (route) => route.abort(), { times: 1 });
+  await Promise.all([
+    page.waitForEvent("requestfailed", (failed) => failed.url().endsWith("/error-logs")),
+    page.context().setOffline(false),
+  ]);
   await expect
     .poll(async () => (await company.admin.send(errorLogEndpoints.get, request)).data)
     .toMatchObject({ screen: "Agenda" });
