@@ -11,18 +11,16 @@ export function useIsOnline(): boolean {
 
 /** Runs `task` now, periodically, and on each reconnection with one retry. Returns a function that stops it. */
 export function runWhenOnline(task: () => Promise<void>): () => void {
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
   const runTask = (onFailure?: () => void): void => {
-    if (onlineManager.isOnline()) task().catch(() => onFailure?.());
+    if (!isStopped && onlineManager.isOnline()) task().catch(() => onFailure?.());
   };
   const intervalId = setInterval(runTask, RETRY_INTERVAL_MS);
-  const unsubscribe = onlineManager.subscribe(() =>
-    runTask(() => (retryTimer = setTimeout(runTask, RECONNECTION_RETRY_DELAY_MS))),
-  );
+  const unsubscribe = onlineManager.subscribe(() => runTask(() => setTimeout(runTask, RECONNECTION_RETRY_DELAY_MS)));
   runTask();
   return () => {
+    isStopped = true;
     clearInterval(intervalId);
-    clearTimeout(retryTimer);
     unsubscribe();
   };
 }
