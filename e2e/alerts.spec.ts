@@ -2,8 +2,8 @@ import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addTestDocument } from "@traslia/dev/testing/test-documents";
 import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { driverEndpoints } from "@traslia/shared/contract/drivers";
+import { expectAccessible } from "./support/accessibility";
 import { fillFields, getButton, pressButton, saveForm } from "./support/actions";
-import { expectAccessible } from "./support/expect-accessible";
 import { expect, test } from "./support/fixtures";
 
 test("alerts the office until an assignment reaches the driver's phone, and announces a decline", async ({

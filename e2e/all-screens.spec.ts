@@ -3,14 +3,17 @@ import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { signInTestUser } from "@traslia/dev/testing/test-company";
 import { userEndpoints } from "@traslia/shared/contract/users";
-import axe from "axe-core";
+import { listAxeViolations } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { listAxeViolations, listOverflows, listRawTexts } from "./support/screens/page-checks";
+import { listOverflows, listRawTexts } from "./support/screens/page-checks";
 import { buildVisitUrl, VISITS_BY_ROLE } from "./support/screens/screen-visits";
 import { createScreenWalker } from "./support/screens/screen-walker";
 
 /** The markup depends on the layout, not on the language, so axe runs once per screen and layout. */
 const AXE_WIDTH_BY_LOCALE = { "es-ES": 360, "en-GB": 1440 };
+
+/** With a side panel open, axe skips the page below it, which has its own visit. */
+const AXE_SELECTOR = "html, [role=dialog]";
 
 /** An admin copies both values: the name of a token claim, and the reference of a logged error. */
 const INTENDED_RAW_TEXT = /^\/settings\/sso .* raw code "xms_edov"|^\/settings\/errors\/:id .* raw id /;
@@ -48,14 +51,17 @@ for (const [role, visits] of Object.entries(VISITS_BY_ROLE)) {
         if (message.type() === "error") problems.push(`${page.url()}: console error ${message.text()}`);
       });
       const walker = await createScreenWalker(page);
-      await page.evaluate(axe.source);
 
       for (const visit of visits) {
         await walker.openUrl(buildVisitUrl(visit, context));
         for (const width of widths) {
           await walker.setWidth(width);
-          for (const check of [listOverflows, listRawTexts, ...(width === axeWidth ? [listAxeViolations] : [])])
-            for (const problem of await page.evaluate(check)) problems.push(`/${visit[0]} at ${width} px: ${problem}`);
+          const screenProblems = [
+            ...(await page.evaluate(listOverflows)),
+            ...(await page.evaluate(listRawTexts)),
+            ...(width === axeWidth ? await listAxeViolations(page, AXE_SELECTOR) : []),
+          ];
+          for (const problem of screenProblems) problems.push(`/${visit[0]} at ${width} px: ${problem}`);
         }
         // The next screen starts at the current width, which saves one resize.
         widths.reverse();
@@ -69,8 +75,9 @@ test("the page checks report overflow, raw text and axe violations", async ({ pa
   await page.setContent(`
     <div style="width: 50px"><p style="width: 90px">invoices.list.title {{count}}</p></div>
     <p>NaN NOT_FOUND ${crypto.randomUUID()}</p><button></button>`);
-  await page.evaluate(axe.source);
   expect(await page.evaluate(listOverflows)).toHaveLength(1);
   expect(await page.evaluate(listRawTexts)).toHaveLength(5);
-  expect(await page.evaluate(listAxeViolations)).toContainEqual(expect.stringContaining("button-name"));
+  expect(await listAxeViolations(page, AXE_SELECTOR)).toEqual(
+    expect.arrayContaining([expect.stringContaining("button-name"), expect.stringContaining("page-has-heading-one")]),
+  );
 });

@@ -19,6 +19,21 @@ async function listChangedSettings(page) {
   return Object.keys(changes).filter((name) => changes[name]);
 }
 
+/** Grants the geolocation permission. */
+async function readLatitude(page) {
+  await page.context().grantPermissions(["geolocation"]);
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        navigator.geolocation.getCurrentPosition(
+          ({ coords }) => resolve(coords.latitude),
+          () => resolve(null),
+          { timeout: 1000 },
+        ),
+      ),
+  );
+}
+
 test("a reused browser context keeps no state of its previous page", async ({ contextPool, company, server }) => {
   const now = server.clock.now();
   const firstPage = await contextPool.openPage({ ...company.admin, now });
@@ -26,7 +41,8 @@ test("a reused browser context keeps no state of its previous page", async ({ co
   await firstPage.goto("/agenda");
   await expect(getButton(firstPage, "New service")).toBeVisible();
   await firstPage.evaluate(() => caches.open("test").then(() => sessionStorage.setItem("test", "1")));
-  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 36.72, longitude: -4.42 });
+  await expect.poll(() => readLatitude(firstPage)).toBe(36.72);
   await context.setOffline(true);
   await context.clock.setFixedTime(FIXED_INSTANT);
   expect(await listChangedSettings(firstPage)).toHaveLength(7);
@@ -36,6 +52,7 @@ test("a reused browser context keeps no state of its previous page", async ({ co
   await secondPage.goto("/favicon.ico");
   expect(secondPage.context()).toBe(context);
   expect(await listChangedSettings(secondPage)).toEqual([]);
+  expect(await readLatitude(secondPage)).toBeNull();
   await expect.poll(() => secondPage.evaluate(() => Date.now())).toBeGreaterThan(now.getTime());
   await contextPool.releaseContext(context);
 });

@@ -4,7 +4,7 @@ import { findQrCode } from "@traslia/dev/testing/test-images";
 import { addTestDriver, addTestService } from "@traslia/dev/testing/test-records";
 import { routeSheetEndpoints } from "@traslia/shared/contract/route-sheets";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { attachPhoto, fillFields, getButton, pressButton } from "./support/actions";
+import { attachPhoto, downloadFile, fillFields, getButton, pressButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const PHONE = { width: PHONE_WIDTH, hasServiceWorker: true };
@@ -43,8 +43,7 @@ test("acceptance check 5: the route sheet opens after a reload in airplane mode"
   expect(await decodeQrCode(page)).toBe(sheet.qrPayload);
 
   await page.context().setOffline(false);
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Share PDF")]);
-  expect(download.suggestedFilename()).toBe(`Hoja-de-ruta-${sheet.contractNumber}.pdf`);
+  expect((await downloadFile(page, "Share PDF")).fileName).toBe(`Hoja-de-ruta-${sheet.contractNumber}.pdf`);
 });
 
 test("acceptance check 6: a service driven offline, with a 12.50 fuel expense, reaches the office", async ({

@@ -57,7 +57,7 @@ test("logs an offline screen error after a reconnection, while other screens kee
   // The browser reports a connection before requests succeed.
   await page.route("**/api/v1/error-logs", (route) => route.abort(), { times: 1 });
   await Promise.all([
-    page.waitForEvent("requestfailed", (failed) => failed.url().endsWith("/error-logs")),
+    page.waitForEvent("requestfailed", (failedRequest) => failedRequest.url().endsWith("/error-logs")),
     page.context().setOffline(false),
   ]);
   await expect

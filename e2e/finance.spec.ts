@@ -5,8 +5,16 @@ import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { clientEndpoints } from "@traslia/shared/contract/clients";
 import { quoteEndpoints } from "@traslia/shared/contract/quotes";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { downloadFile, fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
-import { expectAccessible } from "./support/expect-accessible";
+import { expectAccessible } from "./support/accessibility";
+import {
+  chooseFile,
+  downloadFile,
+  fillFields,
+  getButton,
+  pressButton,
+  saveForm,
+  selectOption,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 
@@ -17,12 +25,9 @@ test("acceptance check 8: an accepted quote creates a draft service linked to it
 }) => {
   const { admin } = company;
   const page = await openApp("/settings/company", admin);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    page.getByRole("group", { name: "Logo" }).getByRole("button").click(),
-  ]);
-  await fileChooser.setFiles({ name: "logo.png", mimeType: "image/png", buffer: await drawDemoLogo() });
-  await expect(page.getByRole("group", { name: "Logo" }).getByRole("button")).toHaveCount(2);
+  const logoButtons = page.getByRole("group", { name: "Logo" }).getByRole("button");
+  await chooseFile(logoButtons, { name: "logo.png", mimeType: "image/png", buffer: await drawDemoLogo() });
+  await expect(logoButtons).toHaveCount(2);
   await saveForm(page);
 
   await openUrl(page, "/quotes");

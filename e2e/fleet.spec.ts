@@ -4,7 +4,7 @@ import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { formatPlate } from "@traslia/shared/domain/input/normalize-text";
-import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
+import { chooseFile, fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance check 7: reminds the admin 30 days before the insurance expires, then blocks the vehicle", async ({
@@ -25,11 +25,11 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
 
   await pressButton(page, /^Insurance/);
   await fillFields(page, { "Expiry date": "07/09/2027", Number: "POL-1" });
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, /PDF|[Ff]ile/);
-  await (
-    await fileChooser
-  ).setFiles({ name: "poliza.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF-1.7\n%%EOF") });
+  await chooseFile(getButton(page, /PDF|[Ff]ile/), {
+    name: "poliza.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from("%PDF-1.7\n%%EOF"),
+  });
   await expect(getButton(page, /^View/)).toBeVisible();
   await saveForm(page);
   await expect(getButton(page, /^Insurance Valid Expires in 31 days/)).toBeVisible();

@@ -2,7 +2,7 @@ import { addTestTariff } from "@traslia/dev/testing/test-imports";
 import { listTestServices } from "@traslia/dev/testing/test-records";
 import { addTestPartner } from "@traslia/dev/testing/test-requests";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
-import { fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
+import { chooseFile, fillFields, getButton, getField, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 
@@ -41,19 +41,22 @@ test("imports a dropped list after corrections, then a newer one from pasted cel
 
 test("explains an oversized and an unreadable file, then imports vehicles", async ({ openApp, company }) => {
   const page = await openApp("/vehicles", { ...company.admin, width: 390 });
-  async function chooseFile(text: string) {
-    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Choose file")]);
-    await chooser.setFiles({ name: "flota.csv", mimeType: "text/csv", buffer: Buffer.from(text) });
+  async function chooseVehicleFile(text: string) {
+    await chooseFile(getButton(page, "Choose file"), {
+      name: "flota.csv",
+      mimeType: "text/csv",
+      buffer: Buffer.from(text),
+    });
   }
   await pressButton(page, "Import");
   // A proxy refuses the file before the server sees it.
   await page.route("**/api/v1/imports", (route) => route.fulfill({ status: 413, body: "<html></html>" }));
-  await chooseFile("Matrícula");
+  await chooseVehicleFile("Matrícula");
   await expect(page.getByText("It is too large to send.")).toBeVisible();
   await page.unrouteAll();
-  await chooseFile("%PDF-1.7");
+  await chooseVehicleFile("%PDF-1.7");
   await expect(page.getByText("This file cannot be read.")).toBeVisible();
-  await chooseFile("Matrícula;Modelo;Plazas\n1234-bcd;Mercedes Vito;8");
+  await chooseVehicleFile("Matrícula;Modelo;Plazas\n1234-bcd;Mercedes Vito;8");
   await pressButton(page, "Import 1 row");
   await expect(getButton(page, /1234 BCD/)).toBeVisible();
 });

@@ -2,7 +2,15 @@ import { createPkcs12File, getCompanyCredentials } from "@traslia/dev/certificat
 import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { addBillingClient, setUpInvoicing } from "@traslia/dev/testing/test-invoices";
 import { addTestDriver, addTestService, advanceTestService } from "@traslia/dev/testing/test-records";
-import { fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
+import {
+  chooseFile,
+  downloadFile,
+  fillFields,
+  getButton,
+  pressButton,
+  saveForm,
+  selectOption,
+} from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 
@@ -27,8 +35,7 @@ test("acceptance check 9: the second invoice's prevHash is the first's hash, and
   expect(firstHash).toMatch(/^[\da-f]{64}$/);
 
   await openUrl(page, `/services/${service.id}/edit`);
-  const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, "Reopen invoice")]);
-  expect(download.suggestedFilename()).toBe("F-000001.pdf");
+  expect((await downloadFile(page, "Reopen invoice")).fileName).toBe("F-000001.pdf");
 
   await openUrl(page, "/invoices");
   await pressButton(page, "New invoice");
@@ -87,9 +94,12 @@ test("sets up VERI*FACTU, invoices the month, corrects the rejected record, then
   await page.getByRole("radio", { name: "VERI*FACTU" }).click();
   await fillFields(page, { "Registered address": "Calle Larios 1, Málaga" });
   await pressButton(page, "Digital certificate");
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Upload certificate")]);
   const buffer = Buffer.from(await createPkcs12File(getCompanyCredentials(), "secreto").arrayBuffer());
-  await chooser.setFiles({ name: "empresa.p12", mimeType: "application/x-pkcs12", buffer });
+  await chooseFile(getButton(page, "Upload certificate"), {
+    name: "empresa.p12",
+    mimeType: "application/x-pkcs12",
+    buffer,
+  });
   await fillFields(page, { "File password": "secreto" });
   await pressButton(page, "Install");
   await expect(page.getByText("Installed certificate")).toBeVisible();

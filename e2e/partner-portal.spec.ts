@@ -8,8 +8,8 @@ import { addAcceptedTestRequest, addTestPartner } from "@traslia/dev/testing/tes
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
+import { expectAccessible } from "./support/accessibility";
 import { downloadFile, fillFields, getField, pressButton } from "./support/actions";
-import { expectAccessible } from "./support/expect-accessible";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 

@@ -1,7 +1,7 @@
 import { PHONE_WIDTH } from "@traslia/dev/testing/browser";
 import { addTestDriver, addTestService, listTestServices } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, getButton, pressButton, saveForm } from "./support/actions";
+import { chooseFile, fillFields, getButton, pressButton, saveForm } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 
@@ -20,8 +20,11 @@ test("goes from an agency's file to an applied plan to the driver's Today", asyn
   const drivers = [await addTestDriver(company), await addTestDriver(company, "Omar Benali")];
   const page = await openApp("/agenda", { ...company.admin, width: 1440 });
   await pressButton(page, "Import");
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "Choose file")]);
-  await chooser.setFiles({ name: "sunway.csv", mimeType: "text/csv", buffer: Buffer.from(BOOKING_LIST) });
+  await chooseFile(getButton(page, "Choose file"), {
+    name: "sunway.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(BOOKING_LIST),
+  });
   await pressButton(page, "Import 5 rows");
 
   await pressButton(page, "Plan day");

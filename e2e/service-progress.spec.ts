@@ -1,6 +1,6 @@
 import { addTestDriver, addTestService, advanceTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
 import { serviceEndpoints } from "@traslia/shared/contract/service-endpoints";
-import { fillFields, pressButton, saveForm, selectOption } from "./support/actions";
+import { chooseFile, fillFields, getButton, pressButton, saveForm, selectOption } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { openUrl } from "./support/open-url";
 
@@ -31,8 +31,11 @@ test("the office hands a service over, closes it for the driver and corrects it"
   await saveForm(page);
   await pressButton(page, "Correct expense");
   await fillFields(page, { Amount: "4,10" });
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, "File")]);
-  await chooser.setFiles({ name: "toll.pdf", mimeType: "application/pdf", buffer: Buffer.from("%PDF-1.7") });
+  await chooseFile(getButton(page, "File"), {
+    name: "toll.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from("%PDF-1.7"),
+  });
   await expect(page.getByRole("button", { name: "Remove" })).toBeVisible();
   await saveForm(page);
 

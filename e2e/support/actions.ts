@@ -32,12 +32,20 @@ export async function saveForm(page: Page): Promise<void> {
   await expect(getButton(page, "Save")).toBeHidden();
 }
 
-export async function attachPhoto(page: Page, buttonName: Name, width: number): Promise<void> {
-  const buffer = await createTestImage(width, width * 0.75)
+/** Presses `button`, which opens the browser's file chooser, and selects `file`. */
+export async function chooseFile(
+  button: Locator,
+  file: { name: string; mimeType: string; buffer: Buffer },
+): Promise<void> {
+  const [chooser] = await Promise.all([button.page().waitForEvent("filechooser"), button.click()]);
+  await chooser.setFiles(file);
+}
+
+export async function attachPhoto(page: Page, buttonName: Name, imageWidthPixels: number): Promise<void> {
+  const buffer = await createTestImage(imageWidthPixels, imageWidthPixels * 0.75)
     .png()
     .toBuffer();
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), pressButton(page, buttonName)]);
-  await chooser.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
+  await chooseFile(getButton(page, buttonName), { name: "photo.png", mimeType: "image/png", buffer });
   await expect(getButton(page, "Remove")).toBeVisible();
 }
 

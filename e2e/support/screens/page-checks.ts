@@ -1,7 +1,4 @@
 // These functions run in the browser through `page.evaluate`, so each is self-contained.
-import type axeCore from "axe-core";
-
-declare const axe: typeof axeCore;
 
 /** Elements wider than their parent, and text wider than its box, except by a scroll bar or an ellipsis. */
 export function listOverflows(): string[] {
@@ -46,13 +43,6 @@ export function listRawTexts(): string[] {
     const match = pattern.exec(text);
     return match ? [`raw ${kind} "${match[0]}"`] : [];
   });
-}
-
-/** Requires axe-core in the page. With a side panel open, skips the page below it, which has its own visit. */
-export async function listAxeViolations(): Promise<string[]> {
-  const scope = [...document.querySelectorAll("[role=dialog]")].at(-1) ?? document;
-  const { violations } = await axe.run(scope, { resultTypes: ["violations"], iframes: false, preload: false });
-  return violations.map(({ id, nodes }) => `axe ${id} at ${nodes[0]?.html.slice(0, 200)} ${nodes[0]?.failureSummary}`);
 }
 
 /** Whether the screen has a heading and no spinner, and a frame with its `onLayout` handlers left the DOM unchanged. */
