@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { describeFailure } from "@traslia/api/cli/run-command";
-import { Client, escapeIdentifier, type QueryResult } from "pg";
+import { Client, escapeIdentifier } from "pg";
 
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/traslia";
@@ -18,7 +18,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenanceQuery(query: string, values?: unknown[]): Promise<QueryResult> {
+async function runWithMaintenanceClient<Result>(work: (client: Client) => Promise<Result>): Promise<Result> {
   const client = new Client({ connectionString: getDatabaseUrl("postgres"), connectionTimeoutMillis: 15_000 });
   try {
     await client.connect();
@@ -28,18 +28,31 @@ async function runMaintenanceQuery(query: string, values?: unknown[]): Promise<Q
         "Start the server, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/traslia.",
     );
   }
-  return client.query(query, values).finally(() => client.end());
+  return work(client).finally(() => client.end());
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string, templateName = "template0"): Promise<void> {
+/** Runs `work` while no other process that uses the PostgreSQL server holds `lockName`. */
+export function runWithServerLock(lockName: string, work: () => Promise<void>): Promise<void> {
+  return runWithMaintenanceClient((client) =>
+    client.query("SELECT pg_advisory_lock(hashtext($1))", [lockName]).then(work),
+  );
+}
+
+export function createDatabaseIfMissing(databaseUrl: string, templateName = "template0"): Promise<{ isNew: boolean }> {
   const name = getDatabaseName(databaseUrl);
-  const { rowCount } = await runMaintenanceQuery("SELECT FROM pg_database WHERE datname = $1", [name]);
-  if (rowCount === 0)
-    await runMaintenanceQuery(
-      `CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${escapeIdentifier(templateName)}`,
-    );
+  return runWithMaintenanceClient(async (client) => {
+    const { rowCount } = await client.query("SELECT FROM pg_database WHERE datname = $1", [name]);
+    const isNew = rowCount === 0;
+    if (isNew)
+      await client.query(
+        `CREATE DATABASE ${escapeIdentifier(name)} ENCODING 'UTF8' TEMPLATE ${escapeIdentifier(templateName)}`,
+      );
+    return { isNew };
+  });
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`);
+  await runWithMaintenanceClient((client) =>
+    client.query(`DROP DATABASE IF EXISTS ${escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`),
+  );
 }

@@ -8,6 +8,8 @@ import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseName, getDat
 declare module "vitest" {
   interface ProvidedContext {
     templateDatabaseName: string;
+    /** Exists once a test file has called `setUpDemoServer`. */
+    demoTemplateDatabaseName: string;
   }
 }
 
@@ -23,6 +25,11 @@ export default async function setUpTestRun(project: TestProject): Promise<() => 
   await migrateDatabase(pool).finally(() => pool.end());
   await (await createJobQueue(databaseUrl, logger).start()).stop();
 
+  const demoTemplateName = generateTestDatabaseName();
   project.provide("templateDatabaseName", templateName);
-  return () => dropDatabase(databaseUrl);
+  project.provide("demoTemplateDatabaseName", demoTemplateName);
+  return async () => {
+    await dropDatabase(databaseUrl);
+    await dropDatabase(getDatabaseUrl(demoTemplateName));
+  };
 }

@@ -21,14 +21,15 @@ export async function runDueJobs({ dependencies: { pool, jobQueue }, clock }: Lo
      where state = 'retry' or (state = 'created' and (data ->> 'runAt')::timestamptz <= $1)`,
     [clock.now()],
   );
-  for (;;) {
-    const { rows } = await pool.query<{ name: string; state: string }>(
-      "select distinct name, state from pgboss.job where state <= 'active' and start_after <= now()",
+  for (let isFirstPoll = true; ; isFirstPoll = false) {
+    const { rows } = await pool.query<{ name: string; isActive: boolean }>(
+      `select name, bool_or(state = 'active') as "isActive" from pgboss.job
+       where state <= 'active' and start_after <= now() group by name`,
     );
     if (rows.length === 0) return;
-    for (const worker of jobQueue.getWipData()) {
-      if (rows.some(({ name, state }) => name === worker.name && state !== "active")) jobQueue.notifyWorker(worker.id);
-    }
+    // An active worker fetches its queue's next job without a notification.
+    const queueNames = rows.filter(({ isActive }) => isFirstPoll || !isActive).map(({ name }) => name);
+    for (const { id, name } of jobQueue.getWipData()) if (queueNames.includes(name)) jobQueue.notifyWorker(id);
     await setTimeout(POLL_INTERVAL_MS);
   }
 }

@@ -3,8 +3,11 @@ import type { Environment, LocalServer } from "../server/start-local-server";
 import { startTestServer } from "./start-test-server";
 
 /** Await at the top level of a test file. Resets the clock after each test and stops the server after the last. */
-export async function setUpTestServer(environment?: Environment): Promise<LocalServer> {
-  const server = await startTestServer(environment, inject("templateDatabaseName"));
+export async function setUpTestServer(
+  environment?: Environment,
+  templateName = inject("templateDatabaseName"),
+): Promise<LocalServer> {
+  const server = await startTestServer(environment, templateName);
   afterEach(() => server.clock.resetTime());
   afterAll(() => server.stop());
   return server;

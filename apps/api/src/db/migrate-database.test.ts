@@ -1,14 +1,12 @@
-import { randomBytes } from "node:crypto";
 import { cp, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from "@traslia/dev/database";
+import { createDatabaseIfMissing, dropDatabase, generateTestDatabaseName, getDatabaseUrl } from "@traslia/dev/database";
 import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
-import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { startLocalServer } from "@traslia/dev/server/start-local-server";
 import { listTenantTableNames } from "@traslia/dev/testing/dump-company";
 import { signInTestUser } from "@traslia/dev/testing/test-company";
-import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { DEMO_INSTANT, setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
 import { invoiceEndpoints } from "@traslia/shared/contract/invoice-endpoints";
 import { settlementEndpoints } from "@traslia/shared/contract/settlement-endpoints";
 import { addDays } from "@traslia/shared/domain/time/local-time";
@@ -22,8 +20,7 @@ import { getDatabase } from "./pool";
 /** The number of migrations in each release. */
 const MIGRATION_COUNT_BY_RELEASE = { "0.1.0": 1 };
 
-const sourceServer = await setUpTestServer();
-await loadDemoCompany(sourceServer.dependencies, { dayRange: 2 });
+const { server: sourceServer } = await setUpDemoServer();
 
 async function applyFirstMigrations(pool, migrationCount) {
   const migrationsFolder = await mkdtemp(path.join(tmpdir(), "traslia-migrations-"));
@@ -60,8 +57,9 @@ async function copyDemoCompany(pool) {
 }
 
 async function readFinancialState(server) {
+  server.clock.setTime(DEMO_INSTANT);
   const admin = await signInTestUser(server, DEMO_COMPANY_CODE, DEMO_EMAILS.admin);
-  const today = sourceServer.clock.now().toISOString().slice(0, 10);
+  const today = DEMO_INSTANT.slice(0, 10);
   const query = { partyType: "driver", from: addDays(today, -30), to: addDays(today, 2) };
   return {
     verification: await admin.call(invoiceEndpoints.verify),
@@ -70,7 +68,7 @@ async function readFinancialState(server) {
 }
 
 it.each(Object.entries(MIGRATION_COUNT_BY_RELEASE))("upgrades a database of %s without loss", async (_, count) => {
-  const databaseUrl = getDatabaseUrl(`traslia_test_${randomBytes(6).toString("hex")}`);
+  const databaseUrl = getDatabaseUrl(generateTestDatabaseName());
   await createDatabaseIfMissing(databaseUrl);
   onTestFinished(() => dropDatabase(databaseUrl));
   // The replica role skips foreign key checks, so the tables can be filled in any order.

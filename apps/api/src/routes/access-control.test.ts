@@ -4,16 +4,16 @@ import { createApiClient } from "@traslia/dev/testing/api-client";
 import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { buildIdProbes } from "@traslia/dev/testing/id-probes";
 import { signInTestUser } from "@traslia/dev/testing/test-company";
-import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { DEMO_INSTANT, setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { hasPermission, ROLES } from "@traslia/shared/domain/permissions";
-import { describe, expect, it } from "vitest";
+import { beforeEach, describe, expect, it } from "vitest";
 import { createRoutes } from "./v1";
 
-const server = await setUpTestServer();
+const { server, demoCompanyId: foreignCompanyId } = await setUpDemoServer();
+beforeEach(() => server.clock.setTime(DEMO_INSTANT));
 
 const ownCompanyId = await loadDemoCompany(server.dependencies, { code: "OWNCOMPANY", dayRange: 2 });
-const foreignCompanyId = await loadDemoCompany(server.dependencies, { code: "FOREIGN", dayRange: 2 });
 const ownRows = await dumpCompany(server, ownCompanyId);
 const foreignRows = await dumpCompany(server, foreignCompanyId);
 const foreignIds = new Set([

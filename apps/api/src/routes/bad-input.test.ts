@@ -1,5 +1,4 @@
 import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
-import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { createRandom } from "@traslia/dev/demo/random";
 import { buildRequestPath } from "@traslia/dev/testing/api-client";
 import { dumpCompany } from "@traslia/dev/testing/dump-company";
@@ -8,7 +7,7 @@ import { connectTestHub } from "@traslia/dev/testing/hub-client";
 import { createRecordFactories } from "@traslia/dev/testing/record-factories";
 import { createTestCompany, signInTestUser } from "@traslia/dev/testing/test-company";
 import { issueTestInvoice, setUpInvoicing } from "@traslia/dev/testing/test-invoices";
-import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { DEMO_INSTANT, setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { parseRequest } from "@traslia/shared/contract/core/parse-request";
 import { SEND_POSITION_METHOD } from "@traslia/shared/contract/hub";
@@ -24,16 +23,14 @@ const SEED = process.env.FUZZ_SEED ?? "1";
 /** Per endpoint, among the requests that pass validation and so reach a use case. */
 const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 3);
 
-const server = await setUpTestServer();
+const { server, demoCompanyId } = await setUpDemoServer();
 const refuseUrl = () => Promise.reject(new ForbiddenUrlError("This server may contact no host"));
 server.dependencies.ssoNetworkPolicy = { assertAllowedUrl: refuseUrl, fetch: refuseUrl, clientExtensions: [] };
 
-const setClock = () => server.clock.setTime("2027-08-02T08:00:00Z");
-setClock();
-beforeEach(setClock);
+beforeEach(() => server.clock.setTime(DEMO_INSTANT));
 
 const recordFactories = await createRecordFactories(server);
-const rows = await dumpCompany(server, await loadDemoCompany(server.dependencies, { dayRange: 2 }));
+const rows = await dumpCompany(server, demoCompanyId);
 const [admin, driver, partner] = await pMap(["admin", "driver", "partner"], (role) =>
   signInTestUser(server, DEMO_COMPANY_CODE, DEMO_EMAILS[role]),
 );

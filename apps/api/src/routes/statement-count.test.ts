@@ -3,20 +3,16 @@ import { isRepeatableRead, listReadVariants } from "@traslia/dev/contract-walk/r
 import { getEndpointName, sendRequest } from "@traslia/dev/contract-walk/send-request";
 import { loadWalkedCompany } from "@traslia/dev/contract-walk/walked-company";
 import { DEMO_COMPANY_CODE } from "@traslia/dev/demo/demo-logins";
-import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { seedHistory } from "@traslia/dev/history/seed-history";
-import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { Client } from "pg";
 import { expect, it, vi } from "vitest";
 import { JOB_BINDINGS } from "../jobs";
 
-const server = await setUpTestServer();
+const { server, demoCompanyId: companyId } = await setUpDemoServer();
 const { pool, jobQueue } = server.dependencies;
 for (const { name } of JOB_BINDINGS) if (name !== "operation") await jobQueue.offWork(name);
-// Early in a month, so that the demo company has services in the previous one.
-server.clock.setTime("2027-08-02T08:00:00Z");
-const companyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
 
 /** Their number depends on timing: a new connection's setup, an operation's polls, and batched hub notifications. */
 const IGNORED_STATEMENT_PATTERN = /^(SET jit = off$|BEGIN|COMMIT)|"sessions"|"operations"|pg_notify/;

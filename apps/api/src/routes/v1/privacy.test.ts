@@ -1,11 +1,10 @@
 import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
-import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { addClosedTestService } from "@traslia/dev/testing/finance-records";
 import { runScheduledJobs } from "@traslia/dev/testing/run-jobs";
 import { findTablesContaining } from "@traslia/dev/testing/search-database";
 import { createTestCompany, signInTestUser } from "@traslia/dev/testing/test-company";
 import { addTestDriver, addTestService, sendDriverAction } from "@traslia/dev/testing/test-records";
-import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
+import { setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
 import { actionReviewEndpoints } from "@traslia/shared/contract/action-reviews";
 import { documentEndpoints } from "@traslia/shared/contract/documents";
 import { privacyEndpoints } from "@traslia/shared/contract/privacy";
@@ -15,10 +14,8 @@ import { userEndpoints } from "@traslia/shared/contract/users";
 import { strFromU8, unzipSync } from "fflate";
 import { expect, it } from "vitest";
 
-const server = await setUpTestServer();
+const { server, demoCompanyId } = await setUpDemoServer();
 const { pool } = server.dependencies;
-server.clock.setTime("2027-08-07T08:00:00Z");
-const demoCompanyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
 const [demoAdmin, demoDriver] = await Promise.all(
   [DEMO_EMAILS.admin, DEMO_EMAILS.driver].map((email) => signInTestUser(server, DEMO_COMPANY_CODE, email)),
 );
