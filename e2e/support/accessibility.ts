@@ -13,8 +13,8 @@ export async function listAxeViolations(page: Page, selector = "html"): Promise<
     const scope = [...document.querySelectorAll(scopeSelector)].at(-1);
     if (!scope) throw new Error(`No element matches selector ${scopeSelector}`);
     const { violations } = await axe.run(scope, { resultTypes: ["violations"], iframes: false, preload: false });
-    return violations.map(
-      ({ id, nodes }) => `axe ${id} at ${nodes[0]?.html.slice(0, 200)} ${nodes[0]?.failureSummary}`,
+    return violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `axe ${id} at ${html.slice(0, 200)} ${failureSummary}`),
     );
   }, selector);
 }

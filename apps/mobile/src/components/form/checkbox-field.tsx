@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { colors, sizes, spacing } from "@/theme/tokens";
-import { Column, Icon, Text, Touchable } from "../ui";
+import { Column, Icon, joinParts, Text, Touchable } from "../ui";
 import { FieldFrame, type FieldProps } from "./field-frame";
 
 export function CheckboxField<Values extends FieldValues>({
@@ -20,7 +20,7 @@ export function CheckboxField<Values extends FieldValues>({
     <FieldFrame error={fieldState.error?.message}>
       <Touchable
         role="checkbox"
-        aria-label={label}
+        aria-label={joinParts(label, hint)}
         aria-checked={Boolean(value)}
         disabled={isDisabled}
         onPress={() => onChange(!value)}

@@ -28,13 +28,13 @@ export const ServiceBlock = memo(function ServiceBlock({ service, isProposed, wa
   const { describeRoute } = useServiceLabels();
   const openScreen = useOpenScreen();
   const { text: color, fill } = tones[isProposed ? "proposed" : TONE_BY_SERVICE_STATE[service.state]];
-  const time = formatTime(service.start);
+  const heading = joinParts(formatTime(service.start), `${countPassengers(service.passengers)} pax`);
   const route = describeRoute(service);
 
   return (
     <Touchable
       aria-label={joinParts(
-        time,
+        heading,
         route,
         t(isProposed ? "planner.proposed" : `services.states.${service.state}`),
         warningLabel,
@@ -43,8 +43,7 @@ export const ServiceBlock = memo(function ServiceBlock({ service, isProposed, wa
       style={[styles.block, isProposed && styles.proposed, { backgroundColor: fill, borderColor: color }]}
     >
       <Text variant="captionStrong" color={color} numberOfLines={1}>
-        <Icon name={isProposed ? "flash" : ICON_BY_STATE[service.state]} size={11} color={color} /> {time} ·{" "}
-        {countPassengers(service.passengers)} pax
+        <Icon name={isProposed ? "flash" : ICON_BY_STATE[service.state]} size={11} color={color} /> {heading}
       </Text>
       <Text variant="caption" color={color} numberOfLines={1}>
         {route}

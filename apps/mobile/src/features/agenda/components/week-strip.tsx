@@ -1,7 +1,7 @@
 import { getWeekDates } from "@traslia/shared/domain/time/local-time";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Row, Text, Touchable } from "@/components/ui";
+import { joinParts, Row, Text, Touchable } from "@/components/ui";
 import { useToday } from "@/hooks/use-now";
 import { useFormatter } from "@/services/i18n/use-formatter";
 import { colors, radii, spacing } from "@/theme/tokens";
@@ -16,19 +16,21 @@ export const WeekStrip = memo(function WeekStrip({ date: selectedDate, onSelect 
       {getWeekDates(selectedDate).map((date) => {
         const isSelected = date === selectedDate;
         const color = isSelected ? colors.onPrimary : undefined;
+        const weekdayInitial = formatDate(date, "weekdayInitial");
+        const dayOfMonth = Number(date.slice(-2));
         return (
           <Touchable
             key={date}
-            aria-label={formatDate(date, "long")}
+            aria-label={joinParts(`${weekdayInitial} ${dayOfMonth}`, formatDate(date, "long"))}
             aria-current={isSelected && "date"}
             onPress={() => onSelect(date)}
             style={[styles.day, date === today && styles.today, isSelected && styles.selectedDay]}
           >
             <Text variant="label" color={color}>
-              {formatDate(date, "weekdayInitial")}
+              {weekdayInitial}
             </Text>
             <Text variant="subheading" color={color}>
-              {Number(date.slice(-2))}
+              {dayOfMonth}
             </Text>
           </Touchable>
         );
