@@ -1,6 +1,9 @@
+import { EventEmitter, once } from "node:events";
 import { expect, type Page, type Request } from "@playwright/test";
 import { openUrl } from "../open-url";
-import { isScreenRendered } from "./page-checks";
+import { waitUntilRendered } from "./page-checks";
+
+const TIMEOUT_MS = 20_000;
 
 type ScreenWalker = {
   openUrl: (url: string) => Promise<void>;
@@ -13,15 +16,21 @@ export async function createScreenWalker(page: Page): Promise<ScreenWalker> {
   page.on("request", (request) => {
     if (request.url().startsWith("http") && request.frame() === page.mainFrame()) pendingRequests.add(request);
   });
-  page.on("requestfinished", (request) => pendingRequests.delete(request));
-  page.on("requestfailed", (request) => pendingRequests.delete(request));
+  const networkEvents = new EventEmitter();
+  const removeRequest = (request: Request): void => {
+    if (pendingRequests.delete(request) && pendingRequests.size === 0) networkEvents.emit("idle");
+  };
+  page.on("requestfinished", removeRequest).on("requestfailed", removeRequest);
 
-  function waitUntilIdle(): Promise<void> {
-    const isIdle = async (): Promise<boolean> =>
-      pendingRequests.size === 0 && (await page.evaluate(isScreenRendered)) && pendingRequests.size === 0;
-    return expect.poll(isIdle, { intervals: [20], message: `${page.url()} finishes loading` }).toBe(true);
+  async function waitUntilIdle(): Promise<void> {
+    do {
+      if (pendingRequests.size > 0) await once(networkEvents, "idle", { signal: AbortSignal.timeout(TIMEOUT_MS) });
+      await page.evaluate(waitUntilRendered, TIMEOUT_MS);
+    } while (pendingRequests.size > 0);
   }
 
+  const session = await page.context().newCDPSession(page);
+  let currentWidth = page.viewportSize()?.width;
   await waitUntilIdle();
   return {
     async openUrl(url) {
@@ -29,9 +38,17 @@ export async function createScreenWalker(page: Page): Promise<ScreenWalker> {
       await waitUntilIdle();
     },
     async setWidth(width) {
-      if (page.viewportSize()?.width === width) return;
-      await page.setViewportSize({ width, height: 900 });
+      if (width === currentWidth) return;
+      // `page.setViewportSize` would also resize and repaint the browser's window.
+      await session.send("Emulation.setDeviceMetricsOverride", {
+        width,
+        height: 900,
+        deviceScaleFactor: 1,
+        mobile: false,
+      });
       await waitUntilIdle();
+      currentWidth = await page.evaluate(() => innerWidth);
+      expect(currentWidth).toBe(width);
     },
   };
 }
