@@ -1,4 +1,3 @@
-import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -10,7 +9,8 @@ export default defineConfig({
     globalSetup: fileURLToPath(new URL("dev/testing/global-setup.ts", import.meta.url)),
     // Test files share no state, so a worker loads the modules once.
     isolate: false,
-    maxWorkers: availableParallelism() > 2 ? 2 : 1,
+    // One worker waits for PostgreSQL too often to keep a core busy. Each further worker loads the modules again.
+    maxWorkers: 2,
     testTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
     hookTimeout: 60_000,
