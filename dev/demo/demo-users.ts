@@ -2,7 +2,6 @@ import type { TenantContext } from "@traslia/api/db/tenant-context";
 import { agencyRepository } from "@traslia/api/repositories/customers";
 import { driverRepository } from "@traslia/api/repositories/drivers";
 import { userRepository } from "@traslia/api/repositories/users";
-import { hashPassword } from "@traslia/api/security/passwords";
 import { normalizeSearchText } from "@traslia/shared/domain/input/normalize-text";
 import { DEMO_EMAILS, DEMO_PASSWORD, SECOND_PARTNER_EMAIL } from "./demo-logins";
 
@@ -14,7 +13,10 @@ const PARTNERS = [
 
 /** Each driver signs in as `<first name>@costa.example`. */
 export async function loadDemoUsers(context: TenantContext): Promise<void> {
-  const credentials = { passwordHash: await hashPassword(DEMO_PASSWORD), activatedAt: context.now };
+  const credentials = {
+    passwordHash: await context.dependencies.passwordHasher.hashPassword(DEMO_PASSWORD),
+    activatedAt: context.now,
+  };
   await userRepository.create(context, {
     ...credentials,
     role: "dispatcher",

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page, type Request } from "@playwright/test";
 import type { LocalServer } from "@traslia/dev/server/start-local-server";
 import type { PageOptions } from "@traslia/dev/testing/browser";
+import { fastPasswordHasher } from "@traslia/dev/testing/fast-password-hasher";
 import { startTestServer } from "@traslia/dev/testing/start-test-server";
 import { createTestCompany, type TestCompany } from "@traslia/dev/testing/test-company";
 import { createContextPool, type ContextPool } from "./context-pool";
@@ -19,6 +20,7 @@ export const test = base.extend<TestFixtures, { server: LocalServer; contextPool
   server: [
     async ({}, provide) => {
       const server = await startTestServer();
+      server.dependencies.passwordHasher = fastPasswordHasher;
       await provide(server);
       await server.stop();
     },

@@ -15,6 +15,7 @@ import type { VtcRegisterGateway } from "./gateways/vtc-register/vtc-register-ga
 import { createJobQueue } from "./jobs/core/job-queue";
 import { createHubPublisher, type HubPublisher } from "./realtime/hub-publisher";
 import { createAccessTokenCodec, type AccessTokenCodec } from "./security/access-tokens";
+import { createPasswordHasher, type PasswordHasher } from "./security/passwords";
 
 export type Dependencies = {
   config: Config;
@@ -23,6 +24,7 @@ export type Dependencies = {
   transactionLimiter: CompanyLimiter;
   clock: Clock;
   accessTokens: AccessTokenCodec;
+  passwordHasher: PasswordHasher;
   jobQueue: PgBoss;
   mail: MailGateway;
   ssoNetworkPolicy: NetworkPolicy;
@@ -42,6 +44,7 @@ export function createDependencies(config: Config): Dependencies {
     transactionLimiter: createTransactionLimiter(),
     clock: systemClock,
     accessTokens: createAccessTokenCodec(config.jwtSecret),
+    passwordHasher: createPasswordHasher(),
     jobQueue: createJobQueue(config.databaseUrl, logger),
     mail: createMailGateway(config),
     ssoNetworkPolicy: createPublicNetworkPolicy(),

@@ -7,6 +7,7 @@ import { loadDatabaseUrl } from "../config/environment";
 import { createLogger } from "../config/logger";
 import { migrateDatabase } from "../db/migrate-database";
 import { createPool } from "../db/pool";
+import { createPasswordHasher } from "../security/passwords";
 import { createCompany } from "../use-cases/companies/create-company";
 import { runCommand } from "./run-command";
 
@@ -39,7 +40,7 @@ await runCommand(async () => {
   });
 
   await migrateDatabase(pool);
-  await createCompany({ pool, clock: systemClock }, company);
+  await createCompany({ pool, clock: systemClock, passwordHasher: createPasswordHasher() }, company);
   await pool.end();
   console.log(`Created ${company.name}. Sign in with company code ${company.code} as ${company.adminEmail}.`);
 });

@@ -1,12 +1,19 @@
-import { hash, verify } from "@node-rs/argon2";
+import { hash, verify, type Options } from "@node-rs/argon2";
 
-export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize("NFKC"));
-}
+export type PasswordHasher = {
+  hashPassword: (password: string) => Promise<string>;
+  /** Costs one hash even when `passwordHash` is absent, so that timing does not reveal which accounts exist. */
+  verifyPassword: (passwordHash: string | null | undefined, password: string) => Promise<boolean>;
+};
 
-/** Costs one hash even when `passwordHash` is absent, so that timing does not reveal which accounts exist. */
-export async function verifyPassword(passwordHash: string | null | undefined, password: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password.normalize("NFKC"));
-  await hashPassword(password);
-  return false;
+export function createPasswordHasher(options?: Options): PasswordHasher {
+  const hashPassword = (password: string): Promise<string> => hash(password.normalize("NFKC"), options);
+  return {
+    hashPassword,
+    async verifyPassword(passwordHash, password) {
+      if (passwordHash) return verify(passwordHash, password.normalize("NFKC"));
+      await hashPassword(password);
+      return false;
+    },
+  };
 }

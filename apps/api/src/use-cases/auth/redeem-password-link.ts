@@ -8,7 +8,6 @@ import { setAuditUser } from "../../repositories/audit-log";
 import { createInvalidLinkError, deleteSubjectLinkTokens, lockLinkSubjectId } from "../../repositories/link-tokens";
 import { deleteUserSessions } from "../../repositories/sessions";
 import { userRepository } from "../../repositories/users";
-import { hashPassword } from "../../security/passwords";
 import { issueTokens } from "./issue-tokens";
 import { runInTokenTransaction } from "./run-in-token-transaction";
 
@@ -47,7 +46,7 @@ export function redeemPasswordLink(
     await setAuditUser(context, id);
     await deleteSubjectLinkTokens(context, id);
     const user = await userRepository.update(context, id, {
-      passwordHash: await hashPassword(request.password),
+      passwordHash: await dependencies.passwordHasher.hashPassword(request.password),
       activatedAt: activatedAt ?? context.now,
     });
     if (activatedAt) await deleteUserSessions(context, id);

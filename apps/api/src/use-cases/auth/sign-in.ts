@@ -4,7 +4,6 @@ import { runInTenantTransaction } from "../../db/tenant-transaction";
 import type { Dependencies } from "../../dependencies";
 import { findCompanyByCode } from "../../repositories/cross-tenant";
 import { findUserByEmail, userRepository } from "../../repositories/users";
-import { verifyPassword } from "../../security/passwords";
 import { issueTokens } from "./issue-tokens";
 
 type Credentials = { companyCode: string; email: string; password: string };
@@ -25,7 +24,7 @@ export async function signIn(
       findUserByEmail(context, email),
     ));
 
-  const isPasswordValid = await verifyPassword(user?.passwordHash, password);
+  const isPasswordValid = await dependencies.passwordHasher.verifyPassword(user?.passwordHash, password);
   if (!user || !isPasswordValid) throw createCredentialsError();
 
   return runInTenantTransaction(dependencies, { companyId: user.companyId }, async (context) => {
