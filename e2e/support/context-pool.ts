@@ -29,6 +29,15 @@ async function openPopup(opener: Page): Promise<Page> {
   return popup;
 }
 
+/** Chromium's offline emulation keeps a core busy for as long as a WebSocket message is unsent. */
+function dropOfflineSocketMessages(): void {
+  window.WebSocket = class extends WebSocket {
+    override send(...parameters: Parameters<WebSocket["send"]>): void {
+      if (navigator.onLine) super.send(...parameters);
+    }
+  };
+}
+
 /** Reuses browser contexts, because each new one downloads and compiles the whole app. */
 export function createContextPool(browser: Browser, serverUrl: string): ContextPool {
   const entries: PoolEntry[] = [];
@@ -48,6 +57,7 @@ export function createContextPool(browser: Browser, serverUrl: string): ContextP
       ...contextOptions,
       extraHTTPHeaders: { "Accept-Encoding": "identity" },
     });
+    await context.addInitScript(dropOfflineSocketMessages);
     const page = await context.newPage();
     // A service worker outlives its pages, so its context is not reused.
     if (options.hasServiceWorker) return page;
