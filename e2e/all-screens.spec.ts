@@ -14,6 +14,7 @@ const AXE_WIDTH_BY_LOCALE = { "es-ES": 360, "en-GB": 1440 };
 
 /** With a side panel open, axe skips the page below it, which has its own visit. */
 const AXE_SELECTOR = "html, [role=dialog]";
+const AXE_OPTIONS = { iframes: false, preload: false };
 
 /** An admin copies both values: the name of a token claim, and the reference of a logged error. */
 const INTENDED_RAW_TEXT = /^\/settings\/sso .* raw code "xms_edov"|^\/settings\/errors\/:id .* raw id /;
@@ -59,7 +60,7 @@ for (const [role, visits] of Object.entries(VISITS_BY_ROLE)) {
           const screenProblems = [
             ...(await page.evaluate(listOverflows)),
             ...(await page.evaluate(listRawTexts)),
-            ...(width === axeWidth ? await listAxeViolations(page, AXE_SELECTOR) : []),
+            ...(width === axeWidth ? await listAxeViolations(page, AXE_SELECTOR, AXE_OPTIONS) : []),
           ];
           for (const problem of screenProblems) problems.push(`/${visit[0]} at ${width} px: ${problem}`);
         }
@@ -77,7 +78,7 @@ test("the page checks report overflow, raw text and axe violations", async ({ pa
     <p>NaN NOT_FOUND ${crypto.randomUUID()}</p><button></button>`);
   expect(await page.evaluate(listOverflows)).toHaveLength(1);
   expect(await page.evaluate(listRawTexts)).toHaveLength(5);
-  expect(await listAxeViolations(page, AXE_SELECTOR)).toEqual(
+  expect(await listAxeViolations(page, AXE_SELECTOR, AXE_OPTIONS)).toEqual(
     expect.arrayContaining([expect.stringContaining("button-name"), expect.stringContaining("page-has-heading-one")]),
   );
 });

@@ -45,25 +45,20 @@ export function listRawTexts(): string[] {
   });
 }
 
-/** Waits until the screen has a heading and no spinner, and a frame with its `onLayout` handlers leaves the DOM unchanged. */
-export async function waitUntilRendered(timeoutMs: number): Promise<void> {
-  const deadline = performance.now() + timeoutMs;
-  const isLoading = (): boolean =>
-    Boolean(document.querySelector("[role=progressbar]:not([aria-valuenow])")) || !document.querySelector("h1");
+/** Whether the screen has a heading and no spinner, and a frame with its `onLayout` handlers left the DOM unchanged. */
+export async function isScreenRendered(): Promise<boolean> {
+  let hasChanged = false;
+  const mutationObserver = new MutationObserver(() => (hasChanged = true));
+  mutationObserver.observe(document.body, { subtree: true, childList: true, attributes: true });
 
-  while (performance.now() < deadline) {
-    let hasChanged = false;
-    const mutationObserver = new MutationObserver(() => (hasChanged = true));
-    mutationObserver.observe(document.body, { subtree: true, childList: true, attributes: true });
+  // Playwright's clock turns `requestAnimationFrame` into a timer, whereas a `ResizeObserver` runs in a real frame.
+  await new Promise((resolve) =>
+    new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
+  );
+  // React Native Web calls `onLayout` from a timer, and React renders the result in a later task.
+  await new Promise((resolve) => setTimeout(resolve));
+  await scheduler.postTask(() => mutationObserver.disconnect(), { priority: "background" });
 
-    // Playwright's clock turns `requestAnimationFrame` into a timer, whereas a `ResizeObserver` runs in a real frame.
-    await new Promise((resolve) =>
-      new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
-    );
-    // React Native Web calls `onLayout` from a timer, and React renders the result in a later task.
-    await new Promise((resolve) => setTimeout(resolve));
-    await scheduler.postTask(() => mutationObserver.disconnect(), { priority: "background" });
-    if (!hasChanged && !isLoading()) return;
-  }
-  throw new Error(`${location.href} has not finished rendering after ${timeoutMs} ms`);
+  const isLoading = document.querySelector("[role=progressbar]:not([aria-valuenow])") || !document.querySelector("h1");
+  return !hasChanged && !isLoading;
 }

@@ -1,9 +1,6 @@
-import { EventEmitter, once } from "node:events";
 import { expect, type Page, type Request } from "@playwright/test";
 import { openUrl } from "../open-url";
-import { waitUntilRendered } from "./page-checks";
-
-const TIMEOUT_MS = 20_000;
+import { isScreenRendered } from "./page-checks";
 
 type ScreenWalker = {
   openUrl: (url: string) => Promise<void>;
@@ -16,17 +13,13 @@ export async function createScreenWalker(page: Page): Promise<ScreenWalker> {
   page.on("request", (request) => {
     if (request.url().startsWith("http") && request.frame() === page.mainFrame()) pendingRequests.add(request);
   });
-  const networkEvents = new EventEmitter();
-  const removeRequest = (request: Request): void => {
-    if (pendingRequests.delete(request) && pendingRequests.size === 0) networkEvents.emit("idle");
-  };
-  page.on("requestfinished", removeRequest).on("requestfailed", removeRequest);
+  page.on("requestfinished", (request) => pendingRequests.delete(request));
+  page.on("requestfailed", (request) => pendingRequests.delete(request));
 
-  async function waitUntilIdle(): Promise<void> {
-    do {
-      if (pendingRequests.size > 0) await once(networkEvents, "idle", { signal: AbortSignal.timeout(TIMEOUT_MS) });
-      await page.evaluate(waitUntilRendered, TIMEOUT_MS);
-    } while (pendingRequests.size > 0);
+  function waitUntilIdle(): Promise<void> {
+    const isIdle = async (): Promise<boolean> =>
+      pendingRequests.size === 0 && (await page.evaluate(isScreenRendered)) && pendingRequests.size === 0;
+    return expect.poll(isIdle, { intervals: [20], message: `${page.url()} finishes loading` }).toBe(true);
   }
 
   const session = await page.context().newCDPSession(page);

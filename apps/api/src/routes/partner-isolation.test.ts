@@ -1,4 +1,5 @@
 import { DEMO_COMPANY_CODE, DEMO_EMAILS } from "@traslia/dev/demo/demo-logins";
+import { loadDemoCompany } from "@traslia/dev/demo/load-demo-company";
 import { dumpCompany } from "@traslia/dev/testing/dump-company";
 import { readExportedRows } from "@traslia/dev/testing/finance-records";
 import { connectTestHub, drainEntityChanges } from "@traslia/dev/testing/hub-client";
@@ -7,7 +8,7 @@ import { signInTestUser } from "@traslia/dev/testing/test-company";
 import { addBillingClient, issueTestInvoice } from "@traslia/dev/testing/test-invoices";
 import { addTestDriver, advanceTestService } from "@traslia/dev/testing/test-records";
 import { addAcceptedTestRequest, addTestPartner, addTestRequest } from "@traslia/dev/testing/test-requests";
-import { setUpDemoServer } from "@traslia/dev/testing/vitest-demo";
+import { setUpTestServer } from "@traslia/dev/testing/vitest-server";
 import { agencyEndpoints } from "@traslia/shared/contract/agencies";
 import { allEndpoints } from "@traslia/shared/contract/all-endpoints";
 import { locationEndpoints } from "@traslia/shared/contract/locations";
@@ -32,10 +33,11 @@ const OFFICE_FIELDS = [
   ...["driverPhone", "payType", "hash", "records", "payments", "annulmentReason", "billingClientId"],
 ];
 
-const { server, demoCompanyId } = await setUpDemoServer();
+const server = await setUpTestServer();
 server.clock.setTime(NOW);
 beforeEach(() => server.clock.setTime(NOW));
 
+const companyId = await loadDemoCompany(server.dependencies, { dayRange: 2 });
 const admin = await signInTestUser(server, DEMO_COMPANY_CODE, DEMO_EMAILS.admin);
 const company = { server, admin };
 const driver = await addTestDriver(company);
@@ -82,7 +84,7 @@ await issueTestInvoice(
   { serviceIds: [own.uninvoicedServiceId, other.uninvoicedServiceId] },
 );
 
-const rowsByTable = await dumpCompany(server, demoCompanyId);
+const rowsByTable = await dumpCompany(server, companyId);
 const createAgencyPredicate =
   ({ agencyId }) =>
   (row) =>
