@@ -32,7 +32,7 @@ async function runWithMaintenanceClient<Result>(work: (client: Client) => Promis
 }
 
 /** Runs `work` while no other process that uses the PostgreSQL server holds `lockName`. */
-export function runWithServerLock(lockName: string, work: () => Promise<void>): Promise<void> {
+export function runWithAdvisoryLock(lockName: string, work: () => Promise<void>): Promise<void> {
   return runWithMaintenanceClient((client) =>
     client.query("SELECT pg_advisory_lock(hashtext($1))", [lockName]).then(work),
   );

@@ -1,5 +1,5 @@
 import { inject } from "vitest";
-import { createDatabaseIfMissing, getDatabaseUrl, runWithServerLock } from "../database";
+import { createDatabaseIfMissing, getDatabaseUrl, runWithAdvisoryLock } from "../database";
 import { loadDemoCompany } from "../demo/load-demo-company";
 import { startLocalServer, type LocalServer } from "../server/start-local-server";
 import { runDueJobs, stopSchedules } from "./run-jobs";
@@ -29,7 +29,7 @@ async function createDemoTemplateIfMissing(databaseUrl: string): Promise<void> {
 /** `setUpTestServer` with its clock at `DEMO_INSTANT`, on a copy of a demo database that a test run creates once. */
 export async function setUpDemoServer(): Promise<{ server: LocalServer; demoCompanyId: string }> {
   const templateName = inject("demoTemplateDatabaseName");
-  await runWithServerLock(templateName, () => createDemoTemplateIfMissing(getDatabaseUrl(templateName)));
+  await runWithAdvisoryLock(templateName, () => createDemoTemplateIfMissing(getDatabaseUrl(templateName)));
   const server = await setUpTestServer({}, templateName);
   // A repeated load installs a certificate that the stand-ins of this process trust.
   return { server, demoCompanyId: await loadDemoDays(server) };

@@ -16,38 +16,38 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-async function getRunCountAfter(durationMs) {
+async function advanceTimeAndCountRuns(durationMs) {
   await jest.advanceTimersByTimeAsync(durationMs);
   return task.mock.calls.length;
 }
 
 it("does not run offline", async () => {
-  expect(await getRunCountAfter(60_000)).toBe(0);
+  expect(await advanceTimeAndCountRuns(60_000)).toBe(0);
 });
 
 it("retries a failed run once, 2 s after a reconnection, then runs every 30 s", async () => {
   onlineManager.setOnline(true);
-  expect(await getRunCountAfter(1999)).toBe(1);
-  expect(await getRunCountAfter(1)).toBe(2);
-  expect(await getRunCountAfter(27_999)).toBe(2);
-  expect(await getRunCountAfter(1)).toBe(3);
+  expect(await advanceTimeAndCountRuns(1999)).toBe(1);
+  expect(await advanceTimeAndCountRuns(1)).toBe(2);
+  expect(await advanceTimeAndCountRuns(27_999)).toBe(2);
+  expect(await advanceTimeAndCountRuns(1)).toBe(3);
 });
 
 it("does not retry a successful run", async () => {
   task.mockResolvedValue();
   onlineManager.setOnline(true);
-  expect(await getRunCountAfter(29_999)).toBe(1);
+  expect(await advanceTimeAndCountRuns(29_999)).toBe(1);
 });
 
 it("does not retry a run that fails after the stop", async () => {
   onlineManager.setOnline(true);
   stopTask();
-  expect(await getRunCountAfter(60_000)).toBe(1);
+  expect(await advanceTimeAndCountRuns(60_000)).toBe(1);
 });
 
 it("runs none of several pending retries after the stop", async () => {
   for (const isOnline of [true, false, true]) onlineManager.setOnline(isOnline);
-  expect(await getRunCountAfter(1000)).toBe(2);
+  expect(await advanceTimeAndCountRuns(1000)).toBe(2);
   stopTask();
-  expect(await getRunCountAfter(60_000)).toBe(2);
+  expect(await advanceTimeAndCountRuns(60_000)).toBe(2);
 });
