@@ -5,7 +5,8 @@ const { minifySync } = require("@swc/core");
 module.exports = function minifyModule({ code, map, reserved, config }) {
   const result = minifySync(code, {
     compress: config.compress,
-    mangle: { ...config.mangle, reserved },
+    // The same name order in every module compresses better than an order by each module's character frequency.
+    mangle: { ...config.mangle, reserved, disableCharFreq: true },
     format: config.output,
     module: false,
     sourceMap: true,
