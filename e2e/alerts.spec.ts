@@ -42,7 +42,7 @@ test("reminds the driver with a browser notification at the configured time", as
   await fillFields(officePage, { "Service reminder": "115" });
   await saveForm(officePage);
 
-  const page = await openApp("/today", { ...driver, width: PHONE_WIDTH, hasServiceWorker: true });
+  const page = await openApp("/today", { ...driver, width: PHONE_WIDTH, hasServiceWorker: true, hasFakeTimers: true });
   // Notifications are not allowed yet, and the alerts show regardless.
   await pressButton(page, "More 2");
   await pressButton(page, "Alerts 2");

@@ -36,7 +36,7 @@ async function readLatitude(page) {
 
 test("a reused browser context keeps no state of its previous page", async ({ contextPool, company, server }) => {
   const now = server.clock.now();
-  const firstPage = await contextPool.openPage({ ...company.admin, now });
+  const firstPage = await contextPool.openPage({ ...company.admin, now, hasFakeTimers: true });
   const context = firstPage.context();
   await firstPage.goto("/agenda");
   await expect(getButton(firstPage, "New service")).toBeVisible();
@@ -48,7 +48,7 @@ test("a reused browser context keeps no state of its previous page", async ({ co
   expect(await listChangedSettings(firstPage)).toHaveLength(7);
   await contextPool.releaseContext(context);
 
-  const secondPage = await contextPool.openPage({ now });
+  const secondPage = await contextPool.openPage({ now, hasFakeTimers: true });
   await secondPage.goto("/favicon.ico");
   expect(secondPage.context()).toBe(context);
   expect(await listChangedSettings(secondPage)).toEqual([]);

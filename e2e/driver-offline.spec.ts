@@ -16,7 +16,7 @@ async function decodeQrCode(page) {
 test("acceptance check 5: the route sheet opens after a reload in airplane mode", async ({ openApp, company }) => {
   const driver = await addTestDriver(company, "Iñaki Muñoz");
   const params = await addTestService(company, { ...driver.assignment, start: "2027-08-08T05:30:00+02:00" });
-  const page = await openApp("/", { ...driver, ...PHONE });
+  const page = await openApp("/", { ...driver, ...PHONE, hasFakeTimers: true });
   await expect(page.getByText("Hotel Miramar, Marbella")).toBeVisible();
   await company.admin.call(serviceEndpoints.update, { params, body: { dropoff: "Parador de Ronda" } });
   await expect(page.getByText("Parador de Ronda")).toBeVisible();
@@ -52,7 +52,7 @@ test("acceptance check 6: a service driven offline, with a 12.50 fuel expense, r
 }) => {
   const driver = await addTestDriver(company);
   const params = await addTestService(company, { ...driver.assignment, paymentMethod: "cash", price: 50 });
-  const page = await openApp("/", { ...driver, ...PHONE });
+  const page = await openApp("/", { ...driver, ...PHONE, hasFakeTimers: true });
   await expect(getButton(page, "Confirm")).toBeVisible();
   await disconnectPage(page);
 

@@ -15,7 +15,7 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
   const { vehicle } = await addTestDriver(company);
   const plate = formatPlate(vehicle.plate);
   const service = await addTestService(company, { start: "2027-09-08T12:00:00+02:00" });
-  const page = await openApp(`/vehicles/${vehicle.id}`, company.admin);
+  const page = await openApp(`/vehicles/${vehicle.id}`, { ...company.admin, hasFakeTimers: true });
   async function reopenPageAt(instant, path) {
     server.clock.setTime(instant);
     await runScheduledJobs(server, ["due-reminders", "expiry-emails"]);

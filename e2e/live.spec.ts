@@ -41,7 +41,8 @@ test("the office's map shows a driver's Start and position, and greys it after t
   server,
 }) => {
   const driver = await addTestDriver(company, "<b>Nuria</b> Campos");
-  const [office, phone] = [await openApp("/map", company.admin), await openApp("/", { ...driver, width: PHONE_WIDTH })];
+  const office = await openApp("/map", { ...company.admin, hasFakeTimers: true });
+  const phone = await openApp("/", { ...driver, width: PHONE_WIDTH });
   const setHubReachable = await proxyHub(office);
   const map = office.frameLocator("iframe");
   const marker = map.getByRole("img", { name: /^<b>Nuria<\/b> Campos/ });
@@ -86,7 +87,7 @@ test("pings taken offline follow their Start, end with the close, and form the s
 }) => {
   const driver = await addTestDriver(company);
   const { id } = await addTestService(company, driver.assignment);
-  const phone = await openApp("/", { ...driver, width: PHONE_WIDTH });
+  const phone = await openApp("/", { ...driver, width: PHONE_WIDTH, hasFakeTimers: true });
   const countBacklog = () => phone.evaluate(() => JSON.parse(localStorage["traslia:tracking"]).state.backlog.length);
   const listLongitudes = async () =>
     (await company.admin.call(locationEndpoints.listTrack, { params: { id } })).items.map(({ lng }) => lng);

@@ -1,4 +1,3 @@
-import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "@traslia/dev/testing/browser";
 
@@ -18,8 +17,8 @@ export default defineConfig({
   outputDir: "../test-results",
   fullyParallel: true,
   forbidOnly: true,
-  // Each worker starts and warms up a server and a browser of its own.
-  workers: Math.min(availableParallelism(), 3),
+  // Three workers keep two cores busy. Each further one would start and warm up another server and browser.
+  workers: 3,
   reporter: "list",
   timeout: 120_000,
   expect: { timeout: 20_000 },

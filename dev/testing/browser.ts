@@ -3,6 +3,7 @@ import { authEndpoints, type SessionUser } from "@traslia/shared/contract/auth";
 import { API_BASE_PATH } from "@traslia/shared/contract/core/endpoint";
 import which from "which";
 import { DEMO_PASSWORD } from "../demo/demo-logins";
+import { shiftPageDate } from "./shift-page-date";
 
 export const PHONE_WIDTH = 390;
 export const DESKTOP_WIDTH = 1440;
@@ -28,10 +29,13 @@ const DISABLED_FEATURES = [
   "ThirdPartyStoragePartitioning",
 ];
 
+/** The path of the first of `names` that is on `PATH`. */
+export function findExecutable(names: string[]): string | undefined {
+  return names.flatMap((name) => which.sync(name, { nothrow: true }) ?? [])[0];
+}
+
 export function getLaunchOptions(extraArguments: string[] = [], extraDisabledFeatures: string[] = []): LaunchOptions {
-  const executablePath =
-    process.env.CHROMIUM_PATH ||
-    ["chromium", "chromium-browser", "google-chrome"].map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  const executablePath = process.env.CHROMIUM_PATH || findExecutable(["chromium", "chromium-browser", "google-chrome"]);
   if (!executablePath) throw new Error("Chromium is not on PATH; install it or set CHROMIUM_PATH");
   return {
     executablePath,
@@ -53,6 +57,8 @@ export type PageOptions = {
   locale?: string;
   /** The time that the browser's clock starts from. */
   now?: Date;
+  /** Required in order to call `page.clock`, whose timers slow the app down. */
+  hasFakeTimers?: boolean;
   /** Lets the service worker install, which downloads the whole app. */
   hasServiceWorker?: boolean;
 };
@@ -88,8 +94,8 @@ export function getContextOptions(
 }
 
 /** Call before the first navigation of `page`. */
-export async function preparePage(page: Page, { user, now }: PageOptions): Promise<Page> {
-  if (now) await page.clock.setSystemTime(now);
+export async function preparePage(page: Page, { user, now, hasFakeTimers }: PageOptions): Promise<Page> {
+  if (now) await (hasFakeTimers ? page.clock.setSystemTime(now) : shiftPageDate(page, now));
   if (user) await signIn(page, user);
   return page;
 }

@@ -39,12 +39,13 @@ function dropOfflineSocketMessages(): void {
 }
 
 /** Reuses browser contexts, because each new one downloads and compiles the whole app. */
-export function createContextPool(browser: Browser, serverUrl: string): ContextPool {
+export function createContextPool(browser: Browser, serviceWorkerBrowser: Browser, serverUrl: string): ContextPool {
   const entries: PoolEntry[] = [];
 
   async function openBlankPage(options: PageOptions): Promise<Page> {
     const contextOptions = getContextOptions(serverUrl, options);
-    const optionsKey = JSON.stringify(contextOptions);
+    // Playwright cannot remove its fake timers from a context.
+    const optionsKey = JSON.stringify([contextOptions, options.hasFakeTimers]);
     const idleEntry = entries.find((entry) => entry.isIdle && entry.optionsKey === optionsKey);
     if (idleEntry) {
       idleEntry.isIdle = false;
@@ -53,7 +54,7 @@ export function createContextPool(browser: Browser, serverUrl: string): ContextP
     }
 
     // The server would compress the whole app for each empty cache.
-    const context = await browser.newContext({
+    const context = await (options.hasServiceWorker ? serviceWorkerBrowser : browser).newContext({
       ...contextOptions,
       extraHTTPHeaders: { "Accept-Encoding": "identity" },
     });

@@ -1,6 +1,6 @@
-import { test as base, expect, type Page, type Request } from "@playwright/test";
+import { test as base, expect, type Browser, type Page, type Request } from "@playwright/test";
 import type { LocalServer } from "@traslia/dev/server/start-local-server";
-import type { PageOptions } from "@traslia/dev/testing/browser";
+import { findExecutable, type PageOptions } from "@traslia/dev/testing/browser";
 import { fastPasswordHasher } from "@traslia/dev/testing/fast-password-hasher";
 import { startTestServer } from "@traslia/dev/testing/start-test-server";
 import { createTestCompany, type TestCompany } from "@traslia/dev/testing/test-company";
@@ -16,7 +16,14 @@ type TestFixtures = {
   openApp: (path: string, options?: PageOptions) => Promise<Page>;
 };
 
-export const test = base.extend<TestFixtures, { server: LocalServer; contextPool: ContextPool }>({
+type WorkerFixtures = {
+  server: LocalServer;
+  /** Chromium's headless shell if installed, else `browser`. The shell uses less CPU, but shows no notifications. */
+  poolBrowser: Browser;
+  contextPool: ContextPool;
+};
+
+export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({}, provide) => {
       const server = await startTestServer();
@@ -26,7 +33,20 @@ export const test = base.extend<TestFixtures, { server: LocalServer; contextPool
     },
     { scope: "worker" },
   ],
-  contextPool: [({ browser, server }, provide) => provide(createContextPool(browser, server.url)), { scope: "worker" }],
+  poolBrowser: [
+    async ({ browser, launchOptions, headless }, provide) => {
+      const executablePath = findExecutable(["chromium-headless-shell", "chrome-headless-shell"]);
+      if (!executablePath || !headless || process.env.CHROMIUM_PATH) return provide(browser);
+      const headlessShell = await browser.browserType().launch({ ...launchOptions, executablePath });
+      await provide(headlessShell);
+      await headlessShell.close();
+    },
+    { scope: "worker" },
+  ],
+  contextPool: [
+    ({ poolBrowser, browser, server }, provide) => provide(createContextPool(poolBrowser, browser, server.url)),
+    { scope: "worker" },
+  ],
   company: [
     async ({ server }, provide) => {
       server.clock.setTime(START_INSTANT);

@@ -51,7 +51,7 @@ export async function isScreenRendered(): Promise<boolean> {
   const mutationObserver = new MutationObserver(() => (hasChanged = true));
   mutationObserver.observe(document.body, { subtree: true, childList: true, attributes: true });
 
-  // Playwright's clock turns `requestAnimationFrame` into a timer, whereas a `ResizeObserver` runs in a real frame.
+  // Unlike `requestAnimationFrame`, a new `ResizeObserver` runs after the frame's layout and the app's observers.
   await new Promise((resolve) =>
     new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
   );
