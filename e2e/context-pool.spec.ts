@@ -56,3 +56,21 @@ test("a reused browser context keeps no state of its previous page", async ({ co
   await expect.poll(() => secondPage.evaluate(() => Date.now())).toBeGreaterThan(now.getTime());
   await contextPool.releaseContext(context);
 });
+
+test("a page without hasFakeTimers has native timers and a Date that runs from now", async ({ contextPool }) => {
+  const now = new Date(FIXED_INSTANT);
+  const fakeTimerPage = await contextPool.openPage({ now, hasFakeTimers: true });
+  await contextPool.releaseContext(fakeTimerPage.context());
+
+  const page = await contextPool.openPage({ now });
+  await page.goto("/favicon.ico");
+  expect(await page.evaluate(() => [String(setTimeout), new Date().toISOString(), new Date(5).getTime()])).toEqual([
+    "function setTimeout() { [native code] }",
+    expect.stringMatching(/^2030-01-01T00:0/),
+    5,
+  ]);
+  const firstTimeMs = await page.evaluate(() => Date.now());
+  expect(firstTimeMs).toBeGreaterThanOrEqual(now.getTime());
+  await expect.poll(() => page.evaluate(() => Date.now())).toBeGreaterThan(firstTimeMs);
+  await contextPool.releaseContext(page.context());
+});
