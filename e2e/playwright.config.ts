@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "@traslia/dev/testing/browser";
 
@@ -17,8 +18,8 @@ export default defineConfig({
   outputDir: "../test-results",
   fullyParallel: true,
   forbidOnly: true,
-  // Three workers keep two cores busy. Each further one would start and warm up another server and browser.
-  workers: 3,
+  // Each worker starts and warms up a server and a browser of its own.
+  workers: Math.min(availableParallelism(), 3),
   reporter: "list",
   timeout: 300_000,
   expect: { timeout: 20_000 },
