@@ -1,15 +1,14 @@
 import { once } from "node:events";
-import { createServer, type RequestListener, type Server } from "node:http";
+import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 import { ForbiddenUrlError, type NetworkPolicy } from "@traslia/api/gateways/oidc/network-policy";
 import type { SsoConnection } from "@traslia/api/gateways/oidc/oidc-client";
 import { allowInsecureRequests } from "openid-client";
 
-/** oidc-provider on loopback. It loads at the first request, so that servers which never use it start quickly. */
+/** oidc-provider on loopback. */
 export class FakeIdentityProvider {
   /** The redirect URI of its only client. */
   callbackUrl = "";
-  readonly connection: SsoConnection;
 
   /** Allows this provider and no other host. */
   readonly networkPolicy: NetworkPolicy = {
@@ -21,23 +20,27 @@ export class FakeIdentityProvider {
     clientExtensions: [allowInsecureRequests],
   };
 
-  private listener?: Promise<RequestListener>;
+  private readonly connection: SsoConnection;
+  private providerLoad?: Promise<unknown>;
 
   private constructor(private readonly server: Server) {
     const issuer = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     this.connection = { issuer, clientId: "traslia", clientSecret: "traslia-development-only-client-secret" };
-    server.on("request", (request, response) => {
-      this.listener ??= import("./fake-provider-listener").then(({ createProviderListener }) =>
-        createProviderListener(this.connection, this.callbackUrl),
-      );
-      void this.listener.then((handleRequest) => handleRequest(request, response));
-    });
   }
 
   static async start(): Promise<FakeIdentityProvider> {
     const server = createServer().listen(0, "127.0.0.1");
     await once(server, "listening");
     return new FakeIdentityProvider(server);
+  }
+
+  /** Loads the provider first. Loading it in `start` slows every server, and during a request it can time out. */
+  async getConnection(): Promise<SsoConnection> {
+    this.providerLoad ??= import("./fake-provider-listener").then(({ createProviderListener }) =>
+      this.server.on("request", createProviderListener(this.connection, this.callbackUrl)),
+    );
+    await this.providerLoad;
+    return this.connection;
   }
 
   stop(): void {

@@ -1,4 +1,5 @@
 import { test as base, expect, type Browser, type Page, type Request } from "@playwright/test";
+import { renderPdf } from "@traslia/api/pdf/render-pdf";
 import type { LocalServer } from "@traslia/dev/server/start-local-server";
 import { findExecutable, type PageOptions } from "@traslia/dev/testing/browser";
 import { fastPasswordHasher } from "@traslia/dev/testing/fast-password-hasher";
@@ -28,6 +29,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({}, provide) => {
       const server = await startTestServer();
       server.dependencies.passwordHasher = fastPasswordHasher;
+      // Compiles the PDF thread's TypeScript now, so that it does not count against a request's timeout.
+      await renderPdf({ company: { id: "", name: "", taxId: "" }, title: "", content: [] });
       await provide(server);
       await server.stop();
     },

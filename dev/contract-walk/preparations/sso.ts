@@ -12,7 +12,7 @@ function createLocalClient({ server, admin }: WalkedCompany): ApiClient {
 
 async function enableSso(company: WalkedCompany): Promise<{ client: ApiClient }> {
   const client = createLocalClient(company);
-  await client.call(ssoEndpoints.saveSettings, { body: company.server.identityProvider.connection });
+  await client.call(ssoEndpoints.saveSettings, { body: await company.server.identityProvider.getConnection() });
   return { client };
 }
 
@@ -27,9 +27,9 @@ async function readRedirectQuery(company: WalkedCompany, urlPart: string): Promi
 }
 
 export const SSO_PREPARATIONS = [
-  definePreparation(ssoEndpoints.saveSettings, (company) => ({
+  definePreparation(ssoEndpoints.saveSettings, async (company) => ({
     client: createLocalClient(company),
-    body: company.server.identityProvider.connection,
+    body: await company.server.identityProvider.getConnection(),
   })),
   definePreparation(ssoEndpoints.removeSettings, enableSso),
   definePreparation(ssoEndpoints.authorize, async (company) => ({
