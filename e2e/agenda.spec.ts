@@ -139,11 +139,8 @@ test("opens the filtered agenda from a dashboard count, and returns with Back", 
 
 test("keeps the list's rows and scroll position while another screen covers it", async ({ openApp, company }) => {
   const serviceCount = 40;
-  await Promise.all(
-    Array.from({ length: serviceCount }, (_, index) =>
-      addTestService(company, { start: `2027-08-07T12:${10 + index}:00+02:00` }),
-    ),
-  );
+  for (let index = 0; index < serviceCount; index += 1)
+    await addTestService(company, { start: `2027-08-07T12:${10 + index}:00+02:00` });
   const page = await openApp("/agenda", { ...company.admin, width: PHONE_WIDTH });
   await getButton(page, /^12:11/).hover();
   await page.mouse.wheel(0, 1200);

@@ -17,6 +17,8 @@ test("acceptance check 7: reminds the admin 30 days before the insurance expires
   const service = await addTestService(company, { start: "2027-09-08T12:00:00+02:00" });
   const page = await openApp(`/vehicles/${vehicle.id}`, { ...company.admin, hasFakeTimers: true });
   async function reopenPageAt(instant, path) {
+    // A reminder's banner shows once, and an app that stayed open would show it before the navigation.
+    await page.goto("about:blank");
     server.clock.setTime(instant);
     await runScheduledJobs(server, ["due-reminders", "expiry-emails"]);
     await page.clock.setSystemTime(server.clock.now());

@@ -4,7 +4,7 @@ import { expect, test } from "./support/fixtures";
 
 test("moves the focus from the menu to its page, and through recycled rows in order", async ({ openApp, company }) => {
   const names = Array.from({ length: 40 }, (_, index) => `Hotel ${index + 10}`);
-  await Promise.all(names.map((name) => company.admin.call(clientEndpoints.create, { body: { name } })));
+  for (const name of names) await company.admin.call(clientEndpoints.create, { body: { name } });
   const page = await openApp("/dashboard", company.admin);
   await getButton(page, "Clients").press("Enter");
   await expect(getButton(page, "Import")).toBeFocused();
