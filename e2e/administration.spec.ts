@@ -82,7 +82,7 @@ test("an admin enables SSO, and a link opened while signed out leads through it 
   company,
   server,
 }) => {
-  const { issuer, clientId, clientSecret } = await server.identityProvider.getConnection();
+  const { issuer, clientId, clientSecret } = await server.identityProvider.loadConnection();
   const adminPage = await openApp("/settings/sso", company.admin);
   await fillFields(adminPage, { "Issuer address": issuer, "Client id": clientId, "Client secret": clientSecret });
   await saveForm(adminPage);

@@ -13,8 +13,9 @@ await runCommand(async () => {
   const { dependencies, smtp } = server;
   const companyId = await loadDemoCompany(dependencies);
   // The identity provider listens on a new port at each start.
-  const connection = await server.identityProvider.getConnection();
-  await runInTenantTransaction(dependencies, { companyId }, (context) => saveSsoConnection(context, connection));
+  await runInTenantTransaction(dependencies, { companyId }, (context) =>
+    saveSsoConnection(context, server.identityProvider.connection),
+  );
   await restoreFakeRegistry(server);
 
   console.log(`Traslia is running at ${dependencies.config.publicUrl}`);

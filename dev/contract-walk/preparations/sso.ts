@@ -12,7 +12,7 @@ function createLocalClient({ server, admin }: WalkedCompany): ApiClient {
 
 async function enableSso(company: WalkedCompany): Promise<{ client: ApiClient }> {
   const client = createLocalClient(company);
-  await client.call(ssoEndpoints.saveSettings, { body: await company.server.identityProvider.getConnection() });
+  await client.call(ssoEndpoints.saveSettings, { body: await company.server.identityProvider.loadConnection() });
   return { client };
 }
 
@@ -29,7 +29,7 @@ async function readRedirectQuery(company: WalkedCompany, urlPart: string): Promi
 export const SSO_PREPARATIONS = [
   definePreparation(ssoEndpoints.saveSettings, async (company) => ({
     client: createLocalClient(company),
-    body: await company.server.identityProvider.getConnection(),
+    body: await company.server.identityProvider.loadConnection(),
   })),
   definePreparation(ssoEndpoints.removeSettings, enableSso),
   definePreparation(ssoEndpoints.authorize, async (company) => ({

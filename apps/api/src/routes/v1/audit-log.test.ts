@@ -41,7 +41,7 @@ it("records changes to users with their author and the injected clock's time", a
 it("records settings and certificates without their secrets", async () => {
   const company = await createTestCompany(server);
   await company.admin.call(companyEndpoints.update, { body: { defaultVat: 21 } });
-  await company.admin.call(ssoEndpoints.saveSettings, { body: await server.identityProvider.getConnection() });
+  await company.admin.call(ssoEndpoints.saveSettings, { body: await server.identityProvider.loadConnection() });
   await company.admin.call(ssoEndpoints.removeSettings);
   await installTestCertificate(company);
 

@@ -36,7 +36,7 @@ function readArchive(bytes) {
 }
 
 it("streams every row and file of the company once, without secrets or another company's data", async () => {
-  await demoAdmin.call(ssoEndpoints.saveSettings, { body: await server.identityProvider.getConnection() });
+  await demoAdmin.call(ssoEndpoints.saveSettings, { body: await server.identityProvider.loadConnection() });
   await pool.query(
     "insert into processed_requests (company_id, received_at) select $1, now() from generate_series(1, 1200)",
     [demoCompanyId],

@@ -12,7 +12,7 @@ const server = await setUpTestServer();
 const anonymous = createApiClient(server.url);
 const company = await createTestCompany(server);
 const { admin } = company;
-const connection = await server.identityProvider.getConnection();
+const connection = await server.identityProvider.loadConnection();
 await admin.call(ssoEndpoints.saveSettings, { body: connection });
 
 const AUTHORIZATION_QUERY = buildAuthorizationQuery(company.code);
